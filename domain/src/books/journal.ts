@@ -1,0 +1,28 @@
+import type { CalendarDate, Timestamp } from '../dates';
+import { ApiError } from '../errors/apiError';
+import type { Posting, SourceType } from './postings';
+
+/** A stored posting. The rows of one entry share `entryId`, `entryNo`, date, source and note. */
+export interface JournalRow extends Posting {
+  id: string;
+  companyId: string;
+  /** The row's position in the company's hash chain, from 1 without gaps. */
+  sequence: number;
+  entryId: string;
+  entryNo: number;
+  date: CalendarDate;
+  sourceType: SourceType;
+  sourceId: string;
+  /** Set on every row that concerns an invoice, whatever its source. */
+  invoiceId: string | null;
+  /** The row that this one reverses. A row can be reversed only once. */
+  reversesRowId: string | null;
+  note: string | null;
+  createdBy: string;
+  createdAt: Timestamp;
+  hash: string;
+}
+
+export function assertPeriodOpen(lockDate: CalendarDate | null, date: CalendarDate): void {
+  if (lockDate !== null && date <= lockDate) throw new ApiError('period_locked', { lockDate });
+}

@@ -1,0 +1,109 @@
+/** A business date, `YYYY-MM-DD`. It has no time or zone and sorts as text. */
+export type CalendarDate = `${number}-${number}-${number}`;
+
+/** A calendar month, `YYYY-MM`. */
+export type Month = `${number}-${number}`;
+
+/** An instant in ISO 8601, in UTC. */
+export type Timestamp = string;
+
+/** Both ends are included. */
+export interface DateRange {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
+export interface Clock {
+  now(): Date;
+}
+
+const MS_PER_DAY = 86_400_000;
+
+const zurichFormat = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Europe/Zurich',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
+
+function splitZurichTime(instant: Date): { date: CalendarDate; time: string } {
+  const parts = zurichFormat.formatToParts(instant);
+  const joinParts = (types: string[], separator: string) =>
+    types.map(type => parts.find(part => part.type === type)?.value).join(separator);
+  return {
+    date: joinParts(['year', 'month', 'day'], '-') as CalendarDate,
+    time: joinParts(['hour', 'minute'], ':'),
+  };
+}
+
+export function toZurichDate(instant: Date): CalendarDate {
+  return splitZurichTime(instant).date;
+}
+
+function fromEpochMs(epochMs: number): CalendarDate {
+  return new Date(epochMs).toISOString().slice(0, 10) as CalendarDate;
+}
+
+/** `monthNumber` is 1-based. Out-of-range values carry over, as in Date.UTC(). */
+export function createDate(year: number, monthNumber: number, day: number): CalendarDate {
+  return fromEpochMs(Date.UTC(year, monthNumber - 1, day));
+}
+
+/** True for an existing date in the years 1900 to 2199. */
+export function isCalendarDate(value: string): value is CalendarDate {
+  const match = /^((?:19|20|21)\d\d)-(\d\d)-(\d\d)$/.exec(value);
+  if (!match) return false;
+  return createDate(Number(match[1]), Number(match[2]), Number(match[3])) === value;
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return fromEpochMs(Date.parse(date) + dayCount * MS_PER_DAY);
+}
+
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+export function addSeconds(instant: Timestamp, secondCount: number): Timestamp {
+  return new Date(Date.parse(instant) + secondCount * 1000).toISOString();
+}
+
+export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
+  return first > second ? first : second;
+}
+
+export function getYear(date: CalendarDate | Month): number {
+  return Number(date.slice(0, 4));
+}
+
+export function getMonthNumber(date: CalendarDate | Month): number {
+  return Number(date.slice(5, 7));
+}
+
+export function toMonth(date: CalendarDate): Month {
+  return date.slice(0, 7) as Month;
+}
+
+export function addMonths(month: Month, monthCount: number): Month {
+  return toMonth(createDate(getYear(month), getMonthNumber(month) + monthCount, 1));
+}
+
+export function getMonthRange(month: Month): DateRange {
+  const year = getYear(month);
+  const monthNumber = getMonthNumber(month);
+  return { from: createDate(year, monthNumber, 1), to: createDate(year, monthNumber + 1, 0) };
+}
+
+/** Formats as `07.01.2027`. */
+export function formatDate(date: CalendarDate): string {
+  return date.split('-').reverse().join('.');
+}
+
+/** Formats as `07.01.2027, 14:05` in Europe/Zurich. */
+export function formatTimestamp(instant: Timestamp): string {
+  const { date, time } = splitZurichTime(new Date(instant));
+  return `${formatDate(date)}, ${time}`;
+}

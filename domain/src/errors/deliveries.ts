@@ -1,0 +1,3 @@
+import type { ErrorDefinitions } from './definitions';
+
+export const deliveryErrors = {} satisfies ErrorDefinitions;

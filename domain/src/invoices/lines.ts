@@ -1,0 +1,46 @@
+import type { InvoiceLineInput, InvoiceLineValues } from '../contract/invoices';
+import type { Item, ItemVariant } from '../contract/items';
+import { ApiError } from '../errors/apiError';
+import { STANDARD_VAT_RATE } from '../vatRates';
+
+export const FREE_TEXT_LINE: InvoiceLineValues = {
+  itemId: null,
+  variantId: null,
+  name: null,
+  variantName: null,
+  description: '',
+  unit: '',
+  quantity: '1',
+  unitPrice: '0.00',
+  discountPct: '0',
+  vatRate: STANDARD_VAT_RATE,
+};
+
+/** Copies an item's current values. Later changes to the item do not reach the line. */
+export function createLineFromItem(item: Item, variant?: ItemVariant): InvoiceLineValues {
+  return {
+    itemId: item.id,
+    variantId: variant?.id ?? null,
+    name: item.name,
+    variantName: variant?.name ?? null,
+    description: item.description,
+    unit: item.unit,
+    quantity: '1',
+    unitPrice: variant?.priceOverrideChf ?? item.unitPriceChf,
+    discountPct: item.discountPct,
+    vatRate: item.vatRate,
+  };
+}
+
+function getLineDefaults(input: InvoiceLineInput, items: readonly Item[]): InvoiceLineValues {
+  const item = items.find(({ id }) => id === input.itemId);
+  const variant = item?.variants.find(({ id }) => id === input.variantId);
+  if (input.itemId && !item) throw new ApiError('item_not_found', { id: input.itemId });
+  if (input.variantId && !variant) throw new ApiError('item_not_found', { id: input.variantId });
+  return item ? createLineFromItem(item, variant) : FREE_TEXT_LINE;
+}
+
+/** Fills in what `input` leaves out. Throws if it names an item or variant not in `items`. */
+export function completeLine(input: InvoiceLineInput, items: readonly Item[]): InvoiceLineValues {
+  return { ...getLineDefaults(input, items), ...input };
+}
