@@ -1,0 +1,7 @@
+import { activityEndpoints } from '@treuva/domain/contract/activity';
+import type { Feature } from '../features';
+import { bindRoutes } from '../http/route';
+
+export const activityFeature: Feature = {
+  routes: bindRoutes(activityEndpoints, {}),
+};

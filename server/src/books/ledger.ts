@@ -1,0 +1,112 @@
+import { assertPeriodOpen, type JournalRow } from '@treuva/domain/books/journal';
+import type { Posting, SourceType } from '@treuva/domain/books/postings';
+import type { Company } from '@treuva/domain/contract/company';
+import type { CalendarDate } from '@treuva/domain/dates';
+import { sql } from 'kysely';
+import { lockCompany } from '../company/queries';
+import type { WriteContext } from '../context';
+import { insertRows } from '../db/insertRows';
+import { EMPTY_JOURNAL_HEAD, hashJournalRow } from './hashChain';
+import type { JournalHead } from './tables';
+
+/** A write that holds the company's lock. Only lockLedger() creates one. */
+export interface LedgerContext extends WriteContext {
+  company: Company;
+}
+
+export interface NewEntry {
+  date: CalendarDate;
+  sourceType: SourceType;
+  sourceId: string;
+  invoiceId?: string | null;
+  note?: string | null;
+  postings: readonly (Posting & { reversesRowId?: string | null })[];
+}
+
+/** Call first in every use case that posts, before reading or locking anything else. */
+export async function lockLedger(context: WriteContext): Promise<LedgerContext> {
+  return { ...context, company: await lockCompany(context) };
+}
+
+async function getJournalHead({ db, companyId }: LedgerContext): Promise<JournalHead> {
+  const head = await db
+    .selectFrom('journalHeads')
+    .select(['sequence', 'entryNo', 'hash'])
+    .where('companyId', '=', companyId)
+    .executeTakeFirst();
+  return head ?? EMPTY_JOURNAL_HEAD;
+}
+
+function buildChainedRows(ledger: LedgerContext, head: JournalHead, entries: NewEntry[]) {
+  const rows: JournalRow[] = [];
+  for (const [entryIndex, entry] of entries.entries()) {
+    const entryId = crypto.randomUUID();
+    for (const posting of entry.postings) {
+      const previous = rows.at(-1) ?? head;
+      const row = {
+        ...posting,
+        id: crypto.randomUUID(),
+        companyId: ledger.companyId,
+        sequence: previous.sequence + 1,
+        entryId,
+        entryNo: head.entryNo + entryIndex + 1,
+        date: entry.date,
+        sourceType: entry.sourceType,
+        sourceId: entry.sourceId,
+        invoiceId: entry.invoiceId ?? null,
+        reversesRowId: posting.reversesRowId ?? null,
+        note: entry.note ?? null,
+        createdBy: ledger.user.id,
+        createdAt: ledger.now,
+      };
+      rows.push({ ...row, hash: hashJournalRow(previous.hash, row) });
+    }
+  }
+  return rows;
+}
+
+/** Moves the head to `last` and adds the rows after `previous` to the monthly balances. */
+async function advanceJournalHead(ledger: LedgerContext, previous: JournalHead, last: JournalHead) {
+  await sql`
+    with new_head as (
+      insert into journal_heads (company_id, sequence, entry_no, hash)
+      values (${ledger.companyId}, ${last.sequence}, ${last.entryNo}, ${last.hash})
+      on conflict (company_id) do update
+      set sequence = excluded.sequence, entry_no = excluded.entry_no, hash = excluded.hash
+    )
+    insert into account_months (company_id, account, month, is_opening, debit, credit)
+    select company_id, side.account, to_char(date, 'YYYY-MM'), source_type = 'opening',
+      sum(side.debit), sum(side.credit)
+    from journal_rows,
+      lateral (values (debit_account, amount, 0), (credit_account, 0, amount))
+        as side (account, debit, credit)
+    where company_id = ${ledger.companyId}
+      and sequence > ${previous.sequence} and sequence <= ${last.sequence}
+    group by 1, 2, 3, 4
+    on conflict (company_id, month, account, is_opening) do update
+    set debit = account_months.debit + excluded.debit,
+      credit = account_months.credit + excluded.credit
+  `.execute(ledger.db);
+}
+
+/** The only way into the journal. Entries without postings are checked but not stored. */
+export async function postEntries(
+  ledger: LedgerContext,
+  entries: NewEntry[],
+): Promise<JournalRow[]> {
+  for (const entry of entries) assertPeriodOpen(ledger.company.lockDate, entry.date);
+
+  const head = await getJournalHead(ledger);
+  const nonEmptyEntries = entries.filter(entry => entry.postings.length > 0);
+  const rows = buildChainedRows(ledger, head, nonEmptyEntries);
+  const lastRow = rows.at(-1);
+  if (!lastRow) return [];
+
+  await insertRows(ledger.db, 'journalRows', rows);
+  await advanceJournalHead(ledger, head, lastRow);
+  return rows;
+}
+
+export function postEntry(ledger: LedgerContext, entry: NewEntry): Promise<JournalRow[]> {
+  return postEntries(ledger, [entry]);
+}

@@ -1,0 +1,34 @@
+import type { JournalRow } from '@treuva/domain/books/journal';
+import { reversePosting } from '@treuva/domain/books/postings';
+import type { CompanyContext } from '../context';
+import type { NewEntry } from './ledger';
+
+type RowFilter = { invoiceId: string } | { sourceId: string } | { entryId: string };
+
+/** Returns the matching rows that are neither reversals nor reversed, in posting order. */
+export function findEffectiveRows(
+  { db, companyId }: CompanyContext,
+  filter: RowFilter,
+): Promise<JournalRow[]> {
+  return db
+    .selectFrom('journalRows')
+    .selectAll()
+    .where(eb => eb.and({ companyId, ...filter }))
+    .where('reversesRowId', 'is', null)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('journalRows as reversal')
+            .select('reversal.id')
+            .where('reversal.companyId', '=', companyId)
+            .whereRef('reversal.reversesRowId', '=', 'journalRows.id'),
+        ),
+      ),
+    )
+    .orderBy('sequence')
+    .execute();
+}
+
+export function createReversalPostings(rows: readonly JournalRow[]): NewEntry['postings'] {
+  return rows.map(row => ({ ...reversePosting(row), reversesRowId: row.id }));
+}

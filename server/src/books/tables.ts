@@ -1,0 +1,21 @@
+import type { JournalRow } from '@treuva/domain/books/journal';
+import type { Month } from '@treuva/domain/dates';
+import type { Money } from '@treuva/domain/money';
+
+/** The last row of a company's chain. Kept apart so that deleting final rows is detectable. */
+export type JournalHead = Pick<JournalRow, 'sequence' | 'entryNo' | 'hash'>;
+
+export interface BookTables {
+  journalRows: JournalRow;
+  journalHeads: JournalHead & { companyId: string };
+  /** Turnover per account and month, which reports read instead of the journal. */
+  accountMonths: {
+    companyId: string;
+    account: string;
+    month: Month;
+    /** Opening balances count in the year's figures but in no month of the chart or forecast. */
+    isOpening: boolean;
+    debit: Money;
+    credit: Money;
+  };
+}

@@ -1,0 +1,5 @@
+import type { Company } from '@treuva/domain/contract/company';
+
+export interface CompanyTables {
+  companies: Company;
+}

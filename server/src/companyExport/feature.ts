@@ -1,0 +1,7 @@
+import { companyExportEndpoints } from '@treuva/domain/contract/companyExport';
+import type { Feature } from '../features';
+import { bindRoutes } from '../http/route';
+
+export const companyExportFeature: Feature = {
+  routes: bindRoutes(companyExportEndpoints, {}),
+};

@@ -1,0 +1,64 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { ApiError } from '@treuva/domain/errors/apiError';
+import workerpool from 'workerpool';
+
+type TaskMap = Record<string, (input: never) => unknown>;
+
+export interface ProcessPool<Tasks extends TaskMap> {
+  /** Input and result must be structured-cloneable. An ApiError thrown by the task is rethrown. */
+  run<Name extends keyof Tasks & string>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0],
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  close(): Promise<void>;
+}
+
+export interface ProcessPoolOptions {
+  /** A module that calls `workerpool.worker()`. */
+  scriptPath: string;
+  maxProcesses: number;
+  /** A task that runs longer is rejected with workerpool's TimeoutError, and its process killed. */
+  timeoutMs: number;
+  environment?: Record<string, string>;
+}
+
+/** Returns the path of a module beside `moduleUrl`: `.ts` in the source tree, `.js` in the build. */
+export function resolveSiblingModule(moduleUrl: string, baseName: string): string {
+  const { dir, ext } = path.parse(fileURLToPath(moduleUrl));
+  return path.join(dir, baseName + ext);
+}
+
+/** An error loses its class when it crosses the process boundary. */
+function restoreError(error: unknown): unknown {
+  if (!(error instanceof Error) || error.name !== 'ApiError') return error;
+  const { code, params, fields } = error as ApiError;
+  return new ApiError(code, params, fields);
+}
+
+/** Processes start on first use and are replaced after a crash. */
+export function createProcessPool<Tasks extends TaskMap>(
+  options: ProcessPoolOptions,
+): ProcessPool<Tasks> {
+  const pool = workerpool.pool(options.scriptPath, {
+    workerType: 'process',
+    maxWorkers: options.maxProcesses,
+    forkOpts: {
+      serialization: 'advanced',
+      execArgv: process.execArgv,
+      env: { ...process.env, ...options.environment },
+    },
+  });
+  return {
+    async run(name, input) {
+      try {
+        return (await pool.exec(name, [input]).timeout(options.timeoutMs)) as never;
+      } catch (error) {
+        throw restoreError(error);
+      }
+    },
+    async close() {
+      await pool.terminate(true);
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import { contactImportEndpoints } from '@treuva/domain/contract/contactImport';
+import type { Feature } from '../features';
+import { bindRoutes } from '../http/route';
+
+export const contactImportFeature: Feature = {
+  routes: bindRoutes(contactImportEndpoints, {}),
+};

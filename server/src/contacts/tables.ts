@@ -1,0 +1,5 @@
+import type { Contact } from '@treuva/domain/contract/contacts';
+
+export interface ContactTables {
+  contacts: Contact;
+}

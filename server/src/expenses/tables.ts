@@ -1,0 +1,1 @@
+export type ExpenseTables = Record<never, never>;

@@ -1,0 +1,4 @@
+import { assertImageSize } from './imageDecoding';
+import { renderPreview } from './renderPreview';
+
+export const fileTasks = { assertImageSize, renderPreview };

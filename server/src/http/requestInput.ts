@@ -1,0 +1,36 @@
+import { hasRequestBody, type Endpoint } from '@treuva/domain/contract/endpoint';
+import { ApiError } from '@treuva/domain/errors/apiError';
+import { validateInput } from '@treuva/domain/schemas/validate';
+import type { Request } from 'express';
+
+const MAX_DEPTH = 8;
+const MAX_LIST_LENGTH = 1000;
+
+/** Bounds the work of schema validation, which visits every element before it reports. */
+function assertPlainData(value: unknown, depth = 1): void {
+  if (typeof value !== 'object' || value === null) return;
+  if (depth > MAX_DEPTH) throw new ApiError('nesting_too_deep', { maxDepth: MAX_DEPTH });
+  const entries = Object.entries(value);
+  if (entries.length > MAX_LIST_LENGTH) {
+    throw new ApiError('list_too_long', { maxLength: MAX_LIST_LENGTH });
+  }
+  for (const [key, child] of entries) {
+    // Keys such as `toString` and `__proto__` make yup throw a TypeError.
+    if (key in Object.prototype) throw new ApiError('malformed_request');
+    assertPlainData(child, depth + 1);
+  }
+}
+
+/** Merges the path parameters with the query or body and validates them against `endpoint`. */
+export function parseRequestInput(request: Request, endpoint: Endpoint): object {
+  const values: unknown = hasRequestBody(endpoint) ? request.body : request.query;
+  if (Array.isArray(values)) throw new ApiError('malformed_request');
+  assertPlainData(values);
+  try {
+    return validateInput(endpoint.input, { ...(values as object), ...request.params }) as object;
+  } catch (error) {
+    const hasInvalidPath =
+      error instanceof ApiError && Object.keys(request.params).some(name => error.fields?.[name]);
+    throw hasInvalidPath ? new ApiError('not_found') : error;
+  }
+}

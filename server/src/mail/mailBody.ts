@@ -1,0 +1,58 @@
+import type { Language } from '@treuva/domain/languages';
+import escapeHtml from 'escape-html';
+
+/** All values are plain text; renderMailBody() escapes them. */
+export type MailBlock =
+  | { type: 'paragraph'; text: string }
+  | { type: 'highlight'; text: string }
+  | { type: 'table'; rows: [label: string, value: string][] };
+
+export interface MailContent {
+  language: Language;
+  heading: string;
+  blocks: MailBlock[];
+}
+
+const STYLES = {
+  body: 'margin:0;padding:24px 12px;background:#F5F7FF;color:#111827;font:15px/22px Inter,Arial,sans-serif',
+  card: 'max-width:520px;margin:0 auto;padding:24px;background:#FFFFFF;border-radius:16px;overflow-wrap:anywhere',
+  heading: 'margin:0 0 16px;font-size:20px;line-height:28px;color:#1E5BAC',
+  highlight:
+    'padding:16px;background:#EFF6FF;border-radius:12px;font-size:28px;line-height:36px;font-weight:700;letter-spacing:4px;text-align:center',
+  table: 'width:100%;padding:8px 16px;background:#F5F7FF;border-radius:12px',
+  label: 'padding:4px 12px 4px 0;color:#4B5563;white-space:nowrap;vertical-align:top',
+  value: 'padding:4px 0;font-weight:600;text-align:right',
+};
+
+function renderTextBlock(block: MailBlock): string {
+  if (block.type !== 'table') return block.text;
+  return block.rows.map(([label, value]) => `${label}: ${value}`).join('\n');
+}
+
+function renderHtmlRow([label, value]: [string, string]): string {
+  const labelCell = `<td style="${STYLES.label}">${escapeHtml(label)}</td>`;
+  return `<tr>${labelCell}<td style="${STYLES.value}">${escapeHtml(value)}</td></tr>`;
+}
+
+function renderHtmlBlock(block: MailBlock): string {
+  switch (block.type) {
+    case 'paragraph':
+      return `<p>${escapeHtml(block.text).replaceAll('\n', '<br>')}</p>`;
+    case 'highlight':
+      return `<p style="${STYLES.highlight}">${escapeHtml(block.text)}</p>`;
+    case 'table':
+      return `<table style="${STYLES.table}">${block.rows.map(renderHtmlRow).join('')}</table>`;
+  }
+}
+
+export function renderMailBody({ language, heading, blocks }: MailContent) {
+  return {
+    text: blocks.map(renderTextBlock).join('\n\n'),
+    html: [
+      `<!doctype html><html lang="${language}"><body style="${STYLES.body}">`,
+      `<div style="${STYLES.card}"><h1 style="${STYLES.heading}">${escapeHtml(heading)}</h1>`,
+      ...blocks.map(renderHtmlBlock),
+      '</div></body></html>',
+    ].join('\n'),
+  };
+}

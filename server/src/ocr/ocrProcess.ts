@@ -1,0 +1,5 @@
+import workerpool from 'workerpool';
+
+export const ocrTasks = {};
+
+workerpool.worker(ocrTasks);

@@ -1,0 +1,1 @@
+export type VatTables = Record<never, never>;
