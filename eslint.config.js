@@ -43,6 +43,12 @@ export default defineConfig(
     },
     rules: {
       eqeqeq: 'error',
+      // Kysely and Redux Toolkit document destructuring their callback arguments.
+      '@typescript-eslint/unbound-method': 'off',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
@@ -59,6 +65,7 @@ export default defineConfig(
     ignores: TESTS,
     extends: [hooks.configs.flat.recommended],
   },
+  { files: ['app/*.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbidImports(['domain/src/**'], ['app', 'server', 'dev']),
   forbidImports(['server/src/**'], ['app', 'dev']),
   forbidImports(

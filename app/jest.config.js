@@ -1,3 +1,19 @@
+const PACKAGES_TO_TRANSFORM = [
+  '@react-native',
+  'react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'gifted-charts-core',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`],
+  testTimeout: 180_000,
 };

@@ -72,3 +72,8 @@ export function formatAmount(value: string): string {
 export function formatChf(value: string): string {
   return `CHF ${formatAmount(value)}`;
 }
+
+/** Formats as `8.1%`. */
+export function formatPercentage(value: string): string {
+  return `${value}%`;
+}

@@ -16,3 +16,12 @@ export const ACCOUNTS = {
   roundingDifferences: '6945',
   opening: '9100',
 } as const;
+
+export function isRevenueAccount(account: string): boolean {
+  return account.startsWith('3');
+}
+
+/** Classes 4 to 8. Income booked there reduces the expenses. */
+export function isExpenseAccount(account: string): boolean {
+  return /^[4-8]/.test(account);
+}

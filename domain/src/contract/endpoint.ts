@@ -30,6 +30,8 @@ export interface Endpoint {
   output: JsonOutput<unknown> | FileOutput | EmptyOutput;
   /** Makes the request multipart: the field `file`, with the input as further text fields. */
   upload?: { maxMegabytes: number };
+  /** Overrides the client's timeout for a call that can take long. */
+  timeoutMs?: number;
 }
 
 export type Endpoints = Record<string, Endpoint>;

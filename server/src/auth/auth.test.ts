@@ -2,8 +2,9 @@ import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { generateEmail } from '../../../dev/accounts';
 import { createApiClient } from '../../../dev/apiClient';
 import { startTestServer } from '../../test/testServer';
+import { createLogger } from '../logger';
 
-const server = await startTestServer();
+const server = await startTestServer({ logger: createLogger('silent') });
 const anonymous = createApiClient(server.url);
 const INVALID_CODE = { status: 401, code: 'invalid_code' };
 const NOT_SIGNED_IN = { status: 401, code: 'not_signed_in' };

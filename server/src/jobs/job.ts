@@ -3,7 +3,7 @@ import type { BaseContext } from '../context';
 import type { Db } from '../db/database';
 
 /** Each lane has its own workers, so an OCR backlog cannot delay mail. */
-export const CONCURRENCY_BY_LANE = { default: 6, ocr: 1 };
+export const CONCURRENCY_BY_LANE = { default: 6, ocr: 3 };
 export type Lane = keyof typeof CONCURRENCY_BY_LANE;
 
 export interface JobContext extends BaseContext {
@@ -22,17 +22,24 @@ export interface Job<Payload = unknown> {
   run(context: JobContext, payload: Payload): Promise<void>;
 }
 
-/** Inside a transaction, the job exists only if that commits. A lower `priority` runs first. */
+export interface EnqueueOptions {
+  /** A lower value runs first. */
+  priority?: number;
+  /** Jobs with the same queue name run one at a time. */
+  queueName?: string | null;
+}
+
+/** Inside a transaction, the job exists only if that commits. */
 export async function enqueueJob<Payload>(
   db: Db,
   job: Job<Payload>,
   payload: Payload,
-  { priority = 0 } = {},
+  { priority = 0, queueName = null }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     select 1 from graphile_worker.add_job(
       ${job.name}, ${JSON.stringify(payload)}::json,
-      max_attempts => ${job.maxAttempts}, priority => ${priority}
+      max_attempts => ${job.maxAttempts}, priority => ${priority}, queue_name => ${queueName}
     )
   `.execute(db);
 }

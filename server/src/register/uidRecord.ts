@@ -1,5 +1,6 @@
 import { completeAddress } from '@treuva/domain/address';
 import type { RegisterRecord } from '@treuva/domain/contract/register';
+import { getLegalFormName } from '@treuva/domain/swiss/legalForms';
 import { parseUid } from '@treuva/domain/swiss/uid';
 
 interface UidElement {
@@ -27,20 +28,6 @@ export interface OrganisationElement {
   vatRegisterInformation?: { vatStatus?: string; vatEntryStatus?: string; uidVat?: UidElement };
 }
 
-/** Keyed by eCH-0097 code. */
-const LEGAL_FORMS: Record<string, string> = {
-  '0101': 'Einzelunternehmen',
-  '0103': 'Kollektivgesellschaft',
-  '0104': 'Kommanditgesellschaft',
-  '0106': 'AG',
-  '0107': 'GmbH',
-  '0108': 'Genossenschaft',
-  '0109': 'Verein',
-  '0110': 'Stiftung',
-  '0111': 'Zweigniederlassung',
-  '0151': 'Zweigniederlassung',
-};
-
 const VAT_STATUS_ENTERED = '2';
 const VAT_ENTRY_ENDED = '2';
 
@@ -59,7 +46,7 @@ export function toRegisterRecord(element: OrganisationElement): RegisterRecord {
   return {
     uid: formatUid(identity.uid),
     legalName: identity.organisationLegalName ?? identity.organisationName,
-    legalForm: LEGAL_FORMS[identity.legalForm ?? ''] ?? '',
+    legalForm: getLegalFormName(identity.legalForm ?? ''),
     // The register gives the seat only as a municipality number, so the town is proposed.
     seat: address?.town ?? '',
     address: completeAddress({

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import type { Action } from '../../hooks/usePendingAction';
+import { Button } from './Button';
+import { Fill } from './Layout';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { Text } from './Text';
+
+interface EditorScreenProps extends Omit<ScreenFrameProps, 'header'> {
+  /** Keep it to one or two words: it shares its row with two buttons. */
+  title: string;
+  /** Leave it out while the record is loading. */
+  onSave?: Action;
+  saveLabel?: string;
+}
+
+const Bar = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 8px;
+  padding: 6px ${({ theme }) => theme.screenMargin}px 6px 12px;
+`;
+
+/** Cancel, title and Save across the top. Use it with useDiscardGuard(). */
+export function EditorScreen({ title, onSave, saveLabel, ...frameProps }: EditorScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const header = (
+    <Bar>
+      <Button
+        label={t('common.cancel')}
+        variant="link"
+        isCompact
+        onPress={() => navigation.goBack()}
+      />
+      <Fill>
+        <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+          {title}
+        </Text>
+      </Fill>
+      <Button
+        label={saveLabel ?? t('common.save')}
+        isCompact
+        disabled={!onSave}
+        onPress={() => onSave?.()}
+      />
+    </Bar>
+  );
+  return <ScreenFrame header={header} {...frameProps} />;
+}

@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { ActivityIndicator } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { usePendingAction, type Action } from '../../hooks/usePendingAction';
+import { getTextColor, type TextColor } from './Text';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  /** Read by screen readers. */
+  label: string;
+  onPress: Action;
+  color?: TextColor;
+  /** Shows progress for work that `onPress` did not start. */
+  isBusy?: boolean;
+  disabled?: boolean;
+}
+
+const Target = styled.View`
+  align-items: center;
+  justify-content: center;
+  width: ${({ theme }) => theme.minTouchSize}px;
+  height: ${({ theme }) => theme.minTouchSize}px;
+`;
+
+export function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  color = 'brand',
+  isBusy = false,
+  disabled,
+}: IconButtonProps) {
+  const { runAction, isPending } = usePendingAction(onPress);
+  const showsProgress = isPending || isBusy;
+  const iconColor = getTextColor(useTheme(), color);
+  return (
+    <Touchable aria-label={label} aria-busy={showsProgress} disabled={disabled} onPress={runAction}>
+      <Target>
+        {showsProgress ? (
+          <ActivityIndicator aria-hidden color={iconColor} />
+        ) : (
+          <Icon size={22} color={iconColor} />
+        )}
+      </Target>
+    </Touchable>
+  );
+}

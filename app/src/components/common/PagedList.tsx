@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { Button } from './Button';
+import { Divider } from './Layout';
+import { QueryFallback, type QueryResult } from './QueryView';
+
+type Pages<Item> = { pages: { items: Item[] }[] };
+
+/** The result of a hook made with defineList(). */
+export interface ListQueryResult<Item> extends QueryResult<Pages<Item>> {
+  data?: Pages<Item>;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface PagedListProps<Item> {
+  query: ListQueryResult<Item>;
+  /** Rows are recycled, so they must not hold state of their own. */
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  emptyState: ReactElement;
+  /** `gap` suits cards, and `line` suits <ListRow>s in a sheet. */
+  separator?: 'gap' | 'line';
+}
+
+const Gap = styled.View`
+  height: 10px;
+`;
+
+const Header = styled.View`
+  gap: ${({ theme }) => theme.cardGap}px;
+  padding-bottom: ${({ theme }) => theme.cardGap}px;
+`;
+
+const SEPARATORS = { gap: () => <Gap />, line: () => <Divider /> };
+
+function NextPageFooter({ query }: { query: ListQueryResult<unknown> }) {
+  const { t } = useTranslation();
+  const { tones, screenMargin } = useTheme();
+  return (
+    <View style={{ padding: screenMargin }}>
+      {query.isFetching ? (
+        <ActivityIndicator aria-label={t('common.loading')} color={tones.brand.icon} />
+      ) : (
+        <Button label={t('common.loadMore')} variant="link" onPress={query.fetchNextPage} />
+      )}
+    </View>
+  );
+}
+
+/** A list that pages as it scrolls, pulls to refresh, and shows its loading and error states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  header,
+  emptyState,
+  separator = 'gap',
+}: PagedListProps<Item>) {
+  const { screenMargin } = useTheme();
+  const refreshControl = usePullToRefresh();
+  // The previous rows stay while a changed filter loads, so that typing does not flash a skeleton.
+  const data = query.currentData ?? (query.isFetching ? query.data : undefined);
+  const items = useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data]);
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      ItemSeparatorComponent={SEPARATORS[separator]}
+      ListHeaderComponent={header ? <Header>{header}</Header> : null}
+      ListEmptyComponent={data ? emptyState : <QueryFallback query={query} />}
+      ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReachedThreshold={2}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      // Otherwise a record added at the top stays scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingTop: 4, paddingHorizontal: screenMargin, paddingBottom: 40 }}
+    />
+  );
+}

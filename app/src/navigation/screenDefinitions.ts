@@ -1,0 +1,11 @@
+import type { ComponentType } from 'react';
+
+export interface ScreenDefinition<Params> {
+  component: ComponentType<{ route: { params: Params } }>;
+  /** An editor slides up and cannot be swiped away. */
+  isEditor?: boolean;
+}
+
+export type ScreenDefinitions<Routes> = {
+  [Name in keyof Routes]?: ScreenDefinition<Routes[Name]>;
+};

@@ -1,0 +1,7 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
+
+export type BankRoutes = {
+  Bank: undefined;
+};
+
+export const bankScreens: ScreenDefinitions<BankRoutes> = {};

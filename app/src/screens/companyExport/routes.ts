@@ -1,0 +1,7 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
+
+export type CompanyExportRoutes = {
+  CompanyExport: undefined;
+};
+
+export const companyExportScreens: ScreenDefinitions<CompanyExportRoutes> = {};

@@ -1,0 +1,29 @@
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Screen } from '../../components/common';
+import { PageViewer } from '../../components/files/PageViewer';
+import { useShareDownload } from '../../hooks/useShareDownload';
+import type { ScreenProps } from '../../navigation/routes';
+import { useDownloadFileMutation, useGetFilePagesQuery } from '../../services/files';
+
+export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>) {
+  const { fileId: id, title } = route.params;
+  const { t } = useTranslation();
+  const [firstPage, setFirstPage] = useState(1);
+  const pagesQuery = useGetFilePagesQuery({ id, firstPage });
+  const [downloadFile] = useDownloadFileMutation();
+  const shareFile = useShareDownload(downloadFile);
+
+  return (
+    <Screen
+      title={title}
+      layout="list"
+      actions={
+        <IconButton icon={Share} label={t('common.share')} onPress={() => shareFile({ id })} />
+      }
+    >
+      <PageViewer query={pagesQuery} firstPage={firstPage} onFirstPageChange={setFirstPage} />
+    </Screen>
+  );
+}
