@@ -1,0 +1,33 @@
+import type { DeliveryMethod } from '@treuva/domain/contract/invoices';
+import type { DeliveryContent } from '@treuva/domain/deliveries/content';
+import type { WriteContext } from '../context';
+
+export interface NewDelivery {
+  invoiceId: string;
+  method: DeliveryMethod;
+  /** Required if `method` is `email`, and ignored otherwise. */
+  recipient: string | null;
+  content: DeliveryContent;
+}
+
+/** Records a document for the customer and returns the delivery's id. */
+export async function queueDelivery(
+  { db, companyId, user, now }: WriteContext,
+  { invoiceId, method, recipient, content }: NewDelivery,
+): Promise<string> {
+  const id = crypto.randomUUID();
+  await db
+    .insertInto('deliveries')
+    .values({
+      id,
+      companyId,
+      invoiceId,
+      content,
+      ...(method === 'email' ? { status: 'queued', recipient } : { status: 'shared' }),
+      statusChangedAt: now,
+      createdBy: user.id,
+      createdAt: now,
+    })
+    .execute();
+  return id;
+}
