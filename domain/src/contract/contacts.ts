@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { boolean, object } from 'yup';
 import type { Address } from '../address';
 import type { Timestamp } from '../dates';
 import type { Language } from '../languages';
@@ -8,9 +8,10 @@ import {
   idInputSchema,
   languageSchema,
 } from '../schemas/primitives';
-import { addressSchema, uidSchema } from '../schemas/swiss';
+import { addressSchema, anyIbanSchema, uidSchema } from '../schemas/swiss';
 import { createNullableTextSchema, createTextSchema, emailSchema } from '../schemas/text';
-import { declareJson, type Endpoints } from './endpoint';
+import { declareJson, EMPTY_OUTPUT, type Endpoints } from './endpoint';
+import { pageFields, type Page } from './pagination';
 
 export const CONTACT_KINDS = ['company', 'person'] as const;
 export type ContactKind = (typeof CONTACT_KINDS)[number];
@@ -22,11 +23,14 @@ export interface ContactValues {
   kind: ContactKind;
   type: ContactType;
   name: string;
+  /** For a company, `firstName` and `lastName` name its contact person. */
   firstName: string | null;
   lastName: string | null;
   uid: string | null;
   email: string | null;
   phone: string | null;
+  /** The account on a supplier's bills. It can be a QR-IBAN. */
+  iban: string | null;
   address: Address;
   language: Language;
   paymentTermDays: number;
@@ -35,6 +39,7 @@ export interface ContactValues {
 export interface Contact extends ContactValues {
   id: string;
   companyId: string;
+  /** The name of the file that the contact was imported from. */
   importSource: string | null;
   archived: boolean;
   createdAt: Timestamp;
@@ -50,12 +55,26 @@ export const contactSchema = object({
   uid: uidSchema,
   email: emailSchema,
   phone: createNullableTextSchema(50),
+  iban: anyIbanSchema,
   address: addressSchema,
   language: languageSchema,
   paymentTermDays: createIntegerSchema(0, 365),
 });
 
 export const contactEndpoints = {
+  listContacts: {
+    method: 'GET',
+    path: '/contacts',
+    access: 'records.read',
+    summary: 'List contacts by name, or by relevance to a fuzzy search.',
+    input: object({
+      ...pageFields,
+      q: createTextSchema(200),
+      type: createChoiceSchema(CONTACT_TYPES),
+      archived: boolean(),
+    }),
+    output: declareJson<Page<Contact>>(),
+  },
   createContact: {
     method: 'POST',
     path: '/contacts',
@@ -71,5 +90,21 @@ export const contactEndpoints = {
     summary: 'Read a contact.',
     input: idInputSchema,
     output: declareJson<Contact>(),
+  },
+  updateContact: {
+    method: 'PATCH',
+    path: '/contacts/:id',
+    access: 'contacts.write',
+    summary: 'Change a contact. Changing `archived` needs the right to delete contacts.',
+    input: idInputSchema.concat(contactSchema).shape({ archived: boolean() }),
+    output: declareJson<Contact>(),
+  },
+  deleteContact: {
+    method: 'DELETE',
+    path: '/contacts/:id',
+    access: 'contacts.delete',
+    summary: 'Delete a contact that no invoice, draft or expense uses.',
+    input: idInputSchema,
+    output: EMPTY_OUTPUT,
   },
 } satisfies Endpoints;

@@ -13,6 +13,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       uid text,
       email text,
       phone text,
+      iban text,
       address jsonb not null,
       language text not null,
       payment_term_days integer not null,
@@ -20,7 +21,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       archived boolean not null,
       created_at timestamptz not null,
       updated_at timestamptz not null,
+      sort_name text collate "C" not null,
+      search_text text collate "C" not null,
       primary key (id, company_id)
     );
+    create index on contacts (company_id, archived, sort_name, id);
   `.execute(db);
 }

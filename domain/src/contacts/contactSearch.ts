@@ -1,0 +1,77 @@
+import Fuse from 'fuse.js';
+import type { ContactValues } from '../contract/contacts';
+import { foldText } from '../foldText';
+import { formatPersonName } from './contactValues';
+
+const MAX_TERM_COUNT = 6;
+/** Fuse splits a longer pattern into chunks and accepts a match of any one of them. */
+const MAX_TERM_LENGTH = 32;
+const MIN_FUZZY_TERM_LENGTH = 4;
+/** A score is the number of edits per character of the term, so 0 is an exact match. */
+const MAX_TERM_SCORE = 0.34;
+/** Lets "Meier" also find Meyer, while "Müller" does not also find Keller. */
+const MAX_SCORE_ABOVE_BEST = 0.21;
+
+/** Also drops punctuation, so that a UID or name matches however it is typed. */
+export function normalizeSearchText(text: string): string {
+  return foldText(text)
+    .replace(/[-.,'’"«»()/+]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function buildSearchText(contact: ContactValues): string {
+  const { name, email, uid, phone, address } = contact;
+  const phoneDigits = phone?.replace(/\D/g, '');
+  const nationalPhoneDigits = phoneDigits?.replace(/^(00)?410?/, '0');
+  const parts = new Set([
+    name,
+    formatPersonName(contact),
+    email,
+    uid,
+    phoneDigits,
+    nationalPhoneDigits,
+    address.zip,
+    address.city,
+  ]);
+  return normalizeSearchText([...parts].join(' '));
+}
+
+export function parseSearchTerms(query: string): string[] {
+  return normalizeSearchText(query)
+    .split(' ')
+    .filter(Boolean)
+    .slice(0, MAX_TERM_COUNT)
+    .map(term => term.slice(0, MAX_TERM_LENGTH));
+}
+
+/** Maps the index of each text that matches `term` to its score. */
+function scoreTerm(texts: string[], term: string): Map<number, number | undefined> {
+  // A number or e-mail address that differs by one character belongs to someone else.
+  const allowsTypos = term.length >= MIN_FUZZY_TERM_LENGTH && !/[\d@]/.test(term);
+  const fuse = new Fuse(texts, {
+    threshold: allowsTypos ? MAX_TERM_SCORE : 0,
+    includeScore: true,
+    ignoreLocation: true,
+    ignoreFieldNorm: true,
+  });
+  return new Map(fuse.search(term).map(({ refIndex, score }) => [refIndex, score]));
+}
+
+/** Returns the candidates that match every term, best first. Ties keep their order. */
+export function rankContacts<Candidate extends ContactValues>(
+  candidates: Candidate[],
+  terms: string[],
+): Candidate[] {
+  const texts = candidates.map(buildSearchText);
+  const scoresByTerm = terms.map(term => scoreTerm(texts, term));
+  const matches = candidates
+    .map((candidate, index) => ({
+      candidate,
+      score: scoresByTerm.reduce((sum, scores) => sum + (scores.get(index) ?? Infinity), 0),
+    }))
+    .filter(({ score }) => Number.isFinite(score))
+    .sort((first, second) => first.score - second.score);
+  const maxScore = (matches[0]?.score ?? 0) + MAX_SCORE_ABOVE_BEST;
+  return matches.filter(({ score }) => score <= maxScore).map(({ candidate }) => candidate);
+}

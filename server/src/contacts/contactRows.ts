@@ -1,0 +1,31 @@
+import { buildSearchText, normalizeSearchText } from '@treuva/domain/contacts/contactSearch';
+import type { Contact, ContactValues } from '@treuva/domain/contract/contacts';
+import type { CompanyContext } from '../context';
+import type { ContactRow } from './tables';
+
+/** Keeps a cursor and an index entry short. Unicode normalization can lengthen a name. */
+const MAX_SORT_NAME_LENGTH = 200;
+
+export function buildNewContact(
+  { companyId, now }: Pick<CompanyContext, 'companyId' | 'now'>,
+  values: ContactValues,
+  importSource: string | null = null,
+): Contact {
+  return {
+    id: crypto.randomUUID(),
+    companyId,
+    ...values,
+    importSource,
+    archived: false,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+/** Adds the derived columns. Every write to `contacts` goes through it. */
+export function toContactRow(contact: Contact): ContactRow {
+  const sortName = Array.from(normalizeSearchText(contact.name))
+    .slice(0, MAX_SORT_NAME_LENGTH)
+    .join('');
+  return { ...contact, sortName, searchText: buildSearchText(contact) };
+}
