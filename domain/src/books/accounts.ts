@@ -25,3 +25,28 @@ export function isRevenueAccount(account: string): boolean {
 export function isExpenseAccount(account: string): boolean {
   return /^[4-8]/.test(account);
 }
+
+export function isIncomeStatementAccount(account: string): boolean {
+  return isRevenueAccount(account) || isExpenseAccount(account);
+}
+
+/** Financial, ancillary, non-operating and extraordinary income within classes 6 to 8. */
+export function isOtherIncomeAccount(account: string): boolean {
+  return /^(69[5-9]|7\d0|81|8[5-7]1)/.test(account);
+}
+
+/** True for liabilities, equity and income, whose usual balance is a credit. */
+export function isCreditNormalAccount(account: string): boolean {
+  return /^[239]/.test(account) || isOtherIncomeAccount(account);
+}
+
+const CONTROL_ACCOUNTS: readonly string[] = [
+  ACCOUNTS.receivables,
+  ACCOUNTS.payables,
+  ACCOUNTS.customerCredit,
+];
+
+/** A control account equals the sum of its open items, so only those may move it. */
+export function isControlAccount(account: string): boolean {
+  return CONTROL_ACCOUNTS.includes(account);
+}

@@ -17,6 +17,8 @@ export interface JournalRow extends Posting {
   invoiceId: string | null;
   /** The row that this one reverses. A row can be reversed only once. */
   reversesRowId: string | null;
+  /** Set on both entries of a correction: the reversal and the re-entry. */
+  correctsEntryId: string | null;
   note: string | null;
   createdBy: string;
   createdAt: Timestamp;

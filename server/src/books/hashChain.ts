@@ -5,7 +5,7 @@ import type { JournalHead } from './tables';
 export const EMPTY_JOURNAL_HEAD: JournalHead = { sequence: 0, entryNo: 0, hash: '' };
 
 /** Part of the stored format: changing this list invalidates every existing chain. */
-const HASHED_FIELDS = [
+export const HASHED_FIELDS = [
   'id',
   'companyId',
   'sequence',
@@ -22,6 +22,7 @@ const HASHED_FIELDS = [
   'vatRate',
   'vatAmount',
   'reversesRowId',
+  'correctsEntryId',
   'note',
   'createdBy',
   'createdAt',

@@ -4,7 +4,7 @@ import type { Company } from '@treuva/domain/contract/company';
 import type { CalendarDate } from '@treuva/domain/dates';
 import { sql } from 'kysely';
 import { lockCompany } from '../company/queries';
-import type { WriteContext } from '../context';
+import type { CompanyContext, WriteContext } from '../context';
 import { insertRows } from '../db/insertRows';
 import { EMPTY_JOURNAL_HEAD, hashJournalRow } from './hashChain';
 import type { JournalHead } from './tables';
@@ -19,6 +19,7 @@ export interface NewEntry {
   sourceType: SourceType;
   sourceId: string;
   invoiceId?: string | null;
+  correctsEntryId?: string;
   note?: string | null;
   postings: readonly (Posting & { reversesRowId?: string | null })[];
 }
@@ -28,7 +29,7 @@ export async function lockLedger(context: WriteContext): Promise<LedgerContext> 
   return { ...context, company: await lockCompany(context) };
 }
 
-async function getJournalHead({ db, companyId }: LedgerContext): Promise<JournalHead> {
+export async function getJournalHead({ db, companyId }: CompanyContext): Promise<JournalHead> {
   const head = await db
     .selectFrom('journalHeads')
     .select(['sequence', 'entryNo', 'hash'])
@@ -55,6 +56,7 @@ function buildChainedRows(ledger: LedgerContext, head: JournalHead, entries: New
         sourceId: entry.sourceId,
         invoiceId: entry.invoiceId ?? null,
         reversesRowId: posting.reversesRowId ?? null,
+        correctsEntryId: entry.correctsEntryId ?? null,
         note: entry.note ?? null,
         createdBy: ledger.user.id,
         createdAt: ledger.now,

@@ -19,6 +19,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       vat_rate text,
       vat_amount chf not null,
       reverses_row_id uuid,
+      corrects_entry_id uuid,
       note text,
       created_by uuid not null references users,
       created_at timestamptz not null,
@@ -34,8 +35,21 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on journal_rows (invoice_id) where invoice_id is not null;
     create index on journal_rows (source_id);
     create index on journal_rows (entry_id);
+    create index on journal_rows (corrects_entry_id) where corrects_entry_id is not null;
+    create index on journal_rows (debit_account, company_id, date, sequence);
+    create index on journal_rows (credit_account, company_id, date, sequence);
+    create index on journal_rows (source_type, company_id, date, sequence)
+      where source_type <> 'invoice';
     create trigger append_only before update or delete or truncate on journal_rows
       for each statement execute function reject_change();
+
+    -- Without a WHERE in either branch, PostgreSQL merges the two account indexes in date order.
+    create view account_rows as
+      select *, debit_account as account, amount::numeric as debit, 0.00 as credit
+      from journal_rows
+      union all
+      select *, credit_account, 0.00, amount::numeric
+      from journal_rows;
 
     create table journal_heads (
       company_id uuid primary key references companies,

@@ -1,0 +1,50 @@
+import { describeEntry } from '@treuva/domain/books/descriptions';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { Card, Chip, Column, DividedRows, Row, Text, Touchable } from '../common';
+import { PostingRow } from './PostingRow';
+import type { EntryRows } from './useJournalEntries';
+
+export function EntryHeading({ rows }: Pick<EntryRows, 'rows'>) {
+  const { t } = useTranslation();
+  const [firstRow] = rows;
+  const { title, detail } = describeEntry(firstRow, useLanguage());
+  const reversedCount = rows.filter(row => row.isReversed).length;
+  const isFullyReversed = reversedCount === rows.length;
+  return (
+    <Column $gap={2}>
+      <Row $justify="space-between" $wrap>
+        <Text variant="caption" color="secondary">
+          {t('books.entry.dateAndNumber', { date: firstRow.date, entryNo: firstRow.entryNo })}
+        </Text>
+        {reversedCount > 0 && (
+          <Chip
+            tone="attention"
+            label={isFullyReversed ? t('books.entry.reversed') : t('books.entry.partlyReversed')}
+          />
+        )}
+      </Row>
+      <Text variant="strong">{title}</Text>
+      {detail ? <Text color="secondary">{detail}</Text> : null}
+    </Column>
+  );
+}
+
+export function EntryCard({ entry }: { entry: EntryRows }) {
+  const navigation = useAppNavigation();
+  return (
+    <Touchable onPress={() => navigation.push('JournalEntry', { entryId: entry.id })}>
+      <Card>
+        <Column $gap={8}>
+          <DividedRows>
+            <EntryHeading rows={entry.rows} />
+            {entry.rows.map(row => (
+              <PostingRow key={row.id} posting={row} />
+            ))}
+          </DividedRows>
+        </Column>
+      </Card>
+    </Touchable>
+  );
+}

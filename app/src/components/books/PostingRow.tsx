@@ -1,0 +1,44 @@
+import type { Posting } from '@treuva/domain/books/postings';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Amount, Fill, Row, Text } from '../common';
+import { useAccountLabel } from './useAccountName';
+
+const SideLabel = styled.View`
+  min-width: 38px;
+`;
+
+function PostingSide({ label, accountLabel }: { label: string; accountLabel: string }) {
+  return (
+    <Row $gap={4} $align="flex-start">
+      <SideLabel>
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+      </SideLabel>
+      <Fill>
+        <Text variant="caption">{accountLabel}</Text>
+      </Fill>
+    </Row>
+  );
+}
+
+export function PostingRow({ posting }: { posting: Posting }) {
+  const { t } = useTranslation();
+  const getAccountLabel = useAccountLabel();
+  return (
+    <Row>
+      <Fill $gap={2}>
+        <PostingSide
+          label={t('books.debit')}
+          accountLabel={getAccountLabel(posting.debitAccount)}
+        />
+        <PostingSide
+          label={t('books.credit')}
+          accountLabel={getAccountLabel(posting.creditAccount)}
+        />
+      </Fill>
+      <Amount value={posting.amount} variant="label" showsCurrency={false} />
+    </Row>
+  );
+}
