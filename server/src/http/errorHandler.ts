@@ -3,6 +3,7 @@ import type { ErrorRequestHandler, Request } from 'express';
 import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK_DETECTED = '40P01';
 
 function toApiError(error: unknown, request: Request): ApiError {
   if (error instanceof ApiError) return error;
@@ -11,6 +12,11 @@ function toApiError(error: unknown, request: Request): ApiError {
   // Foreign keys include the company, so another company's id in a body fails like an unknown one.
   if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {
     return new ApiError(request.method === 'DELETE' ? 'concurrent_change' : 'not_found');
+  }
+  // Possible when a record is deleted while another request starts to reference it.
+  if (error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED) {
+    request.log.warn({ error }, 'transaction rolled back');
+    return new ApiError('concurrent_change');
   }
   request.log.error({ error }, 'request failed');
   return new ApiError('internal_error');

@@ -1,6 +1,30 @@
+import type { Input, Output } from '@treuva/domain/contract/endpoints';
 import type { Item } from '@treuva/domain/contract/items';
+import { createNotFoundError } from '@treuva/domain/errors/apiError';
+import { foldText } from '@treuva/domain/foldText';
+import { uuidSchema } from '@treuva/domain/schemas/primitives';
+import { createTextSchema } from '@treuva/domain/schemas/text';
 import type { CompanyContext } from '../context';
+import { fetchPage } from '../db/pagination';
 import type { ItemRow } from './tables';
+
+export const MAX_SORT_NAME_LENGTH = 100;
+
+const BY_NAME = {
+  direction: 'asc',
+  keys: [
+    {
+      column: 'sortName',
+      property: 'sortName',
+      schema: createTextSchema(2 * MAX_SORT_NAME_LENGTH),
+    },
+    { column: 'id', property: 'id', schema: uuidSchema },
+  ],
+} as const;
+
+function selectItems({ db, companyId }: CompanyContext) {
+  return db.selectFrom('items').selectAll().where('companyId', '=', companyId);
+}
 
 async function loadItemDetails(
   { db, companyId }: CompanyContext,
@@ -23,7 +47,7 @@ async function loadItemDetails(
     .orderBy('position')
     .execute();
 
-  return rows.map(row => {
+  return rows.map(({ sortName, searchText, ...row }) => {
     const getFileIds = (usage: 'image' | 'attachment') =>
       files.filter(file => file.itemId === row.id && file.usage === usage).map(file => file.fileId);
     return {
@@ -38,11 +62,26 @@ async function loadItemDetails(
 /** Ids that are unknown or belong to another company are left out of the result. */
 export async function findItemsByIds(context: CompanyContext, ids: string[]): Promise<Item[]> {
   if (ids.length === 0) return [];
-  const rows = await context.db
-    .selectFrom('items')
-    .selectAll()
-    .where('companyId', '=', context.companyId)
-    .where('id', 'in', ids)
-    .execute();
-  return loadItemDetails(context, rows);
+  return loadItemDetails(context, await selectItems(context).where('id', 'in', ids).execute());
+}
+
+export async function getItem(context: CompanyContext, { id }: { id: string }): Promise<Item> {
+  const [item] = await findItemsByIds(context, [id]);
+  if (!item) throw createNotFoundError();
+  return item;
+}
+
+export async function listItems(
+  context: CompanyContext,
+  input: Input<'listItems'>,
+): Promise<Output<'listItems'>> {
+  let query = selectItems(context).where('archived', '=', input.archived ?? false);
+  if (input.type) query = query.where('type', '=', input.type);
+  for (const word of foldText(input.q ?? '')
+    .split(' ')
+    .filter(Boolean)) {
+    query = query.where(eb => eb(eb.fn('strpos', ['searchText', eb.val(word)]), '>', 0));
+  }
+  const page = await fetchPage(query, BY_NAME, input);
+  return { ...page, items: await loadItemDetails(context, page.items) };
 }

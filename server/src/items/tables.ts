@@ -1,6 +1,10 @@
 import type { Item, ItemVariant } from '@treuva/domain/contract/items';
 
-export type ItemRow = Omit<Item, 'variants' | 'imageFileIds' | 'attachmentFileIds'>;
+export type ItemRow = Omit<Item, 'variants' | 'imageFileIds' | 'attachmentFileIds'> & {
+  /** Both are folded with foldText(). */
+  sortName: string;
+  searchText: string;
+};
 
 export interface ItemTables {
   items: ItemRow;

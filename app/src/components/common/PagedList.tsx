@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import type { Page } from '@treuva/domain/contract/pagination';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -8,7 +9,9 @@ import { Button } from './Button';
 import { Divider } from './Layout';
 import { QueryFallback, type QueryResult } from './QueryView';
 
-type Pages<Item> = { pages: { items: Item[] }[] };
+interface Pages<Item> {
+  pages: Page<Item>[];
+}
 
 /** The result of a hook made with defineList(). */
 export interface ListQueryResult<Item> extends QueryResult<Pages<Item>> {

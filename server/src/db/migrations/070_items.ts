@@ -13,8 +13,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       discount_pct numeric not null,
       vat_rate text not null,
       archived boolean not null,
+      sort_name text not null,
+      search_text text not null,
       primary key (id, company_id)
     );
+    create index on items (company_id, archived, sort_name, id);
 
     create table item_variants (
       id uuid not null,

@@ -1,0 +1,32 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/routes';
+import { useGetFileInfoQuery } from '../../services/files';
+import { Fill, IconButton, ListRow, Row } from '../common';
+import { FileThumbnail } from '../files/FileThumbnail';
+
+export function ItemFileRow({ fileId, onRemove }: { fileId: string; onRemove?: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const title = useGetFileInfoQuery({ id: fileId }).currentData?.fileName ?? t('items.file');
+  return (
+    <Row $gap={0}>
+      <Fill>
+        <ListRow
+          title={title}
+          leading={<FileThumbnail fileId={fileId} />}
+          trailing={onRemove ? null : undefined}
+          onPress={() => navigation.navigate('FileViewer', { fileId, title })}
+        />
+      </Fill>
+      {onRemove && (
+        <IconButton
+          icon={X}
+          label={t('items.removeNamed', { name: title })}
+          color="secondary"
+          onPress={onRemove}
+        />
+      )}
+    </Row>
+  );
+}

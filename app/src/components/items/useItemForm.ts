@@ -1,0 +1,21 @@
+import type { Input } from '@treuva/domain/contract/endpoints';
+import { ITEM_DEFAULTS, itemSchema, type Item } from '@treuva/domain/contract/items';
+import { useSchemaForm } from '../form';
+
+export type ItemValues = Required<Input<'createItem'>>;
+
+const NEW_ITEM_VALUES: ItemValues = {
+  ...ITEM_DEFAULTS,
+  name: '',
+  unitPriceChf: '',
+  imageFileIds: [],
+  attachmentFileIds: [],
+  variants: [],
+};
+
+export function useItemForm(item?: Item) {
+  const defaultValues: ItemValues = item ?? NEW_ITEM_VALUES;
+  return useSchemaForm(itemSchema, defaultValues);
+}
+
+export type ItemFormControl = ReturnType<typeof useItemForm>['control'];

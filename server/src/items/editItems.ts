@@ -1,0 +1,143 @@
+import type { Input } from '@treuva/domain/contract/endpoints';
+import { ITEM_DEFAULTS, type Item, type ItemVariant } from '@treuva/domain/contract/items';
+import { ApiError, createValidationError } from '@treuva/domain/errors/apiError';
+import { foldText } from '@treuva/domain/foldText';
+import { lockCompany } from '../company/queries';
+import { assertPermission, type WriteContext } from '../context';
+import { insertRows } from '../db/insertRows';
+import { getItem, MAX_SORT_NAME_LENGTH } from './queries';
+import type { ItemRow } from './tables';
+
+type VariantInput = NonNullable<Input<'createItem'>['variants']>[number];
+
+function completeVariants(
+  itemId: string,
+  inputs: VariantInput[],
+  storedVariants: ItemVariant[],
+): ItemVariant[] {
+  const givenIds = inputs.flatMap(input => input.id ?? []);
+  const unknownId = givenIds.find(id => !storedVariants.some(variant => variant.id === id));
+  if (unknownId) throw new ApiError('item_not_found', { id: unknownId });
+  if (new Set(givenIds).size < givenIds.length)
+    throw createValidationError({ variants: 'invalid' });
+
+  return inputs.map(({ id = crypto.randomUUID(), name, sku = null, priceOverrideChf = null }) => ({
+    id,
+    itemId,
+    name,
+    sku,
+    priceOverrideChf,
+  }));
+}
+
+function toItemRow({ variants, imageFileIds, attachmentFileIds, ...columns }: Item): ItemRow {
+  const variantTexts = variants.flatMap(variant => [variant.name, variant.sku]);
+  return {
+    ...columns,
+    sortName: Array.from(foldText(columns.name)).slice(0, MAX_SORT_NAME_LENGTH).join(''),
+    searchText: foldText([columns.name, columns.description, ...variantTexts].join(' ')),
+  };
+}
+
+/** Updates kept variants in place, because invoice lines reference them. */
+async function saveVariants({ db, companyId }: WriteContext, { id: itemId, variants }: Item) {
+  const keptIds = variants.map(variant => variant.id);
+  await db
+    .deleteFrom('itemVariants')
+    .where(eb => eb.and({ companyId, itemId }))
+    .where(eb => eb.not(eb('id', '=', eb.fn.any(eb.val(keptIds)))))
+    .execute();
+  if (variants.length === 0) return;
+  await db
+    .insertInto('itemVariants')
+    .values(variants.map((variant, position) => ({ ...variant, companyId, position })))
+    .onConflict(conflict =>
+      conflict.columns(['id', 'companyId']).doUpdateSet(({ ref }) => ({
+        name: ref('excluded.name'),
+        sku: ref('excluded.sku'),
+        priceOverrideChf: ref('excluded.priceOverrideChf'),
+        position: ref('excluded.position'),
+      })),
+    )
+    .execute();
+}
+
+async function saveFileLinks({ db, companyId }: WriteContext, item: Item) {
+  const owner = { companyId, itemId: item.id };
+  const toLinks = (usage: 'image' | 'attachment', fileIds: string[]) =>
+    fileIds.map((fileId, position) => ({ ...owner, usage, position, fileId }));
+  await db
+    .deleteFrom('itemFiles')
+    .where(eb => eb.and(owner))
+    .execute();
+  await insertRows(db, 'itemFiles', [
+    ...toLinks('image', item.imageFileIds),
+    ...toLinks('attachment', item.attachmentFileIds),
+  ]);
+}
+
+export async function createItem(
+  context: WriteContext,
+  { variants = [], ...fields }: Input<'createItem'>,
+): Promise<Item> {
+  const id = crypto.randomUUID();
+  const item: Item = {
+    id,
+    companyId: context.companyId,
+    ...ITEM_DEFAULTS,
+    imageFileIds: [],
+    attachmentFileIds: [],
+    ...fields,
+    variants: completeVariants(id, variants, []),
+  };
+  await context.db.insertInto('items').values(toItemRow(item)).execute();
+  await saveVariants(context, item);
+  await saveFileLinks(context, item);
+  return item;
+}
+
+export async function updateItem(
+  context: WriteContext,
+  { id, variants, ...fields }: Input<'updateItem'>,
+): Promise<Item> {
+  await lockCompany(context);
+  const stored = await getItem(context, { id });
+  const item: Item = {
+    ...stored,
+    ...fields,
+    variants: variants ? completeVariants(id, variants, stored.variants) : stored.variants,
+  };
+  if (item.archived !== stored.archived) assertPermission(context.role, 'items.delete');
+
+  await context.db
+    .updateTable('items')
+    .set(toItemRow(item))
+    .where(eb => eb.and({ companyId: context.companyId, id }))
+    .execute();
+  await saveVariants(context, item);
+  await saveFileLinks(context, item);
+  return item;
+}
+
+/** Draft lines keep their copied values and lose only the link to the item. */
+export async function deleteItem(context: WriteContext, { id }: { id: string }): Promise<void> {
+  const { db, companyId } = context;
+  // Sending takes the same lock, so no draft with this item can be issued after the check.
+  await lockCompany(context);
+  await getItem(context, { id });
+  const issuedLine = await db
+    .selectFrom('invoiceLines')
+    .innerJoin('invoices', join =>
+      join.onRef('invoices.id', '=', 'invoiceId').on('invoices.companyId', '=', companyId),
+    )
+    .select('invoiceId')
+    .where('itemId', '=', id)
+    .where('invoices.status', '!=', 'draft')
+    .limit(1)
+    .executeTakeFirst();
+  if (issuedLine) throw new ApiError('item_in_use');
+  await db
+    .deleteFrom('items')
+    .where(eb => eb.and({ companyId, id }))
+    .execute();
+}
