@@ -1,6 +1,6 @@
 import type { CalendarDate, Timestamp } from '../dates';
 import { ApiError } from '../errors/apiError';
-import type { Posting, SourceType } from './postings';
+import { reversePosting, type Posting, type SourceType } from './postings';
 
 /** A stored posting. The rows of one entry share `entryId`, `entryNo`, date, source and note. */
 export interface JournalRow extends Posting {
@@ -27,4 +27,10 @@ export interface JournalRow extends Posting {
 
 export function assertPeriodOpen(lockDate: CalendarDate | null, date: CalendarDate): void {
   if (lockDate !== null && date <= lockDate) throw new ApiError('period_locked', { lockDate });
+}
+
+export function createReversalPostings(
+  rows: readonly (Posting & { id: string })[],
+): (Posting & { reversesRowId: string })[] {
+  return rows.map(row => ({ ...reversePosting(row), reversesRowId: row.id }));
 }

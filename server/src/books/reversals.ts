@@ -1,7 +1,5 @@
 import type { JournalRow } from '@treuva/domain/books/journal';
-import { reversePosting } from '@treuva/domain/books/postings';
 import type { CompanyContext } from '../context';
-import type { NewEntry } from './ledger';
 
 type RowFilter = { invoiceId: string } | { sourceId: string } | { entryId: string };
 
@@ -27,8 +25,4 @@ export function findEffectiveRows(
     )
     .orderBy('sequence')
     .execute();
-}
-
-export function createReversalPostings(rows: readonly JournalRow[]): NewEntry['postings'] {
-  return rows.map(row => ({ ...reversePosting(row), reversesRowId: row.id }));
 }
