@@ -1,0 +1,44 @@
+import { ApiError } from '@treuva/domain/errors/apiError';
+import type { DocumentReading } from '@treuva/domain/receipts/suggestion';
+import workerpool from 'workerpool';
+import type { FileContent } from '../files/imageDecoding';
+import type { OcrPool } from './ocrPool';
+import type { PageReading } from './readPage';
+
+function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  const isTimeout = error instanceof workerpool.Promise.TimeoutError;
+  const apiError = new ApiError(isTimeout ? 'reading_timeout' : 'reading_failed');
+  apiError.cause = error;
+  return apiError;
+}
+
+function joinPages(texts: string[]): string {
+  return texts.filter(Boolean).join('\n\n');
+}
+
+/**
+ * Reads the text and the Swiss QR codes of a picture or PDF, or throws an ApiError. A page is
+ * queued only when the previous one is done, so the pages of concurrent documents interleave.
+ */
+export async function readDocument(
+  ocrPool: OcrPool,
+  { bytes, mimeType }: FileContent,
+): Promise<DocumentReading> {
+  const pages: PageReading[] = [];
+  let pageCount = 1;
+  try {
+    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+      const page = await ocrPool.run('readPage', { bytes, mimeType, pageIndex });
+      pageCount = page.pageCount;
+      pages.push(page);
+    }
+  } catch (error) {
+    throw toApiError(error);
+  }
+  return {
+    text: joinPages(pages.map(page => page.text)),
+    alternativeText: joinPages(pages.map(page => page.alternativeText)),
+    qrPayloads: [...new Set(pages.flatMap(page => page.qrPayloads))],
+  };
+}
