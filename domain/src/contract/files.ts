@@ -1,4 +1,5 @@
-import { createIntegerSchema, emptyInputSchema, idInputSchema } from '../schemas/primitives';
+import { boolean, object } from 'yup';
+import { createIntegerSchema, idInputSchema } from '../schemas/primitives';
 import { declareJson, FILE_OUTPUT, type Endpoints } from './endpoint';
 
 export const MAX_FILE_MEGABYTES = 25;
@@ -37,7 +38,10 @@ export const fileEndpoints = {
     path: '/files',
     access: 'documents.write',
     summary: 'Store a PDF, JPEG, PNG or HEIC file.',
-    input: emptyInputSchema,
+    input: object({
+      /** Rejects with `duplicate_file` if a document has identical content. */
+      rejectDuplicate: boolean(),
+    }),
     upload: { maxMegabytes: MAX_FILE_MEGABYTES },
     output: declareJson<FileInfo>(),
   },

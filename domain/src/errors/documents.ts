@@ -3,7 +3,7 @@ import type { ErrorDefinitions } from './definitions';
 export const documentErrors = {
   file_damaged: [409, 'The file is damaged and cannot be opened.'],
   file_password_protected: [409, 'The PDF is password-protected.'],
-  file_in_use: [409, 'The file belongs to a record and cannot be deleted.'],
+  duplicate_file: [409, 'Document {{documentId}} has identical content.'],
   reading_timeout: [409, 'Reading the document took too long.'],
   reading_failed: [409, 'The document could not be read.'],
   document_retained: [

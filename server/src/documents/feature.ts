@@ -1,7 +1,42 @@
 import { documentEndpoints } from '@treuva/domain/contract/documents';
+import { folderEndpoints } from '@treuva/domain/contract/folders';
 import type { Feature } from '../features';
+import { createFolder, deleteFolder, updateFolder } from '../folders/editFolders';
+import { getFolder, listFolders } from '../folders/queries';
 import { bindRoutes } from '../http/route';
+import {
+  createDocument,
+  deleteDocument,
+  retryDocumentReading,
+  updateDocument,
+} from './editDocuments';
+import { listDocuments } from './listDocuments';
+import { getDocument } from './queries';
+import { failAbandonedReadingsJob, readDocumentJob } from './readingJob';
+import { getDocumentSummary } from './summary';
+import { attachVoucherToEntry, detachVoucher, dismissDocumentBooking } from './vouchers';
 
 export const documentFeature: Feature = {
-  routes: bindRoutes(documentEndpoints, {}),
+  routes: [
+    ...bindRoutes(documentEndpoints, {
+      listDocuments,
+      getDocumentSummary,
+      createDocument,
+      getDocument,
+      updateDocument,
+      deleteDocument,
+      retryDocumentReading,
+      dismissDocumentBooking,
+      attachVoucher: attachVoucherToEntry,
+      detachVoucher,
+    }),
+    ...bindRoutes(folderEndpoints, {
+      listFolders,
+      createFolder,
+      getFolder,
+      updateFolder,
+      deleteFolder,
+    }),
+  ],
+  jobs: [readDocumentJob, failAbandonedReadingsJob],
 };

@@ -1,6 +1,7 @@
 import { fileEndpoints } from '@treuva/domain/contract/files';
 import type { Feature } from '../features';
 import { bindRoutes } from '../http/route';
+import { removeFileBytesJob } from './deleteFiles';
 import { getFilePages, getFileThumbnail } from './previews';
 import { downloadFile, getFileInfo, uploadFile } from './transfers';
 
@@ -12,4 +13,5 @@ export const fileFeature: Feature = {
     getFileThumbnail,
     getFilePages,
   }),
+  jobs: [removeFileBytesJob],
 };

@@ -8,6 +8,7 @@ export interface FileStore {
   /** Resolves once the bytes are durable. A reader never sees a partial file. */
   write(key: string, bytes: Uint8Array): Promise<void>;
   read(key: string): Promise<Buffer>;
+  readIfExists(key: string): Promise<Buffer | null>;
   createReadStream(key: string): Readable;
   /** Removes `key` and everything below it. A missing key is not an error. */
   remove(key: string): Promise<void>;
@@ -30,6 +31,11 @@ export function createDiskFileStore(rootDirectory: string): FileStore {
       await syncDirectory(path.dirname(filePath));
     },
     read: key => fs.readFile(resolvePath(key)),
+    readIfExists: key =>
+      fs.readFile(resolvePath(key)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return null;
+        throw error;
+      }),
     createReadStream: key => createReadStream(resolvePath(key)),
     remove: key => fs.rm(resolvePath(key), { force: true, recursive: true }),
   };

@@ -9,8 +9,15 @@ export interface NewFile {
   bytes: Buffer;
 }
 
-export function getFileKey(file: Pick<StoredFile, 'companyId' | 'id'>): string {
+export type FileReference = Pick<StoredFile, 'companyId' | 'id'>;
+
+export function getFileKey(file: FileReference): string {
   return `${file.companyId}/originals/${file.id}`;
+}
+
+/** The common prefix of the file's cached previews. */
+export function getPreviewsKey(file: FileReference): string {
+  return `${file.companyId}/previews/${file.id}`;
 }
 
 /** Call inside a transaction, so that a failed write leaves no row. */

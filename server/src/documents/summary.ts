@@ -1,0 +1,35 @@
+import type { DocumentSummary } from '@treuva/domain/contract/documents';
+import { sql } from 'kysely';
+import type { CompanyContext } from '../context';
+import { selectDocuments, type DocumentQuery } from './queries';
+
+const MAX_LISTED_TAGS = 500;
+
+async function countDocuments(documents: DocumentQuery): Promise<number> {
+  const { count } = await documents
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export function countDocumentsAwaitingBooking(context: CompanyContext): Promise<number> {
+  return countDocuments(selectDocuments(context).where('awaitsBooking', '=', true));
+}
+
+async function listTags({ db, companyId }: CompanyContext): Promise<string[]> {
+  const { rows } = await sql<{ tag: string }>`
+    select tag from documents, unnest(tags) as tag
+    where company_id = ${companyId} and tags <> '{}'
+    group by tag order by count(*) desc, tag limit ${MAX_LISTED_TAGS}
+  `.execute(db);
+  return rows.map(({ tag }) => tag);
+}
+
+export async function getDocumentSummary(context: CompanyContext): Promise<DocumentSummary> {
+  const [issuedCount, awaitingBookingCount, tags] = await Promise.all([
+    countDocuments(selectDocuments(context).where('origin', '=', 'issued')),
+    countDocumentsAwaitingBooking(context),
+    listTags(context),
+  ]);
+  return { issuedCount, awaitingBookingCount, tags };
+}
