@@ -1,7 +1,6 @@
 import workerpool from 'workerpool';
 import { bankTasks } from '../bank/tasks';
 import { contactImportTasks } from '../contactImport/tasks';
-import { contactTasks } from '../contacts/tasks';
 import { deliveryTasks } from '../deliveries/tasks';
 import { fileTasks } from '../files/tasks';
 import { reportTasks } from '../reports/tasks';
@@ -10,7 +9,6 @@ import { vatTasks } from '../vat/tasks';
 export const computeTasks = {
   ...bankTasks,
   ...contactImportTasks,
-  ...contactTasks,
   ...deliveryTasks,
   ...fileTasks,
   ...reportTasks,

@@ -29,17 +29,24 @@ export interface EnqueueOptions {
   queueName?: string | null;
 }
 
+/** Returns the SQL expression that queues `job`, for use inside another statement. */
+export function buildEnqueueCall<Payload>(
+  job: Job<Payload>,
+  payload: Payload,
+  { priority = 0, queueName = null }: EnqueueOptions = {},
+) {
+  return sql`graphile_worker.add_job(
+    ${job.name}, ${JSON.stringify(payload)}::json,
+    max_attempts => ${job.maxAttempts}, priority => ${priority}, queue_name => ${queueName}
+  )`;
+}
+
 /** Inside a transaction, the job exists only if that commits. */
 export async function enqueueJob<Payload>(
   db: Db,
   job: Job<Payload>,
   payload: Payload,
-  { priority = 0, queueName = null }: EnqueueOptions = {},
+  options?: EnqueueOptions,
 ): Promise<void> {
-  await sql`
-    select 1 from graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json,
-      max_attempts => ${job.maxAttempts}, priority => ${priority}, queue_name => ${queueName}
-    )
-  `.execute(db);
+  await sql`select 1 from ${buildEnqueueCall(job, payload, options)}`.execute(db);
 }

@@ -10,7 +10,8 @@ interface FilterChipProps {
   count?: number;
   /** Shown after the label, such as a chevron on a chip that opens a sheet. */
   icon?: LucideIcon;
-  isSelected: boolean;
+  /** Leave it out for a chip that only opens a sheet. */
+  isSelected?: boolean;
   onPress: () => void;
 }
 
@@ -32,8 +33,12 @@ export function FilterChip({ label, count, icon: Icon, isSelected, onPress }: Fi
   const color = isSelected ? 'onBrand' : 'neutral';
   const iconColor = getTextColor(useTheme(), color);
   return (
-    <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress}>
-      <Pill $isSelected={isSelected}>
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={onPress}
+    >
+      <Pill $isSelected={isSelected ?? false}>
         <Text variant="label" color={color} numberOfLines={1}>
           {label}
         </Text>
