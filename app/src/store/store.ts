@@ -9,32 +9,48 @@ import {
 } from '@reduxjs/toolkit';
 import type { Environment } from '../environment';
 import { baseService } from '../services/baseService';
+import { addDraftListeners } from './draftQueue/draftListeners';
+import { createDraftQueue, type DraftQueue } from './draftQueue/draftQueue';
 import { createOfflineCache } from './offlineCache';
 import { addSessionListeners } from './sessionListeners';
 import { connectivitySlice } from './slices/connectivity';
+import { documentUploadsSlice } from './slices/documentUploads';
+import { draftsSlice } from './slices/drafts';
 import { sessionSlice } from './slices/session';
 import type { ThunkExtra } from './thunkExtra';
 
-const reducer = combineSlices(sessionSlice, connectivitySlice, baseService);
+const reducer = combineSlices(
+  sessionSlice,
+  connectivitySlice,
+  draftsSlice,
+  documentUploadsSlice,
+  baseService,
+);
+
+interface StoreExtra extends ThunkExtra {
+  draftQueue: DraftQueue;
+}
 
 export type RootState = ReturnType<typeof reducer>;
-export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, StoreExtra, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<
   Promise<Result>,
   RootState,
-  ThunkExtra,
+  StoreExtra,
   UnknownAction
 >;
-export type StartListening = TypedStartListening<RootState, AppDispatch, ThunkExtra>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, StoreExtra>;
 
 export function createAppStore(environment: Environment) {
-  const extra: ThunkExtra = {
+  const extra: StoreExtra = {
     ...environment,
     offlineCache: createOfflineCache(environment.device.storage),
     unansweredWrites: new Map(),
+    draftQueue: createDraftQueue(environment.device.storage),
   };
-  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });
+  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreExtra>({ extra });
   addSessionListeners(listeners.startListening);
+  addDraftListeners(listeners.startListening);
 
   return configureStore({
     reducer,

@@ -1,0 +1,70 @@
+import { isAddressComplete } from '@treuva/domain/address';
+import type { Company } from '@treuva/domain/contract/company';
+import type { Contact } from '@treuva/domain/contract/contacts';
+import type { DeliveryMethod } from '@treuva/domain/contract/invoices';
+import { addDays, formatDate } from '@treuva/domain/dates';
+import { LANGUAGE_NAMES } from '@treuva/domain/languages';
+import Send from 'lucide-react-native/icons/send';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../hooks/useToday';
+import { Amount, Button, Card, Column, DetailRow, Notice, Sheet, Text } from '../../common';
+import { useDraftTotals } from '../useDraftTotals';
+import type { SendableDraft } from './sendableDraft';
+
+interface SendSheetProps {
+  draft: SendableDraft;
+  company: Company;
+  contact: Contact;
+  /** Receives null if the user closes the sheet. */
+  onAnswer: (delivery: DeliveryMethod | null) => void;
+}
+
+export function SendSheet({ draft, company, contact, onAnswer }: SendSheetProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { totals } = useDraftTotals(company, draft);
+  const dueDate = addDays(draft.issueDate ?? today, contact.paymentTermDays);
+
+  const footer = (
+    <>
+      {contact.email ? (
+        <Button
+          label={t('invoiceEditor.send.byEmail')}
+          icon={Send}
+          onPress={() => onAnswer('email')}
+        />
+      ) : null}
+      <Button
+        label={t('invoiceEditor.send.byShare')}
+        icon={Share2}
+        variant={contact.email ? 'secondary' : 'primary'}
+        onPress={() => onAnswer('share')}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t('invoiceEditor.send.title')} footer={footer} onClose={() => onAnswer(null)}>
+      <Card $tone="brand">
+        <Column $gap={2}>
+          <Text variant="strong">{contact.name}</Text>
+          <Amount value={totals.total} variant="figure" color="brand" />
+        </Column>
+      </Card>
+      <Column $gap={8}>
+        <DetailRow label={t('invoiceEditor.send.email')}>{contact.email}</DetailRow>
+        <DetailRow label={t('invoiceEditor.send.dueDate')}>{formatDate(dueDate)}</DetailRow>
+        <DetailRow label={t('invoiceEditor.send.language')}>
+          {LANGUAGE_NAMES[contact.language]}
+        </DetailRow>
+      </Column>
+      {!contact.email && <Notice tone="attention" message={t('invoiceEditor.send.noEmail')} />}
+      {!isAddressComplete(contact.address) && (
+        <Notice tone="attention" message={t('invoiceEditor.send.addressIncomplete')} />
+      )}
+      <Text variant="caption" color="secondary">
+        {t('invoiceEditor.send.consequence')}
+      </Text>
+    </Sheet>
+  );
+}
