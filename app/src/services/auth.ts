@@ -5,7 +5,14 @@ export const authService = baseService.injectEndpoints({
     requestCode: defineMutation(build, 'requestCode'),
     verifyCode: defineMutation(build, 'verifyCode'),
     getProfile: defineTransientQuery(build, 'getProfile'),
+    updateProfile: defineMutation(build, 'updateProfile'),
+    signOutEverywhere: defineMutation(build, 'signOutEverywhere', { changesRecords: false }),
   }),
 });
 
-export const { useRequestCodeMutation, useVerifyCodeMutation } = authService;
+export const {
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useUpdateProfileMutation,
+  useSignOutEverywhereMutation,
+} = authService;

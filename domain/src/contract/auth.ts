@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import type { Timestamp } from '../dates';
+import type { CalendarDate, Timestamp } from '../dates';
 import type { Language } from '../languages';
 import { emptyInputSchema, languageSchema } from '../schemas/primitives';
 import { createRequiredTextSchema, emailSchema } from '../schemas/text';
@@ -25,14 +25,26 @@ export interface OwnMembership extends Membership {
   companyName: string;
 }
 
+export interface ExpiredInvite {
+  id: string;
+  companyName: string;
+  expiryDate: CalendarDate;
+}
+
 export interface Profile {
   user: User;
   /** Active memberships only. */
   memberships: OwnMembership[];
+  expiredInvites: ExpiredInvite[];
 }
 
 export const codeRequestSchema = object({
   email: emailSchema.required('required'),
+  language: languageSchema,
+});
+
+export const profileSchema = object({
+  displayName: createRequiredTextSchema(100),
   language: languageSchema,
 });
 
@@ -69,12 +81,28 @@ export const authEndpoints = {
     input: emptyInputSchema,
     output: EMPTY_OUTPUT,
   },
+  signOutEverywhere: {
+    method: 'POST',
+    path: '/auth/sign-out-everywhere',
+    access: 'user',
+    summary: 'Revoke every session of the user, this one included.',
+    input: emptyInputSchema,
+    output: EMPTY_OUTPUT,
+  },
   getProfile: {
     method: 'GET',
     path: '/me',
     access: 'user',
-    summary: 'Read the user and their memberships.',
+    summary: 'Accept pending invites, then read the user and their memberships.',
     input: emptyInputSchema,
     output: declareJson<Profile>(),
+  },
+  updateProfile: {
+    method: 'PATCH',
+    path: '/me',
+    access: 'user',
+    summary: 'Change the user’s name or language.',
+    input: profileSchema.partial(),
+    output: declareJson<User>(),
   },
 } satisfies Endpoints;

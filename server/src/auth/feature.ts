@@ -1,9 +1,9 @@
 import { authEndpoints } from '@treuva/domain/contract/auth';
 import type { Feature } from '../features';
 import { bindRoutes } from '../http/route';
-import { refreshSession, signOut } from './sessions';
+import { getProfile, updateProfile } from './profile';
+import { refreshSession, signOut, signOutEverywhere } from './sessions';
 import { requestCode, verifyCode } from './signInCodes';
-import { getProfile } from './users';
 
 export const authFeature: Feature = {
   routes: bindRoutes(authEndpoints, {
@@ -11,6 +11,8 @@ export const authFeature: Feature = {
     verifyCode,
     refreshSession,
     signOut,
+    signOutEverywhere,
     getProfile,
+    updateProfile,
   }),
 };

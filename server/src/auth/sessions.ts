@@ -105,3 +105,7 @@ export async function findSession(
 export async function signOut({ db, sessionId }: UserContext): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
+
+export async function signOutEverywhere({ db, user }: UserContext): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+}

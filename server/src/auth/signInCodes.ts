@@ -6,6 +6,7 @@ import { addSeconds } from '@treuva/domain/dates';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { DEFAULT_LANGUAGE } from '@treuva/domain/languages';
 import { runInTransaction, type PublicContext } from '../context';
+import { acceptInvites } from '../team/acceptInvites';
 import { createSession } from './sessions';
 import { createSignInMail } from './signInMail';
 import { findOrCreateUser } from './users';
@@ -76,6 +77,7 @@ export async function verifyCode(
       .returning('email')
       .executeTakeFirstOrThrow(createInvalidCodeError);
     const user = await findOrCreateUser(transaction, email, language);
+    await acceptInvites({ ...transaction, user });
     return { ...(await createSession(transaction, user.id)), user };
   });
 }

@@ -1,6 +1,6 @@
-import type { Profile, User } from '@treuva/domain/contract/auth';
+import type { User } from '@treuva/domain/contract/auth';
 import { DEFAULT_LANGUAGE, type Language } from '@treuva/domain/languages';
-import type { BaseContext, UserContext } from '../context';
+import type { BaseContext } from '../context';
 
 /** Turns `anna.meier@example.ch` into `Anna Meier`. The user can change it in their profile. */
 function deriveDisplayName(email: string): string {
@@ -26,17 +26,4 @@ export function findOrCreateUser(
       .returningAll()
       .executeTakeFirstOrThrow()
   );
-}
-
-export async function getProfile({ db, user }: UserContext): Promise<Profile> {
-  const memberships = await db
-    .selectFrom('memberships')
-    .innerJoin('companies', 'companies.id', 'memberships.companyId')
-    .selectAll('memberships')
-    .select('companies.legalName as companyName')
-    .where('userId', '=', user.id)
-    .where('status', '=', 'active')
-    .orderBy('companies.legalName')
-    .execute();
-  return { user, memberships };
 }

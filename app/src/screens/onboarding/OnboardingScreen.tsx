@@ -21,6 +21,7 @@ import {
 } from '../../components/company/companyForm';
 import { createSubmitAction } from '../../components/form';
 import { RegisterLookup } from '../../components/register/RegisterLookup';
+import { ExpiredInviteNotices } from '../../components/team/ExpiredInviteNotices';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAppNavigation } from '../../navigation/routes';
@@ -94,6 +95,7 @@ export function OnboardingScreen() {
 
   return (
     <ScreenFrame key={step} header={header} footer={footerButtons[step]}>
+      {isFirstCompany && step === 'search' && <ExpiredInviteNotices />}
       <ProgressBar fraction={(stepIndex + 1) / STEPS.length} label={progressLabel} />
       <Row $justify="space-between">
         <Text role="heading" variant="heading">
