@@ -1,10 +1,12 @@
 import { array, boolean, object, type InferType } from 'yup';
+import type { ActivityDetails, ActivityType } from '../activity';
 import type { CalendarDate, Timestamp } from '../dates';
 import { INVOICE_STATUSES, type InvoiceStatus } from '../invoices/status';
 import type { InvoiceTotals, LineAmounts } from '../invoices/totals';
 import type { Money } from '../money';
 import {
   percentageSchema,
+  positiveMoneySchema,
   quantitySchema,
   unitPriceSchema,
   vatRateSchema,
@@ -17,9 +19,19 @@ import {
   idInputSchema,
   uuidSchema,
 } from '../schemas/primitives';
-import { createNullableTextSchema, createTextSchema } from '../schemas/text';
+import {
+  createNullableTextSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  transformString,
+} from '../schemas/text';
+import { isCreditorReference, isQrReference, normalizeReference } from '../swiss/reference';
+import { VAT_RATES } from '../vatRates';
+import type { Delivery } from './deliveries';
 import { declareJson, EMPTY_OUTPUT, type Endpoints } from './endpoint';
 import { pageFields, type Page } from './pagination';
+import type { Payment } from './payments';
+import type { Reminder } from './reminders';
 
 export const MAX_INVOICE_LINES = 500;
 
@@ -27,7 +39,12 @@ export const DELIVERY_METHODS = ['email', 'share'] as const;
 export type DeliveryMethod = (typeof DELIVERY_METHODS)[number];
 
 /** `open` matches every invoice with an open amount. */
-export const INVOICE_FILTERS = [...INVOICE_STATUSES, 'open'] as const;
+export const INVOICE_FILTERS = [
+  ...INVOICE_STATUSES,
+  'open',
+  'ready_to_send',
+  'delivery_failed',
+] as const;
 export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
 
 export interface InvoiceLineValues extends LineAmounts {
@@ -52,6 +69,7 @@ export interface InvoiceHeader extends Omit<InvoiceTotals, 'vatByRate'> {
   companyId: string;
   number: string | null;
   contactId: string;
+  /** The contact's current name on a draft, and the name at sending afterwards. */
   contactName: string;
   status: InvoiceStatus;
   /** On a draft, null means the day of sending. */
@@ -63,12 +81,25 @@ export interface InvoiceHeader extends Omit<InvoiceTotals, 'vatByRate'> {
   writtenOffAmount: Money;
   openAmount: Money;
   reminderLevel: number;
+  lastReminderDate: CalendarDate | null;
   reference: string | null;
   pdfFileId: string | null;
   readyToSend: boolean;
+  /** A draft that holds offline edits whose original had changed meanwhile. */
+  isConflictCopy: boolean;
+  /** Issued in a former system. It has no lines and no PDF. */
+  isCarriedOver: boolean;
   version: number;
   createdBy: string;
   sentAt: Timestamp | null;
+}
+
+export interface InvoiceEvent {
+  type: ActivityType;
+  details: ActivityDetails;
+  createdBy: string;
+  createdByName: string;
+  createdAt: Timestamp;
 }
 
 export interface Invoice extends InvoiceHeader, InvoiceTotals {
@@ -77,6 +108,20 @@ export interface Invoice extends InvoiceHeader, InvoiceTotals {
   /** Shown to the customer in the PDF and the mail. */
   message: string | null;
   lines: InvoiceLine[];
+  /** Includes reversed payments. This list and the following ones are oldest first. */
+  payments: Payment[];
+  reminders: Reminder[];
+  deliveries: Delivery[];
+  history: InvoiceEvent[];
+}
+
+export interface InvoiceSummary {
+  counts: Record<InvoiceFilter | 'all', number>;
+  /** The paid amounts of all invoices that are not cancelled. */
+  paidTotal: Money;
+  openTotal: Money;
+  /** Part of `openTotal`. */
+  overdueTotal: Money;
 }
 
 export const invoiceLineSchema = object({
@@ -105,7 +150,42 @@ export const draftSchema = object({
   serviceDateTo: createEndDateSchema('serviceDateFrom').nullable(),
   message: createNullableTextSchema(2000, { multiline: true }),
   readyToSend: boolean(),
+  isConflictCopy: boolean(),
   lines: array(invoiceLineSchema).max(MAX_INVOICE_LINES, 'too_many'),
+});
+
+export const carriedOverInvoiceSchema = object({
+  contactId: uuidSchema.required('required'),
+  number: createRequiredTextSchema(30),
+  issueDate: dateSchema.required('required'),
+  dueDate: createEndDateSchema('issueDate').required('required'),
+  reference: createNullableTextSchema(40)
+    .transform(transformString(normalizeReference))
+    .test(
+      'reference',
+      'invalid_reference',
+      reference => !reference || isQrReference(reference) || isCreditorReference(reference),
+    ),
+  grossByRate: array(
+    object({
+      vatRate: vatRateSchema.required('required'),
+      gross: positiveMoneySchema.required('required'),
+    }),
+  )
+    .required('required')
+    .min(1, 'required')
+    .max(VAT_RATES.length, 'too_many'),
+  /** The total by default. */
+  openAmount: positiveMoneySchema.nullable(),
+});
+export type CarriedOverInvoiceInput = InferType<typeof carriedOverInvoiceSchema>;
+
+export const deliveryMethodSchema = createChoiceSchema(DELIVERY_METHODS);
+
+export const cancellationSchema = object({
+  reason: createNullableTextSchema(500),
+  /** How the customer gets a cancellation notice. By default there is none. */
+  notice: deliveryMethodSchema.nullable(),
 });
 
 const versionSchema = createIntegerSchema(0, 2_000_000_000);
@@ -115,19 +195,29 @@ export const invoiceEndpoints = {
     method: 'GET',
     path: '/invoices',
     access: 'records.read',
-    summary: 'List invoices, newest first.',
+    summary: 'List invoices: drafts, then the newest first. q matches the number or the customer.',
     input: object({
       ...pageFields,
       status: createChoiceSchema(INVOICE_FILTERS),
       contactId: uuidSchema,
+      itemId: uuidSchema,
+      q: createTextSchema(200),
     }),
     output: declareJson<Page<InvoiceHeader>>(),
+  },
+  getInvoiceSummary: {
+    method: 'GET',
+    path: '/invoices/summary',
+    access: 'records.read',
+    summary: 'Count the invoices per filter and sum the paid, open and overdue amounts.',
+    input: object({ contactId: uuidSchema }),
+    output: declareJson<InvoiceSummary>(),
   },
   getInvoice: {
     method: 'GET',
     path: '/invoices/:id',
     access: 'records.read',
-    summary: 'Read an invoice with its lines.',
+    summary: 'Read an invoice with its lines, payments, reminders, deliveries and history.',
     input: idInputSchema,
     output: declareJson<Invoice>(),
   },
@@ -161,9 +251,33 @@ export const invoiceEndpoints = {
     access: 'invoices.send',
     summary: 'Number and post a draft, and queue its mail.',
     input: idInputSchema.shape({
-      delivery: createChoiceSchema(DELIVERY_METHODS),
+      delivery: deliveryMethodSchema,
       version: versionSchema,
     }),
+    output: declareJson<Invoice>(),
+  },
+  cancelInvoice: {
+    method: 'POST',
+    path: '/invoices/:id/cancel',
+    access: 'invoices.send',
+    summary: 'Cancel an unpaid invoice and reverse its postings. Money received becomes credit.',
+    input: cancellationSchema.concat(idInputSchema),
+    output: declareJson<Invoice>(),
+  },
+  duplicateInvoice: {
+    method: 'POST',
+    path: '/invoices/:id/duplicate',
+    access: 'drafts.write',
+    summary: 'Create a draft with the same contact, message and lines.',
+    input: idInputSchema,
+    output: declareJson<Invoice>(),
+  },
+  carryOverInvoice: {
+    method: 'POST',
+    path: '/invoices/carried-over',
+    access: 'invoices.carryOver',
+    summary: 'Enter an open invoice from a former system. It posts no revenue and sends nothing.',
+    input: carriedOverInvoiceSchema,
     output: declareJson<Invoice>(),
   },
 } satisfies Endpoints;

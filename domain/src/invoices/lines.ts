@@ -32,15 +32,18 @@ export function createLineFromItem(item: Item, variant?: ItemVariant): InvoiceLi
   };
 }
 
-function getLineDefaults(input: InvoiceLineInput, items: readonly Item[]): InvoiceLineValues {
+/**
+ * Fills in what `input` leaves out from its item. If the item or variant is not in `items`, a line
+ * that already holds its copied name and price only loses the link; any other line is rejected.
+ */
+export function completeLine(input: InvoiceLineInput, items: readonly Item[]): InvoiceLineValues {
   const item = items.find(({ id }) => id === input.itemId);
   const variant = item?.variants.find(({ id }) => id === input.variantId);
-  if (input.itemId && !item) throw new ApiError('item_not_found', { id: input.itemId });
-  if (input.variantId && !variant) throw new ApiError('item_not_found', { id: input.variantId });
-  return item ? createLineFromItem(item, variant) : FREE_TEXT_LINE;
-}
-
-/** Fills in what `input` leaves out. Throws if it names an item or variant not in `items`. */
-export function completeLine(input: InvoiceLineInput, items: readonly Item[]): InvoiceLineValues {
-  return { ...getLineDefaults(input, items), ...input };
+  const hasCopiedValues = Boolean(input.name && input.unitPrice);
+  if (!hasCopiedValues) {
+    if (input.itemId && !item) throw new ApiError('item_not_found', { id: input.itemId });
+    if (input.variantId && !variant) throw new ApiError('item_not_found', { id: input.variantId });
+  }
+  const defaults = item ? createLineFromItem(item, variant) : FREE_TEXT_LINE;
+  return { ...defaults, ...input, itemId: defaults.itemId, variantId: defaults.variantId };
 }

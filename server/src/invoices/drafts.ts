@@ -1,93 +1,58 @@
+import type { Company } from '@treuva/domain/contract/company';
 import type { Input } from '@treuva/domain/contract/endpoints';
-import type {
-  Invoice,
-  InvoiceLineInput,
-  InvoiceLineValues,
-} from '@treuva/domain/contract/invoices';
+import type { Invoice } from '@treuva/domain/contract/invoices';
 import type { CalendarDate } from '@treuva/domain/dates';
-import { assertCurrentDraft } from '@treuva/domain/invoices/drafts';
-import { completeLine } from '@treuva/domain/invoices/lines';
-import { calculateLineNet, calculateTotals } from '@treuva/domain/invoices/totals';
+import { assertCurrentDraft, assertServicePeriod } from '@treuva/domain/invoices/drafts';
+import { calculateTotals, type LineAmounts } from '@treuva/domain/invoices/totals';
 import { isVatRegisteredOn } from '@treuva/domain/vatRates';
 import { getCompany } from '../company/queries';
 import { assertPermission, type WriteContext } from '../context';
-import { insertRows } from '../db/insertRows';
-import { findItemsByIds } from '../items/queries';
-import { getInvoice, lockInvoice } from './queries';
+import { IS_DRAFT } from './filters';
+import { getInvoiceRow, INVOICE_COLUMNS, lockInvoice } from './invoiceRows';
+import { completeLines, insertLines, listLines, replaceLines } from './lines';
+import { assembleInvoice, getInvoice } from './queries';
 
-async function completeLines(context: WriteContext, inputs: InvoiceLineInput[]) {
-  const itemIds = inputs.flatMap(input => input.itemId ?? []);
-  const items = await findItemsByIds(context, itemIds);
-  return inputs.map(input => completeLine(input, items));
-}
-
-async function calculateTotalColumns(
-  context: WriteContext,
-  lines: InvoiceLineValues[],
-  issueDate?: CalendarDate | null,
-) {
-  const company = await getCompany(context);
-  const totals = calculateTotals(lines, isVatRegisteredOn(company, issueDate ?? context.today));
+function calculateTotalColumns(company: Company, lines: LineAmounts[], issueDate: CalendarDate) {
+  const totals = calculateTotals(lines, isVatRegisteredOn(company, issueDate));
   return { ...totals, vatByRate: JSON.stringify(totals.vatByRate) };
-}
-
-function insertLines(
-  { db, companyId }: WriteContext,
-  invoiceId: string,
-  lines: InvoiceLineValues[],
-) {
-  const rows = lines.map((line, position) => ({
-    ...line,
-    id: crypto.randomUUID(),
-    companyId,
-    invoiceId,
-    position,
-    lineNet: calculateLineNet(line),
-  }));
-  return insertRows(db, 'invoiceLines', rows);
 }
 
 export async function createInvoice(
   context: WriteContext,
   { id = crypto.randomUUID(), lines: lineInputs = [], ...fields }: Input<'createInvoice'>,
 ): Promise<Invoice> {
-  const { db, companyId, user, now } = context;
+  const { db, companyId, user, now, today } = context;
   const lines = await completeLines(context, lineInputs);
-  const totals = await calculateTotalColumns(context, lines, fields.issueDate);
+  const totals = calculateTotalColumns(await getCompany(context), lines, fields.issueDate ?? today);
   const inserted = await db
     .insertInto('invoices')
     .values({ id, companyId, ...fields, ...totals, createdBy: user.id, createdAt: now })
     // A client that lost the response retries with the same id and must not create a copy.
     .onConflict(conflict => conflict.columns(['companyId', 'id']).doNothing())
-    .returning('id')
+    .returning(INVOICE_COLUMNS)
     .executeTakeFirst();
-  if (inserted) await insertLines(context, id, lines);
-  return getInvoice(context, { id });
+  if (!inserted) return getInvoice(context, { id });
+  return assembleInvoice(inserted, { lines: await insertLines(context, id, lines) });
 }
 
 export async function updateInvoice(
   context: WriteContext,
   { id, version, lines: lineInputs, ...fields }: Input<'updateInvoice'>,
 ): Promise<Invoice> {
-  const { db, companyId } = context;
-  const draft = await lockInvoice(context, id);
-  assertCurrentDraft(draft, version);
+  const { db, companyId, today } = context;
+  const stored = await lockInvoice(context, id);
+  assertCurrentDraft(stored, version);
+  const draft = { ...stored, ...fields };
+  assertServicePeriod(draft);
 
-  const lines = lineInputs ? await completeLines(context, lineInputs) : draft.lines;
-  const { issueDate = draft.issueDate } = fields;
-  const totals = await calculateTotalColumns(context, lines, issueDate);
+  const lines = await (lineInputs ? completeLines(context, lineInputs) : listLines(context, id));
+  const totals = calculateTotalColumns(await getCompany(context), lines, draft.issueDate ?? today);
   await db
     .updateTable('invoices')
     .set({ ...fields, ...totals, version: draft.version + 1 })
     .where(eb => eb.and({ companyId, id }))
     .execute();
-  if (lineInputs) {
-    await db
-      .deleteFrom('invoiceLines')
-      .where(eb => eb.and({ companyId, invoiceId: id }))
-      .execute();
-    await insertLines(context, id, lines);
-  }
+  if (lineInputs) await replaceLines(context, id, lines);
   return getInvoice(context, { id });
 }
 
@@ -99,4 +64,32 @@ export async function deleteInvoice(context: WriteContext, { id }: { id: string 
     .deleteFrom('invoices')
     .where(eb => eb.and({ companyId: context.companyId, id }))
     .execute();
+}
+
+export async function duplicateInvoice(
+  context: WriteContext,
+  { id }: { id: string },
+): Promise<Invoice> {
+  const { contactId, message } = await getInvoiceRow(context, id);
+  return createInvoice(context, { contactId, message, lines: await listLines(context, id) });
+}
+
+/** Call after the VAT registration has changed. Versions stay, so open editors can still save. */
+export async function recalculateDrafts(context: WriteContext): Promise<void> {
+  const { db, companyId, today } = context;
+  const company = await getCompany(context);
+  const drafts = await db
+    .selectFrom('invoices')
+    .select(['id', 'issueDate'])
+    .where('companyId', '=', companyId)
+    .where(IS_DRAFT)
+    .forNoKeyUpdate()
+    .execute();
+  for (const { id, issueDate } of drafts) {
+    await db
+      .updateTable('invoices')
+      .set(calculateTotalColumns(company, await listLines(context, id), issueDate ?? today))
+      .where(eb => eb.and({ companyId, id }))
+      .execute();
+  }
 }

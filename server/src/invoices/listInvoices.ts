@@ -1,28 +1,12 @@
 import type { Input, Output } from '@treuva/domain/contract/endpoints';
-import type { InvoiceFilter } from '@treuva/domain/contract/invoices';
-import type { CalendarDate } from '@treuva/domain/dates';
-import { deriveStatus } from '@treuva/domain/invoices/status';
+import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import { dateSchema, sequenceSchema } from '@treuva/domain/schemas/primitives';
-import { sql } from 'kysely';
+import { getContact } from '../contacts/queries';
 import type { CompanyContext } from '../context';
 import { fetchPage } from '../db/pagination';
-import { selectInvoiceHeaders } from './queries';
-
-/** A part-paid invoice that is past due matches both `partially_paid` and `overdue`. */
-function buildStatusCondition(filter: InvoiceFilter, today: CalendarDate) {
-  switch (filter) {
-    case 'open':
-      return sql<boolean>`open_amount > 0`;
-    case 'overdue':
-      return sql<boolean>`open_amount > 0 and due_date < ${today}`;
-    case 'partially_paid':
-      return sql<boolean>`open_amount > 0 and paid_amount > 0`;
-    case 'sent':
-      return sql<boolean>`open_amount > 0 and paid_amount = 0 and due_date >= ${today}`;
-    default:
-      return sql<boolean>`status = ${filter}`;
-  }
-}
+import { findItemsByIds } from '../items/queries';
+import { matchFilter, matchItem, matchSearch } from './filters';
+import { refreshStatus, selectInvoiceHeaders } from './invoiceRows';
 
 const NEWEST_FIRST = {
   direction: 'desc',
@@ -32,18 +16,28 @@ const NEWEST_FIRST = {
   ],
 } as const;
 
+async function assertFilterTargetsExist(
+  context: CompanyContext,
+  { contactId, itemId }: Input<'listInvoices'>,
+) {
+  if (contactId) await getContact(context, { id: contactId });
+  if (itemId && (await findItemsByIds(context, [itemId])).length === 0) throw createNotFoundError();
+}
+
 export async function listInvoices(
   context: CompanyContext,
   input: Input<'listInvoices'>,
 ): Promise<Output<'listInvoices'>> {
   let query = selectInvoiceHeaders(context).select(['sortDate', 'sortSequence']);
-  if (input.status) query = query.where(buildStatusCondition(input.status, context.today));
+  if (input.status) query = query.where(matchFilter(context, input.status));
   if (input.contactId) query = query.where('contactId', '=', input.contactId);
+  if (input.itemId) query = query.where(matchItem(context, input.itemId));
+  if (input.q) query = query.where(matchSearch(input.q));
 
   const page = await fetchPage(query, NEWEST_FIRST, input);
-  const items = page.items.map(({ sortDate, sortSequence, ...header }) => ({
-    ...header,
-    status: deriveStatus(header, context.today),
-  }));
+  if (page.items.length === 0) await assertFilterTargetsExist(context, input);
+  const items = page.items.map(({ sortDate, sortSequence, ...header }) =>
+    refreshStatus(header, context.today),
+  );
   return { ...page, items };
 }

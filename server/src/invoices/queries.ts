@@ -1,86 +1,56 @@
-import type { Invoice, InvoiceLine } from '@treuva/domain/contract/invoices';
-import { createNotFoundError } from '@treuva/domain/errors/apiError';
-import { deriveStatus } from '@treuva/domain/invoices/status';
-import type { CompanyContext, Transactional } from '../context';
+import type { Invoice, InvoiceEvent } from '@treuva/domain/contract/invoices';
+import type { CompanyContext } from '../context';
+import { listDeliveries } from '../deliveries/queries';
+import { listPayments } from '../payments/queries';
+import { listReminders } from '../reminders/queries';
+import { getInvoiceRow, type InvoiceRow } from './invoiceRows';
+import { listLines } from './lines';
 
-export function selectInvoiceHeaders({ db, companyId }: CompanyContext) {
+type RelatedRecords = Pick<Invoice, 'lines' | 'payments' | 'reminders' | 'deliveries' | 'history'>;
+
+function listEvents({ db, companyId }: CompanyContext, invoiceId: string): Promise<InvoiceEvent[]> {
   return db
-    .selectFrom('invoices')
+    .selectFrom('activities')
+    .innerJoin('users', 'users.id', 'activities.createdBy')
     .select([
-      'id',
-      'companyId',
-      'number',
-      'contactId',
-      'status',
-      'issueDate',
-      'dueDate',
-      'currency',
-      'subtotal',
-      'discountTotal',
-      'vatTotal',
-      'roundingDifference',
-      'total',
-      'paidAmount',
-      'feeTotal',
-      'writtenOffAmount',
-      'openAmount',
-      'reminderLevel',
-      'reference',
-      'pdfFileId',
-      'readyToSend',
-      'version',
+      'type',
+      'details',
       'createdBy',
-      'sentAt',
+      'displayName as createdByName',
+      'activities.createdAt',
     ])
-    .select(eb =>
-      eb
-        .selectFrom('contacts')
-        .select('name')
-        .whereRef('contacts.companyId', '=', 'invoices.companyId')
-        .whereRef('contacts.id', '=', 'invoices.contactId')
-        .$asScalar()
-        .$notNull()
-        .as('contactName'),
-    )
-    .where('invoices.companyId', '=', companyId);
-}
-
-function selectInvoice(context: CompanyContext, id: string) {
-  return selectInvoiceHeaders(context)
-    .select(['vatByRate', 'serviceDateFrom', 'serviceDateTo', 'message'])
-    .where('id', '=', id);
-}
-
-function listLines({ db, companyId }: CompanyContext, invoiceId: string): Promise<InvoiceLine[]> {
-  return db
-    .selectFrom('invoiceLines')
-    .select([
-      'id',
-      'invoiceId',
-      'itemId',
-      'variantId',
-      'name',
-      'variantName',
-      'description',
-      'unit',
-    ])
-    .select(['quantity', 'unitPrice', 'discountPct', 'vatRate', 'lineNet'])
     .where(eb => eb.and({ companyId, invoiceId }))
-    .orderBy('position')
+    .orderBy('sequence')
     .execute();
 }
 
-async function loadInvoice(context: CompanyContext, query: ReturnType<typeof selectInvoice>) {
-  const row = await query.executeTakeFirstOrThrow(createNotFoundError);
-  const lines = await listLines(context, row.id);
-  return { ...row, status: deriveStatus(row, context.today), lines };
+/** Drafts stay out of the append-only activity log, so the first event comes from `row`. */
+export function assembleInvoice(row: InvoiceRow, related: Partial<RelatedRecords>): Invoice {
+  const { createdAt, createdByName, ...invoice } = row;
+  const { lines = [], payments = [], reminders = [], deliveries = [], history = [] } = related;
+  const creation: InvoiceEvent = {
+    type: 'invoice_created',
+    details: {},
+    createdBy: row.createdBy,
+    createdByName,
+    createdAt,
+  };
+  const events = row.isCarriedOver ? history : [creation, ...history];
+  return { ...invoice, lines, payments, reminders, deliveries, history: events };
 }
 
-export function getInvoice(context: CompanyContext, { id }: { id: string }): Promise<Invoice> {
-  return loadInvoice(context, selectInvoice(context, id));
-}
-
-/** A use case that also posts must call lockLedger() first. */
-export function lockInvoice(context: Transactional<CompanyContext>, id: string): Promise<Invoice> {
-  return loadInvoice(context, selectInvoice(context, id).forNoKeyUpdate());
+export async function getInvoice(
+  context: CompanyContext,
+  { id }: { id: string },
+): Promise<Invoice> {
+  const row = await getInvoiceRow(context, id);
+  const lines = await listLines(context, id);
+  if (row.status === 'draft') return assembleInvoice(row, { lines });
+  return assembleInvoice(row, {
+    lines,
+    payments: await listPayments(context, id),
+    reminders: row.reminderLevel > 0 ? await listReminders(context, id) : [],
+    deliveries: await listDeliveries(context, id),
+    history: await listEvents(context, id),
+  });
 }

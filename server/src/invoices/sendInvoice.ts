@@ -1,46 +1,35 @@
+import type { Contact } from '@treuva/domain/contract/contacts';
 import type { Input } from '@treuva/domain/contract/endpoints';
-import type { Invoice } from '@treuva/domain/contract/invoices';
+import type { Invoice, InvoiceEvent } from '@treuva/domain/contract/invoices';
+import { ApiError } from '@treuva/domain/errors/apiError';
 import { assertCurrentDraft } from '@treuva/domain/invoices/drafts';
-import { planIssue } from '@treuva/domain/invoices/issuing';
+import { planIssue, type IssuePlan } from '@treuva/domain/invoices/issuing';
 import { createSnapshot } from '@treuva/domain/invoices/snapshot';
 import { deriveStatus } from '@treuva/domain/invoices/status';
 import { sql } from 'kysely';
 import { recordActivity } from '../activity/recordActivity';
-import { lockLedger, postEntry } from '../books/ledger';
+import { lockLedger, postEntry, type LedgerContext } from '../books/ledger';
 import { getContact } from '../contacts/queries';
 import type { WriteContext } from '../context';
-import { getInvoice, lockInvoice } from './queries';
+import { listDeliveries } from '../deliveries/queries';
+import { queueDelivery } from '../deliveries/queueDelivery';
+import { createSearchText } from './filters';
+import { getInvoiceRow, INVOICE_COLUMNS, type InvoiceRow } from './invoiceRows';
+import { listLines } from './lines';
+import { rethrowAsNumberConflict, setNextInvoiceNo } from './numbering';
+import { assembleInvoice } from './queries';
 
-export async function sendInvoice(
-  context: WriteContext,
-  { id, version, delivery = 'email' }: Input<'sendInvoice'>,
-): Promise<Invoice> {
-  const ledger = await lockLedger(context);
-  const { db, company, companyId, today } = ledger;
-  const draft = await lockInvoice(ledger, id);
-  assertCurrentDraft(draft, version);
-  const contact = await getContact(ledger, { id: draft.contactId });
-  const { number, issueDate, dueDate, reference, totals, postings, isVatRegistered } = planIssue({
-    company,
-    contact,
-    draft,
-    delivery,
-    today,
-  });
-
-  await postEntry(ledger, {
-    date: issueDate,
-    sourceType: 'invoice',
-    sourceId: id,
-    invoiceId: id,
-    postings,
-  });
-  await db
-    .updateTable('companies')
-    .set({ nextInvoiceNo: company.nextInvoiceNo + 1 })
-    .where('id', '=', companyId)
-    .execute();
-  await db
+/** Throws if the invoice was edited, sent, cancelled or deleted since `draft` was read. */
+async function storeIssuedInvoice(
+  ledger: LedgerContext,
+  draft: InvoiceRow,
+  contact: Contact,
+  plan: IssuePlan,
+): Promise<InvoiceRow> {
+  const { db, company, companyId, now, today } = ledger;
+  const { id, version } = draft;
+  const { number, issueDate, dueDate, reference, totals } = plan;
+  const issued = await db
     .updateTable('invoices')
     .set({
       ...totals,
@@ -51,19 +40,61 @@ export async function sendInvoice(
       reference,
       status: deriveStatus({ ...draft, status: 'sent', dueDate, openAmount: totals.total }, today),
       openAmount: totals.total,
-      snapshot: createSnapshot(company, contact, isVatRegistered),
+      snapshot: createSnapshot(company, contact, plan.isVatRegistered),
+      searchText: createSearchText(number, contact.name),
       readyToSend: false,
-      version: draft.version + 1,
-      sentAt: ledger.now,
+      isConflictCopy: false,
+      version: version + 1,
+      sentAt: now,
       sortSequence: sql`default`,
     })
-    .where(eb => eb.and({ companyId, id }))
-    .execute();
-  await recordActivity(ledger, {
-    type: delivery === 'email' ? 'invoice_sent' : 'invoice_issued',
+    .where(eb => eb.and({ companyId, id, version }))
+    .where('status', '<>', 'cancelled')
+    .returning(INVOICE_COLUMNS)
+    .executeTakeFirst()
+    .catch((error: unknown) => rethrowAsNumberConflict(error, plan));
+  if (issued) return issued;
+  assertCurrentDraft(await getInvoiceRow(ledger, id));
+  throw new ApiError('version_conflict');
+}
+
+export async function sendInvoice(
+  context: WriteContext,
+  { id, version, delivery = 'email' }: Input<'sendInvoice'>,
+): Promise<Invoice> {
+  // Sends wait for each other at the company's lock, so the draft is read before it is taken.
+  const draft = await getInvoiceRow(context, id);
+  assertCurrentDraft(draft, version);
+  const lines = await listLines(context, id);
+  const contact = await getContact(context, { id: draft.contactId });
+
+  const ledger = await lockLedger(context);
+  const { company, user, now, today } = ledger;
+  const plan = planIssue({ company, contact, draft: { ...draft, lines }, delivery, today });
+  const issued = await storeIssuedInvoice(ledger, draft, contact, plan);
+  await setNextInvoiceNo(ledger, company.nextInvoiceNo + 1);
+  await postEntry(ledger, {
+    date: plan.issueDate,
+    sourceType: 'invoice',
+    sourceId: id,
     invoiceId: id,
-    subject: number,
-    amount: totals.total,
+    postings: plan.postings,
   });
-  return getInvoice(ledger, { id });
+  await queueDelivery(ledger, {
+    invoiceId: id,
+    method: delivery,
+    recipient: contact.email,
+    content: { kind: 'invoice' },
+  });
+
+  const event: InvoiceEvent = {
+    type: delivery === 'email' ? 'invoice_sent' : 'invoice_issued',
+    details: { subject: plan.number, amount: issued.total },
+    createdBy: user.id,
+    createdByName: user.displayName,
+    createdAt: now,
+  };
+  await recordActivity(ledger, { type: event.type, invoiceId: id, ...event.details });
+  const deliveries = await listDeliveries(ledger, id);
+  return assembleInvoice(issued, { lines, deliveries, history: [event] });
 }

@@ -1,7 +1,15 @@
 import { reminderEndpoints } from '@treuva/domain/contract/reminders';
 import type { Feature } from '../features';
 import { bindRoutes } from '../http/route';
+import { listDueReminders } from './dueReminders';
+import { sendReminder, sendReminders } from './sendReminders';
+import { waiveFees } from './waiveFees';
 
 export const reminderFeature: Feature = {
-  routes: bindRoutes(reminderEndpoints, {}),
+  routes: bindRoutes(reminderEndpoints, {
+    sendReminder,
+    listDueReminders,
+    sendReminders,
+    waiveFees,
+  }),
 };

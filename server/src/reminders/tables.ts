@@ -1,1 +1,5 @@
-export type ReminderTables = Record<never, never>;
+import type { Reminder } from '@treuva/domain/contract/reminders';
+
+export interface ReminderTables {
+  reminders: Reminder & { companyId: string };
+}

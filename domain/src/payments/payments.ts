@@ -1,0 +1,132 @@
+import { ACCOUNTS } from '../books/accounts';
+import { createReversalPostings } from '../books/journal';
+import { calculateBalances, normalizePostings, type Posting } from '../books/postings';
+import type { Payment } from '../contract/payments';
+import type { CalendarDate } from '../dates';
+import { ApiError, createValidationError } from '../errors/apiError';
+import {
+  assertInvoiceOpen,
+  changeInvoice,
+  type EffectiveRow,
+  type InvoiceChange,
+  type InvoiceState,
+} from '../invoices/changes';
+import {
+  getMinMoney,
+  isGreaterThan,
+  isPositive,
+  negateMoney,
+  subtractMoney,
+  sumMoney,
+  ZERO,
+  type Money,
+} from '../money';
+
+export interface Transfer {
+  amount: Money;
+  date?: CalendarDate;
+  note?: string | null;
+}
+
+export interface PaymentRequest extends Transfer {
+  acceptOverpayment?: boolean;
+}
+
+export interface PaymentPlan extends InvoiceChange {
+  payment: Pick<Payment, 'method' | 'amount' | 'appliedAmount' | 'date' | 'note'>;
+}
+
+interface ReversalRequest {
+  payment: Payment;
+  reason: string;
+  rows: readonly EffectiveRow[];
+  creditBalance: Money;
+}
+
+export function assertNotInFuture(date: CalendarDate, today: CalendarDate): void {
+  if (date > today) throw createValidationError({ date: 'date_in_future' });
+}
+
+export function createRefundPostings(amount: Money): Posting[] {
+  return normalizePostings([
+    {
+      kind: 'customer_credit',
+      debitAccount: ACCOUNTS.customerCredit,
+      creditAccount: ACCOUNTS.bank,
+      amount,
+    },
+  ]);
+}
+
+/** The part of `amount` that would become customer credit. */
+export function calculateExcess(invoice: Pick<InvoiceState, 'openAmount'>, amount: Money): Money {
+  return subtractMoney(amount, getMinMoney(amount, invoice.openAmount));
+}
+
+export function planPayment(
+  invoice: InvoiceState,
+  request: PaymentRequest,
+  today: CalendarDate,
+): PaymentPlan {
+  const { amount, date = today, note = null } = request;
+  assertInvoiceOpen(invoice);
+  assertNotInFuture(date, today);
+  const excess = calculateExcess(invoice, amount);
+  if (isPositive(excess) && !request.acceptOverpayment)
+    throw new ApiError('overpayment', { excess });
+
+  const appliedAmount = subtractMoney(amount, excess);
+  const debitAccount = ACCOUNTS.bank;
+  const postings = normalizePostings([
+    { kind: 'payment', debitAccount, creditAccount: ACCOUNTS.receivables, amount: appliedAmount },
+    {
+      kind: 'customer_credit',
+      debitAccount,
+      creditAccount: ACCOUNTS.customerCredit,
+      amount: excess,
+    },
+  ]);
+  return {
+    invoice: changeInvoice(
+      invoice,
+      { paidAmount: sumMoney([invoice.paidAmount, appliedAmount]) },
+      today,
+    ),
+    payment: { method: 'bank', amount, appliedAmount, date, note },
+    entry: { date, sourceType: 'payment', note, postings },
+    creditChange: excess,
+    activity: { type: 'payment_recorded', amount, date },
+  };
+}
+
+function createPaymentReversalPostings(invoice: InvoiceState, { payment, rows }: ReversalRequest) {
+  if (invoice.status !== 'cancelled') {
+    return createReversalPostings(rows.filter(row => row.sourceId === payment.id));
+  }
+  // Cancelling turned the whole payment into credit, which also gave applied credit back.
+  if (payment.method === 'credit') throw new ApiError('invoice_locked');
+  return createRefundPostings(payment.amount);
+}
+
+export function planPaymentReversal(
+  invoice: InvoiceState,
+  request: ReversalRequest,
+  today: CalendarDate,
+): InvoiceChange {
+  const { payment, reason, creditBalance } = request;
+  if (payment.reversedAt) throw new ApiError('payment_already_reversed');
+  const postings = createPaymentReversalPostings(invoice, request);
+  const withdrawnCredit = calculateBalances(postings)[ACCOUNTS.customerCredit] ?? ZERO;
+  if (isGreaterThan(withdrawnCredit, creditBalance)) {
+    throw new ApiError('credit_spent', { amount: withdrawnCredit });
+  }
+
+  const paidAmount = subtractMoney(invoice.paidAmount, payment.appliedAmount);
+  const sourceType = payment.method === 'credit' ? 'credit' : 'payment';
+  return {
+    invoice: changeInvoice(invoice, { paidAmount }, today),
+    entry: { date: today, sourceType, note: reason, postings },
+    creditChange: negateMoney(withdrawnCredit),
+    activity: { type: 'payment_reversed', amount: payment.amount, reason },
+  };
+}

@@ -1,0 +1,57 @@
+import type {
+  InvoiceLine,
+  InvoiceLineInput,
+  InvoiceLineValues,
+} from '@treuva/domain/contract/invoices';
+import { completeLine } from '@treuva/domain/invoices/lines';
+import { calculateLineNet } from '@treuva/domain/invoices/totals';
+import type { CompanyContext, WriteContext } from '../context';
+import { insertRows } from '../db/insertRows';
+import { findItemsByIds } from '../items/queries';
+
+export function listLines(
+  { db, companyId }: CompanyContext,
+  invoiceId: string,
+): Promise<InvoiceLine[]> {
+  return db
+    .selectFrom('invoiceLines')
+    .select(['id', 'invoiceId', 'itemId', 'variantId', 'name', 'variantName', 'description'])
+    .select(['unit', 'quantity', 'unitPrice', 'discountPct', 'vatRate', 'lineNet'])
+    .where(eb => eb.and({ companyId, invoiceId }))
+    .orderBy('position')
+    .execute();
+}
+
+export async function completeLines(context: WriteContext, inputs: InvoiceLineInput[]) {
+  const itemIds = inputs.flatMap(input => input.itemId ?? []);
+  const items = await findItemsByIds(context, itemIds);
+  return inputs.map(input => completeLine(input, items));
+}
+
+export async function insertLines(
+  { db, companyId }: WriteContext,
+  invoiceId: string,
+  values: InvoiceLineValues[],
+): Promise<InvoiceLine[]> {
+  const lines = values.map(line => ({
+    ...line,
+    id: crypto.randomUUID(),
+    invoiceId,
+    lineNet: calculateLineNet(line),
+  }));
+  const rows = lines.map((line, position) => ({ ...line, companyId, position }));
+  await insertRows(db, 'invoiceLines', rows);
+  return lines;
+}
+
+export async function replaceLines(
+  context: WriteContext,
+  invoiceId: string,
+  values: InvoiceLineValues[],
+): Promise<void> {
+  await context.db
+    .deleteFrom('invoiceLines')
+    .where(eb => eb.and({ companyId: context.companyId, invoiceId }))
+    .execute();
+  await insertLines(context, invoiceId, values);
+}

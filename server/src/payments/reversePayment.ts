@@ -1,0 +1,34 @@
+import type { Input } from '@treuva/domain/contract/endpoints';
+import type { Invoice } from '@treuva/domain/contract/invoices';
+import { createNotFoundError } from '@treuva/domain/errors/apiError';
+import { planPaymentReversal } from '@treuva/domain/payments/payments';
+import { lockLedger } from '../books/ledger';
+import { findEffectiveRows } from '../books/reversals';
+import type { WriteContext } from '../context';
+import { lockInvoice } from '../invoices/invoiceRows';
+import { getInvoice } from '../invoices/queries';
+import { saveInvoiceChanges } from '../invoices/saveChanges';
+import { listPayments, sumCustomerCredit } from './queries';
+
+export async function reversePayment(
+  context: WriteContext,
+  { id, paymentId, reason }: Input<'reversePayment'>,
+): Promise<Invoice> {
+  const ledger = await lockLedger(context);
+  const { db, companyId, now, today } = ledger;
+  const invoice = await lockInvoice(ledger, id);
+  const payments = await listPayments(ledger, id);
+  const payment = payments.find(candidate => candidate.id === paymentId);
+  if (!payment) throw createNotFoundError();
+
+  const rows = await findEffectiveRows(ledger, { invoiceId: id });
+  const creditBalance = await sumCustomerCredit(ledger, invoice.contactId);
+  const change = planPaymentReversal(invoice, { payment, reason, rows, creditBalance }, today);
+  await saveInvoiceChanges(ledger, [{ ...change, sourceId: paymentId }]);
+  await db
+    .updateTable('payments')
+    .set({ reversedAt: now, reversalReason: reason })
+    .where(eb => eb.and({ companyId, id: paymentId }))
+    .execute();
+  return getInvoice(ledger, { id });
+}

@@ -1,0 +1,42 @@
+import { MAX_REMINDERS_PER_BATCH, type DueReminders } from '@treuva/domain/contract/reminders';
+import { addDays } from '@treuva/domain/dates';
+import { sumMoney } from '@treuva/domain/money';
+import {
+  getNextReminder,
+  MAX_REMINDER_LEVEL,
+  REMINDER_INTERVAL_DAYS,
+} from '@treuva/domain/reminders/reminders';
+import { sql } from 'kysely';
+import { getCompany } from '../company/queries';
+import type { CompanyContext } from '../context';
+import { matchFilter } from '../invoices/filters';
+import { refreshStatus, selectInvoiceHeaders } from '../invoices/invoiceRows';
+
+const contactEmail = sql<string | null>`(
+  select email from contacts
+  where contacts.id = invoices.contact_id and contacts.company_id = invoices.company_id
+)`;
+
+export async function listDueReminders(context: CompanyContext): Promise<DueReminders> {
+  const company = await getCompany(context);
+  const latestReminderDate = addDays(context.today, -REMINDER_INTERVAL_DAYS);
+  const rows = await selectInvoiceHeaders(context)
+    .select(contactEmail.as('recipient'))
+    .where(matchFilter(context, 'overdue'))
+    .where('reminderLevel', '<', MAX_REMINDER_LEVEL)
+    .where(eb =>
+      eb('lastReminderDate', 'is', null).or('lastReminderDate', '<=', latestReminderDate),
+    )
+    .orderBy(sql`${contactEmail} is null`)
+    .orderBy('dueDate')
+    .orderBy('sortSequence')
+    .limit(MAX_REMINDERS_PER_BATCH + 1)
+    .execute();
+
+  const items = rows.slice(0, MAX_REMINDERS_PER_BATCH).map(({ recipient, ...row }) => {
+    const { level, feeChf } = getNextReminder(row, company);
+    const openAmount = sumMoney([row.openAmount, feeChf]);
+    return { invoice: refreshStatus(row, context.today), level, feeChf, openAmount, recipient };
+  });
+  return { items, hasMore: rows.length > items.length };
+}
