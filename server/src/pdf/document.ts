@@ -4,6 +4,13 @@ import { FONTS, loadFont } from './fonts';
 
 export type PdfDocument = PDFKit.PDFDocument;
 
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 export const PDF_COLORS = {
   text: '#111827',
   secondaryText: '#5F6775',
@@ -14,6 +21,15 @@ export const PDF_COLORS = {
 
 export function convertMmToPoints(millimeters: number): number {
   return (millimeters * 72) / 25.4;
+}
+
+export function convertBoxToPoints({ x, y, width, height }: Box): Box {
+  return {
+    x: convertMmToPoints(x),
+    y: convertMmToPoints(y),
+    width: convertMmToPoints(width),
+    height: convertMmToPoints(height),
+  };
 }
 
 /** An A4 document with every font of FONTS registered, and buffered pages for page numbers. */

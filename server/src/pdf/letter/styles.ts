@@ -1,0 +1,21 @@
+import { PDF_COLORS } from '../document';
+import { FONTS } from '../fonts';
+import type { TextStyle } from '../text';
+
+const body: TextStyle = { font: FONTS.regular, size: 9, lineHeight: 13, color: PDF_COLORS.text };
+const strong: TextStyle = { ...body, font: FONTS.bold };
+const secondary: TextStyle = { ...body, color: PDF_COLORS.secondaryText };
+
+export const STYLES = {
+  body,
+  strong,
+  secondary,
+  figure: { ...body, features: ['tnum'] },
+  recipient: { ...body, size: 10, lineHeight: 14 },
+  total: { ...strong, size: 10.5, lineHeight: 13 },
+  title: { ...strong, size: 16, lineHeight: 21 },
+  wordmark: { ...strong, size: 17, lineHeight: 21, color: PDF_COLORS.brand },
+  columnHeading: { ...strong, size: 8, lineHeight: 11, color: PDF_COLORS.secondaryText },
+  footer: { ...secondary, size: 7.5, lineHeight: 10 },
+  watermark: { ...strong, size: 84, lineHeight: 100, color: PDF_COLORS.brand },
+} satisfies Record<string, TextStyle>;
