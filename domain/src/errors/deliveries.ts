@@ -1,3 +1,8 @@
 import type { ErrorDefinitions } from './definitions';
 
-export const deliveryErrors = {} satisfies ErrorDefinitions;
+export const deliveryErrors = {
+  invoice_has_no_pdf: [409, 'A carried-over invoice has no PDF.'],
+  delivery_in_progress: [409, 'The mail is already being sent.'],
+  delivery_obsolete: [409, 'The document asks for an amount that is no longer owed.'],
+  resend_limit_reached: [409, 'A document can be resent at most {{maxResends}} times.'],
+} satisfies ErrorDefinitions;

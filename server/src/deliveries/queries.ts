@@ -1,7 +1,9 @@
 import type { Delivery } from '@treuva/domain/contract/deliveries';
-import type { CompanyContext } from '../context';
+import { createNotFoundError } from '@treuva/domain/errors/apiError';
+import type { CompanyContext, Transactional } from '../context';
+import type { DeliveryRow } from './tables';
 
-export const DELIVERY_COLUMNS = [
+const DELIVERY_COLUMNS = [
   'id',
   'invoiceId',
   'kind',
@@ -25,5 +27,53 @@ export function listDeliveries(
     .select(DELIVERY_COLUMNS)
     .where(eb => eb.and({ companyId, invoiceId }))
     .orderBy('sequence')
+    .execute();
+}
+
+function selectDelivery({ db, companyId }: CompanyContext, id: string) {
+  return db.selectFrom('deliveries').where(eb => eb.and({ companyId, id }));
+}
+
+export function buildDeliveryUpdate({ db, companyId }: CompanyContext, id: string) {
+  return db.updateTable('deliveries').where(eb => eb.and({ companyId, id }));
+}
+
+export function getDelivery(context: CompanyContext, id: string): Promise<Delivery> {
+  return selectDelivery(context, id)
+    .select(DELIVERY_COLUMNS)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export function getDeliveryRow(context: CompanyContext, id: string): Promise<DeliveryRow> {
+  return selectDelivery(context, id).selectAll().executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export function lockDeliveryRow(
+  context: Transactional<CompanyContext>,
+  id: string,
+): Promise<DeliveryRow> {
+  return selectDelivery(context, id)
+    .selectAll()
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** Unlike getInvoice(), this includes the snapshot and loads no related records. */
+export function getInvoiceRow({ db, companyId }: CompanyContext, id: string) {
+  return db
+    .selectFrom('invoices')
+    .selectAll()
+    .where(eb => eb.and({ companyId, id }))
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export type InvoiceRow = Awaited<ReturnType<typeof getInvoiceRow>>;
+
+export function listInvoiceLines({ db, companyId }: CompanyContext, invoiceId: string) {
+  return db
+    .selectFrom('invoiceLines')
+    .selectAll()
+    .where(eb => eb.and({ companyId, invoiceId }))
+    .orderBy('position')
     .execute();
 }

@@ -1,6 +1,8 @@
 import type { DeliveryMethod } from '@treuva/domain/contract/invoices';
 import type { DeliveryContent } from '@treuva/domain/deliveries/content';
 import type { WriteContext } from '../context';
+import { enqueueJob } from '../jobs/job';
+import { deliverDocumentJob } from './deliverDocument';
 
 export interface NewDelivery {
   invoiceId: string;
@@ -10,7 +12,7 @@ export interface NewDelivery {
   content: DeliveryContent;
 }
 
-/** Records a document for the customer and returns the delivery's id. */
+/** Queues the job that renders, files and mails a document. Returns the delivery's id. */
 export async function queueDelivery(
   { db, companyId, user, now }: WriteContext,
   { invoiceId, method, recipient, content }: NewDelivery,
@@ -29,5 +31,6 @@ export async function queueDelivery(
       createdAt: now,
     })
     .execute();
+  await enqueueJob(db, deliverDocumentJob, { companyId, deliveryId: id, resendCount: 0 });
   return id;
 }

@@ -1,1 +1,4 @@
-export const deliveryTasks = {};
+import { renderLetter } from '../pdf/letter/renderLetter';
+import { scaleLogo } from '../pdf/letter/scaleLogo';
+
+export const deliveryTasks = { renderLetter, scaleLogo };

@@ -1,0 +1,83 @@
+import type { Delivery, DeliveryStatus } from '@treuva/domain/contract/deliveries';
+import type { InvoiceHeader } from '@treuva/domain/contract/invoices';
+import { formatTimestamp } from '@treuva/domain/dates';
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import MailX from 'lucide-react-native/icons/mail-x';
+import Send from 'lucide-react-native/icons/send';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAppNavigation } from '../../navigation/routes';
+import type { Tone } from '../../theme/themes';
+import { ActionMenu, Fill, IconTile, Row, Text } from '../common';
+import { DeliveryFailure } from './DeliveryFailure';
+import { useDeliveryActions } from './useDeliveryActions';
+
+const APPEARANCE_BY_STATUS: Record<DeliveryStatus, { icon: LucideIcon; tone: Tone }> = {
+  queued: { icon: Clock, tone: 'attention' },
+  handed_over: { icon: MailCheck, tone: 'good' },
+  failed: { icon: MailX, tone: 'danger' },
+  shared: { icon: Share, tone: 'brand' },
+  withdrawn: { icon: Ban, tone: 'neutral' },
+};
+
+const Container = styled.View`
+  gap: 12px;
+  padding: 12px 0px;
+`;
+
+export function DeliveryRow({ delivery, invoice }: { delivery: Delivery; invoice: InvoiceHeader }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const actions = useDeliveryActions(delivery, invoice);
+  const { icon, tone } = APPEARANCE_BY_STATUS[delivery.status];
+  const title = t(`deliveries.kinds.${delivery.kind}`, { level: delivery.reminderLevel });
+
+  const availability = isOnline ? {} : { disabled: true, description: t('common.offline.action') };
+  const openPdf = () => navigation.navigate('DeliveryPdf', { deliveryId: delivery.id, title });
+  const menuActions = [
+    { label: t('deliveries.viewPdf'), icon: FileText, onPress: openPdf, ...availability },
+    {
+      label: t('deliveries.sharePdf'),
+      icon: Share,
+      onPress: actions.shareDocument,
+      ...availability,
+    },
+    actions.canResend && {
+      label: t(delivery.recipient ? 'deliveries.resend.action' : 'deliveries.sendByEmail'),
+      icon: Send,
+      onPress: actions.resendDocument,
+      ...availability,
+    },
+  ];
+
+  return (
+    <Container>
+      <Row $gap={12}>
+        <IconTile icon={icon} tone={tone} />
+        <Fill $gap={2}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption" color={tone}>
+            {t(`deliveries.statuses.${delivery.status}`)}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {[
+              delivery.status !== 'shared' && delivery.recipient,
+              formatTimestamp(delivery.statusChangedAt),
+            ]
+              .filter(Boolean)
+              .join('\n')}
+          </Text>
+        </Fill>
+        <ActionMenu label={t('deliveries.actionsFor', { title })} actions={menuActions} />
+      </Row>
+      <DeliveryFailure delivery={delivery} contactId={invoice.contactId} actions={actions} />
+    </Container>
+  );
+}

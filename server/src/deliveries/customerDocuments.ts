@@ -1,0 +1,51 @@
+import { addDays } from '@treuva/domain/dates';
+import type { DeliveryContent } from '@treuva/domain/deliveries/content';
+import { createSnapshot } from '@treuva/domain/invoices/snapshot';
+import { calculateTotals } from '@treuva/domain/invoices/totals';
+import { isVatRegisteredOn } from '@treuva/domain/vatRates';
+import { getCompany } from '../company/queries';
+import { getContact } from '../contacts/queries';
+import type { CompanyContext } from '../context';
+import { composeCancellation } from './letters/cancellationLetter';
+import type { CustomerDocument, MailableDocument } from './letters/documentSource';
+import { composeDraft, composeInvoice } from './letters/invoiceLetter';
+import { composeReminder } from './letters/reminderLetter';
+import { listInvoiceLines, type InvoiceRow } from './queries';
+
+/** Shows a draft with the values that sending it today would freeze. */
+export async function loadDraftDocument(
+  context: CompanyContext,
+  draft: InvoiceRow,
+): Promise<CustomerDocument> {
+  const company = await getCompany(context);
+  const contact = await getContact(context, { id: draft.contactId });
+  const lines = await listInvoiceLines(context, draft.id);
+  const issueDate = draft.issueDate ?? context.today;
+  const dueDate = addDays(issueDate, contact.paymentTermDays);
+  const isVatRegistered = isVatRegisteredOn(company, issueDate);
+  return composeDraft({
+    ...createSnapshot(company, contact, isVatRegistered),
+    invoice: { ...draft, ...calculateTotals(lines, isVatRegistered), issueDate, dueDate, lines },
+  });
+}
+
+/** Reads only frozen values, so the result is the same whenever it is called. */
+export async function loadIssuedDocument(
+  context: CompanyContext,
+  invoice: InvoiceRow,
+  content: DeliveryContent,
+): Promise<MailableDocument> {
+  const { id, snapshot, number, issueDate, dueDate } = invoice;
+  if (!snapshot || !number || !issueDate || !dueDate)
+    throw new Error(`Invoice ${id} is not issued`);
+  const lines = await listInvoiceLines(context, id);
+  const source = { ...snapshot, invoice: { ...invoice, number, issueDate, dueDate, lines } };
+  switch (content.kind) {
+    case 'invoice':
+      return composeInvoice(source);
+    case 'reminder':
+      return composeReminder(source, content);
+    case 'cancellation':
+      return composeCancellation(source, content);
+  }
+}
