@@ -1,3 +1,6 @@
+import { ApiError } from '../errors/apiError';
+import { negateMoney, type Money } from '../money';
+
 /** The accounts of the Swiss SME chart that automatic postings use. */
 export const ACCOUNTS = {
   cash: '1000',
@@ -9,6 +12,7 @@ export const ACCOUNTS = {
   customerCredit: '2030',
   vatOwed: '2200',
   vatSettlement: '2201',
+  carriedForward: '2970',
   revenue: '3200',
   reminderFees: '3600',
   discounts: '3800',
@@ -35,9 +39,13 @@ export function isOtherIncomeAccount(account: string): boolean {
   return /^(69[5-9]|7\d0|81|8[5-7]1)/.test(account);
 }
 
-/** True for liabilities, equity and income, whose usual balance is a credit. */
-export function isCreditNormalAccount(account: string): boolean {
-  return /^[239]/.test(account) || isOtherIncomeAccount(account);
+/**
+ * Converts between debit minus credit and the sign that people expect, in either direction:
+ * liabilities, equity and income are positive when in credit.
+ */
+export function applyNormalSign(account: string, amount: Money): Money {
+  const isCreditNormal = /^[239]/.test(account) || isOtherIncomeAccount(account);
+  return isCreditNormal ? negateMoney(amount) : amount;
 }
 
 const CONTROL_ACCOUNTS: readonly string[] = [
@@ -49,4 +57,9 @@ const CONTROL_ACCOUNTS: readonly string[] = [
 /** A control account equals the sum of its open items, so only those may move it. */
 export function isControlAccount(account: string): boolean {
   return CONTROL_ACCOUNTS.includes(account);
+}
+
+export function assertNoControlAccount(accounts: readonly string[]): void {
+  const account = accounts.find(isControlAccount);
+  if (account) throw new ApiError('control_account', { account });
 }

@@ -45,3 +45,9 @@ export function describeEntry(firstRow: JournalListRow, language: Language) {
     detail: joinParts([contactName, note], ' · '),
   };
 }
+
+/** Returns the description on one line, for exports. */
+export function formatEntryText(firstRow: JournalListRow, language: Language): string {
+  const { title, detail } = describeEntry(firstRow, language);
+  return joinParts([title, detail], ' · ');
+}

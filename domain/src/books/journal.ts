@@ -25,8 +25,12 @@ export interface JournalRow extends Posting {
   hash: string;
 }
 
+export function isPeriodOpen(lockDate: CalendarDate | null, date: CalendarDate): boolean {
+  return lockDate === null || date > lockDate;
+}
+
 export function assertPeriodOpen(lockDate: CalendarDate | null, date: CalendarDate): void {
-  if (lockDate !== null && date <= lockDate) throw new ApiError('period_locked', { lockDate });
+  if (lockDate && !isPeriodOpen(lockDate, date)) throw new ApiError('period_locked', { lockDate });
 }
 
 export function createReversalPostings(

@@ -2,6 +2,7 @@ import {
   getAbsoluteMoney,
   isNegative,
   isZero,
+  negateMoney,
   subtractMoney,
   sumMoney,
   ZERO,
@@ -83,4 +84,13 @@ export function calculateBalances(postings: readonly Posting[]): Record<string, 
     balances.set(creditAccount, subtractMoney(balances.get(creditAccount) ?? ZERO, amount));
   }
   return Object.fromEntries([...balances].filter(([, balance]) => !isZero(balance)));
+}
+
+/** Returns debit minus credit for `account`, which is one of the posting's two accounts. */
+export function getSignedAmount(posting: Posting, account: string): Money {
+  return posting.debitAccount === account ? posting.amount : negateMoney(posting.amount);
+}
+
+export function getCounterAccount(posting: Posting, account: string): string {
+  return posting.debitAccount === account ? posting.creditAccount : posting.debitAccount;
 }

@@ -1,14 +1,18 @@
-import type { JournalListRow } from '@treuva/domain/contract/books';
+import type { JournalEntry, JournalListRow } from '@treuva/domain/contract/books';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { Page, PageInput } from '@treuva/domain/contract/pagination';
-import { createNotFoundError } from '@treuva/domain/errors/apiError';
+import { ApiError, createNotFoundError } from '@treuva/domain/errors/apiError';
 import { dateSchema, sequenceSchema } from '@treuva/domain/schemas/primitives';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
 import { fetchPage } from '../db/pagination';
 import { HASHED_FIELDS } from './hashChain';
+import { getJournalHead } from './ledger';
 
 export type JournalFilter = Omit<Input<'listJournal'>, keyof PageInput>;
+
+/** Small enough that processing one batch does not hold up other requests. */
+export const JOURNAL_BATCH_SIZE = 500;
 
 const SORT_KEYS = [
   { column: 'date', property: 'date', schema: dateSchema },
@@ -57,4 +61,38 @@ export async function listJournal(
   if (filter.invoiceId) await assertInvoiceExists(context, filter.invoiceId);
   const query = selectJournalRows(context, filter);
   return fetchPage(query, { direction: 'desc', keys: SORT_KEYS }, { limit, cursor });
+}
+
+/**
+ * Yields the matching rows, oldest first. Rows never change, so stopping at the current head gives a
+ * consistent result without holding a connection while a slow client downloads.
+ */
+export async function* readJournalBatches(context: CompanyContext, filter: JournalFilter): AsyncGenerator<JournalListRow[]> {
+  const head = await getJournalHead(context);
+  const query = selectJournalRows(context, filter);
+  const order = { direction: 'asc', keys: SORT_KEYS } as const;
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage(query, order, { limit: JOURNAL_BATCH_SIZE, cursor });
+    yield page.items.filter(row => row.sequence <= head.sequence);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
+export async function getJournalEntry(context: CompanyContext, { id }: { id: string }): Promise<JournalEntry> {
+  const [firstRow, ...otherRows] = await selectJournalRows(context, { entryId: id }).orderBy('sequence').execute();
+  if (!firstRow) throw createNotFoundError();
+  const author = await context.db
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', firstRow.createdBy)
+    .executeTakeFirstOrThrow();
+  return { id, rows: [firstRow, ...otherRows], createdByName: author.displayName };
+}
+
+/** Throws `export_too_large` if more than `maxRows` rows match. */
+export async function assertRowLimit(context: CompanyContext, filter: JournalFilter, maxRows: number): Promise<void> {
+  const query = selectJournalRows(context, filter).clearSelect().select('sequence');
+  const excessRow = await query.offset(maxRows).limit(1).executeTakeFirst();
+  if (excessRow) throw new ApiError('export_too_large', { maxRows });
 }

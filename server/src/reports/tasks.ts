@@ -1,1 +1,4 @@
-export const reportTasks = {};
+import { writeTablePdf } from './writePdf';
+import { writeTableXlsx } from './writeXlsx';
+
+export const reportTasks = { writeTablePdf, writeTableXlsx };
