@@ -14,4 +14,14 @@ const reportService = baseService.injectEndpoints({
   }),
 });
 
-export const { useGetBalancesQuery, useGetAccountLedgerInfiniteQuery, useGetIncomeStatementQuery, useGetBalanceSheetQuery, useGetTrialBalanceQuery, useGetAgedReceivablesQuery, useExportReportMutation, useExportAccountLedgerMutation, useExportJournalMutation } = reportService;
+export const {
+  useGetBalancesQuery,
+  useGetAccountLedgerInfiniteQuery,
+  useGetIncomeStatementQuery,
+  useGetBalanceSheetQuery,
+  useGetTrialBalanceQuery,
+  useGetAgedReceivablesQuery,
+  useExportReportMutation,
+  useExportAccountLedgerMutation,
+  useExportJournalMutation,
+} = reportService;

@@ -12,7 +12,11 @@ export interface AccountMove {
 }
 
 /** A correction keeps the entry's date while that is open, and is dated today otherwise. */
-export function getCorrectionDate(entryDate: CalendarDate, lockDate: CalendarDate | null, today: CalendarDate): CalendarDate {
+export function getCorrectionDate(
+  entryDate: CalendarDate,
+  lockDate: CalendarDate | null,
+  today: CalendarDate,
+): CalendarDate {
   return isPeriodOpen(lockDate, entryDate) ? entryDate : today;
 }
 
@@ -53,7 +57,11 @@ function replaceAccount(row: Posting, { fromAccount, toAccount }: AccountMove): 
  * Returns the rows to reverse and the postings that replace them. `entryRows` and `sourceRows` are
  * the effective rows of the entry and of its source. Input VAT follows a cost between 1170 and 1171.
  */
-export function planAccountMove(entryRows: readonly JournalRow[], sourceRows: readonly JournalRow[], move: AccountMove): { reversedRows: JournalRow[]; postings: Posting[] } {
+export function planAccountMove(
+  entryRows: readonly JournalRow[],
+  sourceRows: readonly JournalRow[],
+  move: AccountMove,
+): { reversedRows: JournalRow[]; postings: Posting[] } {
   if (!listMovableAccounts(entryRows).includes(move.fromAccount)) {
     throw new ApiError('entry_not_correctable');
   }

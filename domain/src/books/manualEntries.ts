@@ -3,8 +3,19 @@ import { ApiError, createValidationError } from '../errors/apiError';
 import type { FieldErrorCode, FieldErrors } from '../errors/fieldErrors';
 import { negateMoney, sumMoney, type Money } from '../money';
 import { isVatRateValidOn, isVatRegisteredOn, splitGrossAmount, type VatRate } from '../vatRates';
-import { ACCOUNTS, assertNoControlAccount, isExpenseAccount, isOtherIncomeAccount, isRevenueAccount } from './accounts';
-import { canClaimInputVat, createCostPostings, type GrossAmount, type VatSettings } from './inputVat';
+import {
+  ACCOUNTS,
+  assertNoControlAccount,
+  isExpenseAccount,
+  isOtherIncomeAccount,
+  isRevenueAccount,
+} from './accounts';
+import {
+  canClaimInputVat,
+  createCostPostings,
+  type GrossAmount,
+  type VatSettings,
+} from './inputVat';
 import { normalizePostings, type Posting } from './postings';
 
 export interface AccountPair {
@@ -39,7 +50,10 @@ function getOnlyElement(accounts: string[]): string | null {
 }
 
 /** Returns the account whose amount a VAT rate splits, or null if the row cannot carry VAT. */
-export function findTaxableAccount({ debitAccount, creditAccount }: AccountPair, { company, date }: PostingContext): string | null {
+export function findTaxableAccount(
+  { debitAccount, creditAccount }: AccountPair,
+  { company, date }: PostingContext,
+): string | null {
   const accounts = [debitAccount, creditAccount];
   if (!isVatRegisteredOn(company, date)) return null;
   if (accounts.some(account => VAT_ACCOUNTS.includes(account))) return null;
@@ -91,7 +105,10 @@ export function listRowAccounts(rows: readonly AccountPair[]): string[] {
 }
 
 /** Splits each row with a `vatRate` into a net and a VAT posting. Throws an ApiError. */
-export function createManualPostings(rows: readonly ManualRow[], context: PostingContext): Posting[] {
+export function createManualPostings(
+  rows: readonly ManualRow[],
+  context: PostingContext,
+): Posting[] {
   assertNoControlAccount(listRowAccounts(rows));
   const fields: FieldErrors = {};
   for (const [index, row] of rows.entries()) {

@@ -25,7 +25,12 @@ export const accountSchema = object({
   number: requiredAccountSchema,
   /** Used for every language that `translations` leaves out. */
   name: createRequiredTextSchema(MAX_ACCOUNT_NAME_LENGTH),
-  translations: object({ de: translationSchema, fr: translationSchema, it: translationSchema, en: translationSchema })
+  translations: object({
+    de: translationSchema,
+    fr: translationSchema,
+    it: translationSchema,
+    en: translationSchema,
+  })
     .optional()
     .default(undefined),
 });
@@ -41,7 +46,10 @@ export const manualEntrySchema = object({
   /** Today by default. */
   date: dateSchema,
   note: createNullableTextSchema(500),
-  rows: array(manualRowSchema).required('required').min(1, 'required').max(MAX_ENTRY_ROWS, 'too_many'),
+  rows: array(manualRowSchema)
+    .required('required')
+    .min(1, 'required')
+    .max(MAX_ENTRY_ROWS, 'too_many'),
 });
 
 export const reasonSchema = object({ reason: createRequiredTextSchema(500) });

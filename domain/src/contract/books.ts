@@ -3,10 +3,26 @@ import type { JournalRow } from '../books/journal';
 import type { LocalizedText } from '../books/localizedText';
 import type { OpeningBalance } from '../books/openingBalances';
 import { SOURCE_TYPES } from '../books/postings';
-import { accountMoveSchema, accountSchema, lockSchema, manualEntrySchema, openingBalancesSchema, reasonSchema, reopenSchema } from '../books/schemas';
+import {
+  accountMoveSchema,
+  accountSchema,
+  lockSchema,
+  manualEntrySchema,
+  openingBalancesSchema,
+  reasonSchema,
+  reopenSchema,
+} from '../books/schemas';
 import type { Verification } from '../books/verification';
 import type { CalendarDate } from '../dates';
-import { accountNumberSchema, createChoiceSchema, dateRangeFields, emptyInputSchema, idInputSchema, uuidSchema } from '../schemas/primitives';
+import type { Voucher } from '../documents/document';
+import {
+  accountNumberSchema,
+  createChoiceSchema,
+  dateRangeFields,
+  emptyInputSchema,
+  idInputSchema,
+  uuidSchema,
+} from '../schemas/primitives';
 import type { Company } from './company';
 import { declareJson, EMPTY_OUTPUT, type Endpoints } from './endpoint';
 import { pageFields, type Page } from './pagination';
@@ -32,6 +48,7 @@ export interface JournalEntry {
   /** In posting order. */
   rows: [JournalListRow, ...JournalListRow[]];
   createdByName: string;
+  vouchers: Voucher[];
 }
 
 export interface OpeningBalances {
@@ -126,7 +143,8 @@ export const bookEndpoints = {
     method: 'POST',
     path: '/journal/:id/move',
     access: 'postings.correct',
-    summary: 'Reverse the revenue or expense rows of an automatic entry and re-enter them on another account.',
+    summary:
+      'Reverse the revenue or expense rows of an automatic entry and re-enter them on another account.',
     input: accountMoveSchema.concat(idInputSchema),
     output: declareJson<JournalEntry>(),
   },

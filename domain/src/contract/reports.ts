@@ -4,12 +4,22 @@ import type { CalendarDate, DateRange } from '../dates';
 import type { Money } from '../money';
 import type { AccountMovement, TrialBalanceRow } from '../reports/balances';
 import type { StatementLine } from '../reports/statements';
-import { createChoiceSchema, dateRangeFields, dateSchema, languageSchema } from '../schemas/primitives';
+import {
+  createChoiceSchema,
+  dateRangeFields,
+  dateSchema,
+  languageSchema,
+} from '../schemas/primitives';
 import { JOURNAL_SCAN_TIMEOUT_MS, type JournalListRow } from './books';
 import { declareJson, FILE_OUTPUT, type Endpoints } from './endpoint';
 import { pageFields, type Page } from './pagination';
 
-export const REPORT_TYPES = ['incomeStatement', 'balanceSheet', 'trialBalance', 'agedReceivables'] as const;
+export const REPORT_TYPES = [
+  'incomeStatement',
+  'balanceSheet',
+  'trialBalance',
+  'agedReceivables',
+] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
 export const TABLE_FORMATS = ['pdf', 'xlsx'] as const;
@@ -18,7 +28,13 @@ export type TableFormat = (typeof TABLE_FORMATS)[number];
 export const JOURNAL_FORMATS = ['csv', 'xlsx', 'hledger'] as const;
 export type JournalFormat = (typeof JOURNAL_FORMATS)[number];
 
-export const AGE_BUCKETS = ['notDue', 'overdue1To30', 'overdue31To60', 'overdue61To90', 'overdueOver90'] as const;
+export const AGE_BUCKETS = [
+  'notDue',
+  'overdue1To30',
+  'overdue31To60',
+  'overdue61To90',
+  'overdueOver90',
+] as const;
 export type AgedAmounts = Record<(typeof AGE_BUCKETS)[number] | 'total', Money>;
 
 export interface AccountBalance {

@@ -8,7 +8,13 @@ export const bookErrors = {
   account_in_use: [409, 'A standard account, or one with postings, cannot be deleted.'],
   entry_already_reversed: [409, 'The entry is a reversal or has already been reversed.'],
   entry_not_correctable: [409, 'The entry must be corrected through its source.'],
-  account_class_mismatch: [409, 'toAccount must be of the same type, revenue or expense, as fromAccount.'],
+  account_class_mismatch: [
+    409,
+    'toAccount must be of the same type, revenue or expense, as fromAccount.',
+  ],
   verification_running: [409, 'The books of this company are already being verified.'],
-  export_too_large: [413, 'The export has more than {{maxRows}} rows. Shorten the period or use CSV.'],
+  export_too_large: [
+    413,
+    'The export has more than {{maxRows}} rows. Shorten the period or use CSV.',
+  ],
 } satisfies ErrorDefinitions;

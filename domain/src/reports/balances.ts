@@ -41,17 +41,32 @@ export function carryResultsForward(balances: BalanceMap, earlierYears: BalanceM
   return carried;
 }
 
-export function buildTrialBalanceRows(openingBalances: BalanceMap, turnover: readonly AccountBalance[]): TrialBalanceRow[] {
+export function buildTrialBalanceRows(
+  openingBalances: BalanceMap,
+  turnover: readonly AccountBalance[],
+): TrialBalanceRow[] {
   const turnoverByAccount = new Map(turnover.map(row => [row.account, row]));
-  const accounts = new Set([...listAccountsWithBalance(openingBalances), ...turnoverByAccount.keys()]);
+  const accounts = new Set([
+    ...listAccountsWithBalance(openingBalances),
+    ...turnoverByAccount.keys(),
+  ]);
   return [...accounts].sort().map(account => {
     const openingBalance = openingBalances.get(account) ?? ZERO;
     const { debit = ZERO, credit = ZERO, balance = ZERO } = turnoverByAccount.get(account) ?? {};
-    return { account, openingBalance, debit, credit, closingBalance: sumMoney([openingBalance, balance]) };
+    return {
+      account,
+      openingBalance,
+      debit,
+      credit,
+      closingBalance: sumMoney([openingBalance, balance]),
+    };
   });
 }
 
-export function sumColumns<Column extends string>(rows: readonly Record<NoInfer<Column>, Money>[], columns: readonly Column[]): Record<Column, Money> {
+export function sumColumns<Column extends string>(
+  rows: readonly Record<NoInfer<Column>, Money>[],
+  columns: readonly Column[],
+): Record<Column, Money> {
   const sums = columns.map(column => [column, sumMoney(rows.map(row => row[column]))]);
   return Object.fromEntries(sums) as Record<Column, Money>;
 }

@@ -76,6 +76,7 @@ const REPORT_LABELS = {
   counterAccount: defineText('Gegenkonto', 'Contrepartie', 'Contropartita', 'Contra'),
   date: defineText('Datum', 'Date', 'Data', 'Date'),
   entryNo: defineText('Nr.', 'N°', 'N.', 'No.'),
+  source: defineText('Herkunft', 'Origine', 'Origine', 'Source'),
   description: defineText('Buchungstext', 'Libellé', 'Descrizione', 'Description'),
   openingBalance: defineText('Anfangssaldo', 'Solde initial', 'Saldo iniziale', 'Opening balance'),
   debit: defineText('Soll', 'Débit', 'Dare', 'Debit'),

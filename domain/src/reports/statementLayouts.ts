@@ -3,7 +3,11 @@ import type { ReportLabel } from './labels';
 /** Only a `position` lists its accounts, and it is left out when it has none. */
 export type StatementLineType = 'position' | 'result' | 'subtotal' | 'total';
 
-export type StatementLayout = readonly (readonly [key: ReportLabel, type: StatementLineType, accountPattern: RegExp])[];
+export type StatementLayout = readonly (readonly [
+  key: ReportLabel,
+  type: StatementLineType,
+  accountPattern: RegExp,
+])[];
 
 /** By nature, in the order of the Code of Obligations, art. 959b. */
 export const INCOME_STATEMENT_LAYOUT: StatementLayout = [

@@ -1,7 +1,13 @@
 import { negateMoney, sumMoney, ZERO, type Money } from '../money';
 import { listAccountsWithBalance, sumColumns, type BalanceMap } from './balances';
 import type { ReportLabel } from './labels';
-import { ASSETS_LAYOUT, INCOME_STATEMENT_LAYOUT, LIABILITIES_AND_EQUITY_LAYOUT, type StatementLayout, type StatementLineType } from './statementLayouts';
+import {
+  ASSETS_LAYOUT,
+  INCOME_STATEMENT_LAYOUT,
+  LIABILITIES_AND_EQUITY_LAYOUT,
+  type StatementLayout,
+  type StatementLineType,
+} from './statementLayouts';
 
 export interface ComparedAmounts {
   amount: Money;
@@ -19,7 +25,11 @@ interface ComparedBalances {
   previous: BalanceMap;
 }
 
-function buildLines(layout: StatementLayout, { current, previous }: ComparedBalances, positiveSide: 'debit' | 'credit'): StatementLine[] {
+function buildLines(
+  layout: StatementLayout,
+  { current, previous }: ComparedBalances,
+  positiveSide: 'debit' | 'credit',
+): StatementLine[] {
   const applySign = (balance = ZERO) => (positiveSide === 'debit' ? balance : negateMoney(balance));
   const allAccounts = listAccountsWithBalance(current, previous).map(account => ({
     account,

@@ -6,6 +6,8 @@ import type { CalendarDate } from '@treuva/domain/dates';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { recordActivity } from '../activity/recordActivity';
 import type { WriteContext } from '../context';
+import { attachVoucher } from '../documents/vouchers';
+import { assertAccountsExist } from './chart';
 import { getJournalEntry } from './journalQueries';
 import { lockLedger, type LedgerContext } from './ledger';
 import { buildManualEntry, postAndReadEntry, type EntryContent } from './manualEntries';
@@ -22,7 +24,10 @@ interface Correction {
 type CorrectionInput = Input<'reverseManualEntry'>;
 
 /** Locks the ledger and selects every row of the entry that is still in effect. */
-async function prepareCorrection(context: WriteContext, { id, reason }: CorrectionInput): Promise<Correction> {
+async function prepareCorrection(
+  context: WriteContext,
+  { id, reason }: CorrectionInput,
+): Promise<Correction> {
   const ledger = await lockLedger(context);
   const original = await getJournalEntry(ledger, { id });
   const reversedRows = await findEffectiveRows(ledger, { entryId: id });
@@ -38,13 +43,19 @@ async function prepareManualCorrection(context: WriteContext, input: CorrectionI
   return correction;
 }
 
-async function postCorrection({ ledger, original, reversedRows, date, reason }: Correction, replacement?: EntryContent): Promise<JournalEntry> {
+async function postCorrection(
+  { ledger, original, reversedRows, date, reason }: Correction,
+  replacement?: EntryContent,
+): Promise<JournalEntry> {
   const { sourceType, sourceId, invoiceId, entryNo } = original.rows[0];
   // Keeping the source lets a later cancellation find and mirror the re-entered rows.
   const source = { sourceType, sourceId, invoiceId, correctsEntryId: original.id };
   const reversal = { date, note: reason, postings: createReversalPostings(reversedRows) };
   const contents = replacement ? [reversal, replacement] : [reversal];
-  const entry = await postAndReadEntry(ledger, contents.map(content => ({ ...source, ...content })));
+  const entry = await postAndReadEntry(
+    ledger,
+    contents.map(content => ({ ...source, ...content })),
+  );
   await recordActivity(ledger, {
     type: 'posting_corrected',
     invoiceId: invoiceId ?? undefined,
@@ -54,20 +65,43 @@ async function postCorrection({ ledger, original, reversedRows, date, reason }: 
   return entry;
 }
 
-export async function reverseManualEntry(context: WriteContext, input: CorrectionInput): Promise<JournalEntry> {
+/** The replacement gets the vouchers of the original. */
+async function replaceEntry(
+  correction: Correction,
+  replacement: EntryContent,
+): Promise<JournalEntry> {
+  const { ledger, original } = correction;
+  const { id } = await postCorrection(correction, replacement);
+  for (const { documentId } of original.vouchers) {
+    await attachVoucher(ledger, { documentId, entryId: id, date: replacement.date });
+  }
+  return getJournalEntry(ledger, { id });
+}
+
+export async function reverseManualEntry(
+  context: WriteContext,
+  input: CorrectionInput,
+): Promise<JournalEntry> {
   return postCorrection(await prepareManualCorrection(context, input));
 }
 
-export async function correctManualEntry(context: WriteContext, input: Input<'correctManualEntry'>): Promise<JournalEntry> {
+export async function correctManualEntry(
+  context: WriteContext,
+  input: Input<'correctManualEntry'>,
+): Promise<JournalEntry> {
   const correction = await prepareManualCorrection(context, input);
   const { ledger, date } = correction;
-  return postCorrection(correction, await buildManualEntry(ledger, { date, ...input }));
+  return replaceEntry(correction, await buildManualEntry(ledger, { date, ...input }));
 }
 
-export async function moveEntryAccount(context: WriteContext, input: Input<'moveEntryAccount'>): Promise<JournalEntry> {
+export async function moveEntryAccount(
+  context: WriteContext,
+  input: Input<'moveEntryAccount'>,
+): Promise<JournalEntry> {
   const correction = await prepareCorrection(context, input);
   const { ledger, original, date, reason } = correction;
   const sourceRows = await findEffectiveRows(ledger, { sourceId: original.rows[0].sourceId });
   const { reversedRows, postings } = planAccountMove(correction.reversedRows, sourceRows, input);
-  return postCorrection({ ...correction, reversedRows }, { date, note: reason, postings });
+  await assertAccountsExist(ledger, [input.toAccount]);
+  return replaceEntry({ ...correction, reversedRows }, { date, note: reason, postings });
 }

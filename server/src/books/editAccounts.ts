@@ -1,7 +1,11 @@
 import { defineText } from '@treuva/domain/books/localizedText';
 import type { Account } from '@treuva/domain/contract/books';
 import type { Input } from '@treuva/domain/contract/endpoints';
-import { ApiError, createNotFoundError, createValidationError } from '@treuva/domain/errors/apiError';
+import {
+  ApiError,
+  createNotFoundError,
+  createValidationError,
+} from '@treuva/domain/errors/apiError';
 import type { WriteContext } from '../context';
 import { getAccountBalances } from './balances';
 import { getChart } from './chart';
@@ -13,7 +17,10 @@ async function lockAccount(context: WriteContext, number: string): Promise<Accou
   return chart.find(account => account.number === number);
 }
 
-async function saveAccount({ db, companyId }: WriteContext, { number, name, translations = {} }: Input<'createAccount'>) {
+async function saveAccount(
+  { db, companyId }: WriteContext,
+  { number, name, translations = {} }: Input<'createAccount'>,
+) {
   const { de, fr, it, en } = translations;
   const names = defineText(de ?? name, fr ?? name, it ?? name, en ?? name);
   await db
@@ -24,20 +31,29 @@ async function saveAccount({ db, companyId }: WriteContext, { number, name, tran
   return { number, names };
 }
 
-export async function createAccount(context: WriteContext, input: Input<'createAccount'>): Promise<Account> {
+export async function createAccount(
+  context: WriteContext,
+  input: Input<'createAccount'>,
+): Promise<Account> {
   if (await lockAccount(context, input.number)) {
     throw createValidationError({ number: 'already_used' });
   }
   return { ...(await saveAccount(context, input)), isCustom: true };
 }
 
-export async function renameAccount(context: WriteContext, input: Input<'renameAccount'>): Promise<Account> {
+export async function renameAccount(
+  context: WriteContext,
+  input: Input<'renameAccount'>,
+): Promise<Account> {
   const account = await lockAccount(context, input.number);
   if (!account) throw createNotFoundError();
   return { ...account, ...(await saveAccount(context, input)) };
 }
 
-export async function deleteAccount(context: WriteContext, { number }: Input<'deleteAccount'>): Promise<void> {
+export async function deleteAccount(
+  context: WriteContext,
+  { number }: Input<'deleteAccount'>,
+): Promise<void> {
   const account = await lockAccount(context, number);
   if (!account) throw createNotFoundError();
   const hasPostings = (await getAccountBalances(context, {})).some(row => row.account === number);

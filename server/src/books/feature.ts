@@ -12,7 +12,20 @@ import { verifyBooks } from './verifyBooks';
 
 export const bookFeature: Feature = {
   routes: bindRoutes(bookEndpoints, {
-    listAccounts, createAccount, renameAccount, deleteAccount, listJournal, getJournalEntry, createManualEntry,
-    correctManualEntry, reverseManualEntry, moveEntryAccount, getOpeningBalances, setOpeningBalances, lockPeriod, reopenPeriod, verifyBooks,
+    listAccounts,
+    createAccount,
+    renameAccount,
+    deleteAccount,
+    listJournal,
+    getJournalEntry,
+    createManualEntry,
+    correctManualEntry,
+    reverseManualEntry,
+    moveEntryAccount,
+    getOpeningBalances,
+    setOpeningBalances,
+    lockPeriod,
+    reopenPeriod,
+    verifyBooks,
   }),
 };

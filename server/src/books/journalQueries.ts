@@ -6,6 +6,7 @@ import { dateSchema, sequenceSchema } from '@treuva/domain/schemas/primitives';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
 import { fetchPage } from '../db/pagination';
+import { listVouchers } from '../documents/vouchers';
 import { HASHED_FIELDS } from './hashChain';
 import { getJournalHead } from './ledger';
 
@@ -67,7 +68,10 @@ export async function listJournal(
  * Yields the matching rows, oldest first. Rows never change, so stopping at the current head gives a
  * consistent result without holding a connection while a slow client downloads.
  */
-export async function* readJournalBatches(context: CompanyContext, filter: JournalFilter): AsyncGenerator<JournalListRow[]> {
+export async function* readJournalBatches(
+  context: CompanyContext,
+  filter: JournalFilter,
+): AsyncGenerator<JournalListRow[]> {
   const head = await getJournalHead(context);
   const query = selectJournalRows(context, filter);
   const order = { direction: 'asc', keys: SORT_KEYS } as const;
@@ -79,19 +83,33 @@ export async function* readJournalBatches(context: CompanyContext, filter: Journ
   } while (cursor);
 }
 
-export async function getJournalEntry(context: CompanyContext, { id }: { id: string }): Promise<JournalEntry> {
-  const [firstRow, ...otherRows] = await selectJournalRows(context, { entryId: id }).orderBy('sequence').execute();
+export async function getJournalEntry(
+  context: CompanyContext,
+  { id }: { id: string },
+): Promise<JournalEntry> {
+  const [firstRow, ...otherRows] = await selectJournalRows(context, { entryId: id })
+    .orderBy('sequence')
+    .execute();
   if (!firstRow) throw createNotFoundError();
   const author = await context.db
     .selectFrom('users')
     .select('displayName')
     .where('id', '=', firstRow.createdBy)
     .executeTakeFirstOrThrow();
-  return { id, rows: [firstRow, ...otherRows], createdByName: author.displayName };
+  return {
+    id,
+    rows: [firstRow, ...otherRows],
+    createdByName: author.displayName,
+    vouchers: await listVouchers(context, [id]),
+  };
 }
 
 /** Throws `export_too_large` if more than `maxRows` rows match. */
-export async function assertRowLimit(context: CompanyContext, filter: JournalFilter, maxRows: number): Promise<void> {
+export async function assertRowLimit(
+  context: CompanyContext,
+  filter: JournalFilter,
+  maxRows: number,
+): Promise<void> {
   const query = selectJournalRows(context, filter).clearSelect().select('sequence');
   const excessRow = await query.offset(maxRows).limit(1).executeTakeFirst();
   if (excessRow) throw new ApiError('export_too_large', { maxRows });

@@ -10,20 +10,29 @@ import { lockLedger, postEntries, type LedgerContext, type NewEntry } from './le
 
 export type EntryContent = Pick<NewEntry, 'date' | 'note' | 'postings'>;
 
-export async function buildManualEntry(ledger: LedgerContext, { date = ledger.today, note, rows }: Input<'createManualEntry'>): Promise<EntryContent> {
+export async function buildManualEntry(
+  ledger: LedgerContext,
+  { date = ledger.today, note, rows }: Input<'createManualEntry'>,
+): Promise<EntryContent> {
   const postings = createManualPostings(rows, { company: ledger.company, date });
   await assertAccountsExist(ledger, listRowAccounts(rows));
   return { date, note, postings };
 }
 
 /** Posts `entries` and returns the last one. */
-export async function postAndReadEntry(ledger: LedgerContext, entries: NewEntry[]): Promise<JournalEntry> {
+export async function postAndReadEntry(
+  ledger: LedgerContext,
+  entries: NewEntry[],
+): Promise<JournalEntry> {
   const lastRow = (await postEntries(ledger, entries)).at(-1);
   if (!lastRow) throw new Error('entries must contain at least one posting');
   return getJournalEntry(ledger, { id: lastRow.entryId });
 }
 
-export async function createManualEntry(context: WriteContext, input: Input<'createManualEntry'>): Promise<JournalEntry> {
+export async function createManualEntry(
+  context: WriteContext,
+  input: Input<'createManualEntry'>,
+): Promise<JournalEntry> {
   const ledger = await lockLedger(context);
   const content = await buildManualEntry(ledger, input);
   const entry = await postAndReadEntry(ledger, [

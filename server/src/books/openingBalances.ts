@@ -18,12 +18,22 @@ export async function getOpeningBalances(context: CompanyContext): Promise<Openi
   return { date: rows[0]?.date ?? null, balances: toOpeningBalances(rows) };
 }
 
-export async function setOpeningBalances(context: WriteContext, { date, balances }: Input<'setOpeningBalances'>): Promise<OpeningBalances> {
+export async function setOpeningBalances(
+  context: WriteContext,
+  { date, balances }: Input<'setOpeningBalances'>,
+): Promise<OpeningBalances> {
   const ledger = await lockLedger(context);
-  await assertAccountsExist(ledger, balances.map(({ account }) => account));
+  await assertAccountsExist(
+    ledger,
+    balances.map(({ account }) => account),
+  );
   const previousRows = await findOpeningRows(ledger);
   const [previous] = previousRows;
-  const source = { sourceType: 'opening', sourceId: ledger.companyId, correctsEntryId: previous?.entryId } as const;
+  const source = {
+    sourceType: 'opening',
+    sourceId: ledger.companyId,
+    correctsEntryId: previous?.entryId,
+  } as const;
 
   const rows = await postEntries(ledger, [
     { ...source, date: previous?.date ?? date, postings: createReversalPostings(previousRows) },

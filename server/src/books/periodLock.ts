@@ -8,10 +8,18 @@ import type { WriteContext } from '../context';
 import { lockLedger } from './ledger';
 
 function saveLockDate({ db, companyId }: WriteContext, lockDate: CalendarDate | null) {
-  return db.updateTable('companies').set({ lockDate }).where('id', '=', companyId).returningAll().executeTakeFirstOrThrow();
+  return db
+    .updateTable('companies')
+    .set({ lockDate })
+    .where('id', '=', companyId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
-export async function lockPeriod(context: WriteContext, { lockDate }: Input<'lockPeriod'>): Promise<Company> {
+export async function lockPeriod(
+  context: WriteContext,
+  { lockDate }: Input<'lockPeriod'>,
+): Promise<Company> {
   if (lockDate > context.today) throw createValidationError({ lockDate: 'date_in_future' });
   const { company } = await lockLedger(context);
   if (lockDate === company.lockDate) return company;
@@ -21,7 +29,10 @@ export async function lockPeriod(context: WriteContext, { lockDate }: Input<'loc
   return saveLockDate(context, lockDate);
 }
 
-export async function reopenPeriod(context: WriteContext, { lockDate = null, reason }: Input<'reopenPeriod'>): Promise<Company> {
+export async function reopenPeriod(
+  context: WriteContext,
+  { lockDate = null, reason }: Input<'reopenPeriod'>,
+): Promise<Company> {
   const { lockDate: currentLockDate } = (await lockLedger(context)).company;
   if (currentLockDate === null || (lockDate !== null && lockDate >= currentLockDate)) {
     throw new ApiError('period_not_locked');

@@ -15,7 +15,10 @@ function readRowsAfter({ db, companyId }: CompanyContext, sequence: number) {
     .execute();
 }
 
-export async function findChainDifference(context: CompanyContext, head: JournalHead): Promise<BookDifference | null> {
+export async function findChainDifference(
+  context: CompanyContext,
+  head: JournalHead,
+): Promise<BookDifference | null> {
   let previous = EMPTY_JOURNAL_HEAD;
   let rows = await readRowsAfter(context, previous.sequence);
   while (rows.length > 0) {
@@ -30,7 +33,11 @@ export async function findChainDifference(context: CompanyContext, head: Journal
     rows = await readRowsAfter(context, previous.sequence);
   }
 
-  if (previous.sequence < head.sequence) return { type: 'missing_row', sequence: previous.sequence + 1 };
-  const matchesHead = previous.sequence === head.sequence && previous.entryNo === head.entryNo && previous.hash === head.hash;
+  if (previous.sequence < head.sequence)
+    return { type: 'missing_row', sequence: previous.sequence + 1 };
+  const matchesHead =
+    previous.sequence === head.sequence &&
+    previous.entryNo === head.entryNo &&
+    previous.hash === head.hash;
   return matchesHead ? null : { type: 'head', sequence: previous.sequence };
 }

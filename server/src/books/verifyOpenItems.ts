@@ -6,7 +6,10 @@ import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
 import { getAccountBalances } from './balances';
 
-export async function findInvoiceDifference({ db, companyId }: CompanyContext): Promise<BookDifference | null> {
+export async function findInvoiceDifference({
+  db,
+  companyId,
+}: CompanyContext): Promise<BookDifference | null> {
   const { rows } = await sql<BookDifference>`
     select 'open_invoice' as type, ${ACCOUNTS.receivables} as account, invoice_id,
       max(number) as invoice_number,
@@ -46,7 +49,9 @@ async function sumOpenItems(context: CompanyContext): Promise<Record<string, Mon
   };
 }
 
-export async function findOpenItemsDifference(context: CompanyContext): Promise<BookDifference | null> {
+export async function findOpenItemsDifference(
+  context: CompanyContext,
+): Promise<BookDifference | null> {
   const balances = toBalanceMap(await getAccountBalances(context, {}));
   for (const [account, recordedAmount] of Object.entries(await sumOpenItems(context))) {
     const journalAmount = applyNormalSign(account, balances.get(account) ?? ZERO);

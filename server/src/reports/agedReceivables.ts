@@ -1,12 +1,19 @@
 import { ACCOUNTS } from '@treuva/domain/books/accounts';
-import { AGE_BUCKETS, type AgedCustomer, type AgedReceivables } from '@treuva/domain/contract/reports';
+import {
+  AGE_BUCKETS,
+  type AgedCustomer,
+  type AgedReceivables,
+} from '@treuva/domain/contract/reports';
 import type { DateRange } from '@treuva/domain/dates';
 import { sumColumns } from '@treuva/domain/reports/balances';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
 
 /** An invoice's open amount on a past date is today's, less its later rows on account 1100. */
-export async function getAgedReceivables({ db, companyId, today }: CompanyContext, { to: date = today }: Partial<DateRange>): Promise<AgedReceivables> {
+export async function getAgedReceivables(
+  { db, companyId, today }: CompanyContext,
+  { to: date = today }: Partial<DateRange>,
+): Promise<AgedReceivables> {
   const { rows: items } = await sql<AgedCustomer>`
     with movements as (
       select contact_id, due_date, open_amount as amount from invoices

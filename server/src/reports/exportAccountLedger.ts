@@ -28,7 +28,12 @@ function toTableRow(row: LedgerRow, account: string, { language }: TableTexts): 
   };
 }
 
-function toLedgerTable(ledger: AccountLedger, account: string, period: DateRange, texts: TableTexts): Table {
+function toLedgerTable(
+  ledger: AccountLedger,
+  account: string,
+  period: DateRange,
+  texts: TableTexts,
+): Table {
   const { openingBalance, debit, credit, closingBalance, items } = ledger;
   const { createColumn, getLabel } = texts;
   const { title, subtitle, date } = texts.createHeading('accountLedger', period);
@@ -46,16 +51,27 @@ function toLedgerTable(ledger: AccountLedger, account: string, period: DateRange
       createColumn('balance'),
     ],
     rows: [
-      { cells: [period.from, null, getLabel('openingBalance'), null, null, null, openingBalance], style: 'subtotal' },
+      {
+        cells: [period.from, null, getLabel('openingBalance'), null, null, null, openingBalance],
+        style: 'subtotal',
+      },
       ...items.toReversed().map(row => toTableRow(row, account, texts)),
-      { cells: [period.to, null, getLabel('total'), null, debit, credit, closingBalance], style: 'total' },
+      {
+        cells: [period.to, null, getLabel('total'), null, debit, credit, closingBalance],
+        style: 'total',
+      },
     ],
   };
 }
 
 export async function exportAccountLedger(
   context: MemberContext,
-  { account, format = 'pdf', language = context.user.language, ...range }: Input<'exportAccountLedger'>,
+  {
+    account,
+    format = 'pdf',
+    language = context.user.language,
+    ...range
+  }: Input<'exportAccountLedger'>,
 ): Promise<FileResponse> {
   const table = await runReport(context, range, async report => {
     await assertRowLimit(report, { ...report.period, account }, MAX_LEDGER_ROWS);

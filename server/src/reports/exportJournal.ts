@@ -1,4 +1,5 @@
-import { formatEntryText } from '@treuva/domain/books/descriptions';
+import { describeEntry, formatEntryText } from '@treuva/domain/books/descriptions';
+import type { JournalListRow } from '@treuva/domain/contract/books';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { DateRange } from '@treuva/domain/dates';
 import type { Language } from '@treuva/domain/languages';
@@ -9,34 +10,61 @@ import type { CompanyContext, MemberContext } from '../context';
 import type { FileResponse } from '../http/route';
 import { exportTable } from './exportTable';
 import type { Table, TableRow } from './table';
-import { loadTableTexts } from './tableTexts';
+import { loadTableTexts, type TableTexts } from './tableTexts';
 import { CSV_MIME_TYPE, streamCsv } from './writeCsv';
 import { streamHledger } from './writeHledger';
 
 /** A workbook is built in memory. CSV and hledger files are streamed and have no limit. */
 const MAX_XLSX_ROWS = 50_000;
 
-const LEADING_CSV_FIELDS = ['date', 'entryNo', 'description', 'debitAccount', 'creditAccount', 'amount', 'vatRate', 'vatAmount', 'invoiceNumber', 'note'] as const;
+const LEADING_CSV_FIELDS = [
+  'date',
+  'entryNo',
+  'description',
+  'debitAccount',
+  'creditAccount',
+  'amount',
+  'vatRate',
+  'vatAmount',
+  'invoiceNumber',
+  'note',
+] as const;
 
 /** Includes every hashed field, so that the chain can be recomputed from the file. */
 const CSV_FIELDS = [...new Set([...LEADING_CSV_FIELDS, ...HASHED_FIELDS, 'hash'] as const)];
 
-async function* readDescribedRows(context: CompanyContext, range: Partial<DateRange>, language: Language) {
+async function* readDescribedRows(
+  context: CompanyContext,
+  range: Partial<DateRange>,
+  language: Language,
+) {
   for await (const rows of readJournalBatches(context, range)) {
     yield rows.map(row => ({ ...row, description: formatEntryText(row, language) }));
   }
 }
 
-async function buildJournalTable(context: CompanyContext, range: Partial<DateRange>, language: Language): Promise<Table> {
+function toTableRow(row: JournalListRow, { language, getAccountLabel }: TableTexts): TableRow {
+  const { title, detail } = describeEntry(row, language);
+  const accounts = [row.debitAccount, row.creditAccount].map(getAccountLabel);
+  return {
+    cells: [row.date, String(row.entryNo), title, detail, ...accounts, row.amount, row.vatRate],
+  };
+}
+
+async function buildJournalTable(
+  context: CompanyContext,
+  range: Partial<DateRange>,
+  language: Language,
+): Promise<Table> {
   await assertRowLimit(context, range, MAX_XLSX_ROWS);
-  const { createColumn, createHeading, getAccountLabel } = await loadTableTexts(context, language);
+  const texts = await loadTableTexts(context, language);
+  const { createColumn, createHeading } = texts;
   const rows: TableRow[] = [];
   let rowDates: DateRange | undefined;
-  for await (const batch of readDescribedRows(context, range, language)) {
-    for (const { date, entryNo, description, debitAccount, creditAccount, amount, vatRate } of batch) {
-      const accounts = [debitAccount, creditAccount].map(getAccountLabel);
-      rows.push({ cells: [date, String(entryNo), description, ...accounts, amount, vatRate] });
-      rowDates = { from: rowDates?.from ?? date, to: date };
+  for await (const batch of readJournalBatches(context, range)) {
+    for (const row of batch) {
+      rows.push(toTableRow(row, texts));
+      rowDates = { from: rowDates?.from ?? row.date, to: row.date };
     }
   }
   const fallbackDate = range.from ?? range.to ?? context.today;
@@ -45,7 +73,8 @@ async function buildJournalTable(context: CompanyContext, range: Partial<DateRan
     columns: [
       createColumn('date', 'date', 12),
       createColumn('entryNo', 'text', 9),
-      createColumn('description', 'text', 56),
+      createColumn('source', 'text', 28),
+      createColumn('description', 'text', 40),
       createColumn('debit', 'text', 30),
       createColumn('credit', 'text', 30),
       createColumn('amount'),

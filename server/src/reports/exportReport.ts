@@ -1,5 +1,11 @@
 import type { Input } from '@treuva/domain/contract/endpoints';
-import { AGE_BUCKETS, type AgedReceivables, type BalanceSheet, type IncomeStatement, type TrialBalance } from '@treuva/domain/contract/reports';
+import {
+  AGE_BUCKETS,
+  type AgedReceivables,
+  type BalanceSheet,
+  type IncomeStatement,
+  type TrialBalance,
+} from '@treuva/domain/contract/reports';
 import { formatDate } from '@treuva/domain/dates';
 import { MOVEMENT_COLUMNS } from '@treuva/domain/reports/balances';
 import type { StatementLine } from '@treuva/domain/reports/statements';
@@ -35,7 +41,10 @@ function toStatementRows(lines: StatementLine[], texts: TableTexts): TableRow[] 
 function toIncomeStatementTable({ period, lines }: IncomeStatement, texts: TableTexts): Table {
   return {
     ...texts.createHeading('incomeStatement', period),
-    columns: createStatementColumns(texts.getLabel('currentPeriod'), texts.getLabel('previousYear')),
+    columns: createStatementColumns(
+      texts.getLabel('currentPeriod'),
+      texts.getLabel('previousYear'),
+    ),
     rows: toStatementRows(lines, texts),
   };
 }
@@ -55,7 +64,10 @@ function toTrialBalanceTable({ period, items, totals }: TrialBalance, texts: Tab
   const getAmounts = (row: typeof totals) => MOVEMENT_COLUMNS.map(key => row[key]);
   return {
     ...texts.createHeading('trialBalance', period),
-    columns: [texts.createColumn('account', 'text', 34), ...MOVEMENT_COLUMNS.map(key => texts.createColumn(key))],
+    columns: [
+      texts.createColumn('account', 'text', 34),
+      ...MOVEMENT_COLUMNS.map(key => texts.createColumn(key)),
+    ],
     rows: [
       ...items.map(row => ({ cells: [texts.getAccountLabel(row.account), ...getAmounts(row)] })),
       { cells: [texts.getLabel('total'), ...getAmounts(totals)], style: 'total' },
@@ -68,7 +80,10 @@ function toAgedTable({ date, items, totals }: AgedReceivables, texts: TableTexts
   const getAmounts = (row: typeof totals) => amountKeys.map(key => row[key]);
   return {
     ...texts.createHeading('agedReceivables', date),
-    columns: [texts.createColumn('customer', 'text', 44), ...amountKeys.map(key => texts.createColumn(key))],
+    columns: [
+      texts.createColumn('customer', 'text', 44),
+      ...amountKeys.map(key => texts.createColumn(key)),
+    ],
     rows: [
       ...items.map(customer => ({ cells: [customer.name, ...getAmounts(customer)] })),
       { cells: [texts.getLabel('total'), ...getAmounts(totals)], style: 'total' },
@@ -90,6 +105,9 @@ async function buildReportTable(context: MemberContext, input: Input<'exportRepo
   }
 }
 
-export async function exportReport(context: MemberContext, input: Input<'exportReport'>): Promise<FileResponse> {
+export async function exportReport(
+  context: MemberContext,
+  input: Input<'exportReport'>,
+): Promise<FileResponse> {
   return exportTable(context, await buildReportTable(context, input), input.format ?? 'pdf');
 }

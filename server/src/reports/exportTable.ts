@@ -6,11 +6,18 @@ import type { Table } from './table';
 
 const WRITERS = {
   pdf: { task: 'writeTablePdf', mimeType: 'application/pdf' },
-  xlsx: { task: 'writeTableXlsx', mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet' },
+  xlsx: {
+    task: 'writeTableXlsx',
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  },
 } as const;
 
 /** Writes `table` in a compute process. Call it outside a transaction, since it can take seconds. */
-export async function exportTable(context: CompanyContext, table: Table, format: TableFormat): Promise<FileResponse> {
+export async function exportTable(
+  context: CompanyContext,
+  table: Table,
+  format: TableFormat,
+): Promise<FileResponse> {
   const { task, mimeType } = WRITERS[format];
   const { legalName: companyName } = await getCompany(context);
   const bytes = await context.services.compute.run(task, { ...table, companyName });

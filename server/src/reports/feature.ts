@@ -10,6 +10,14 @@ import { getBalances, getBalanceSheet, getIncomeStatement, getTrialBalance } fro
 
 export const reportFeature: Feature = {
   routes: bindRoutes(reportEndpoints, {
-    getBalances, getAccountLedger, getIncomeStatement, getBalanceSheet, getTrialBalance, getAgedReceivables, exportReport, exportAccountLedger, exportJournal,
+    getBalances,
+    getAccountLedger,
+    getIncomeStatement,
+    getBalanceSheet,
+    getTrialBalance,
+    getAgedReceivables,
+    exportReport,
+    exportAccountLedger,
+    exportJournal,
   }),
 };

@@ -1,17 +1,39 @@
-import type { AccountBalance, BalanceSheet, IncomeStatement, TrialBalance } from '@treuva/domain/contract/reports';
+import type {
+  AccountBalance,
+  BalanceSheet,
+  IncomeStatement,
+  TrialBalance,
+} from '@treuva/domain/contract/reports';
 import { addDays, type DateRange } from '@treuva/domain/dates';
 import { subtractYear } from '@treuva/domain/fiscalYear';
-import { buildTrialBalanceRows, MOVEMENT_COLUMNS, sumColumns, type TrialBalanceRow } from '@treuva/domain/reports/balances';
+import {
+  buildTrialBalanceRows,
+  MOVEMENT_COLUMNS,
+  sumColumns,
+  type TrialBalanceRow,
+} from '@treuva/domain/reports/balances';
 import { buildBalanceSheet, buildIncomeStatement } from '@treuva/domain/reports/statements';
 import { getAccountBalances } from '../books/balances';
 import type { CompanyContext } from '../context';
-import { getBalanceMap, getCarriedBalances, getPreviousYearEnd, runReport, type ReportContext } from './periods';
+import {
+  getBalanceMap,
+  getCarriedBalances,
+  getPreviousYearEnd,
+  runReport,
+  type ReportContext,
+} from './periods';
 
-export async function getBalances(context: CompanyContext, range: Partial<DateRange>): Promise<{ items: AccountBalance[] }> {
+export async function getBalances(
+  context: CompanyContext,
+  range: Partial<DateRange>,
+): Promise<{ items: AccountBalance[] }> {
   return { items: await getAccountBalances(context, range) };
 }
 
-export function getIncomeStatement(context: CompanyContext, range: Partial<DateRange>): Promise<IncomeStatement> {
+export function getIncomeStatement(
+  context: CompanyContext,
+  range: Partial<DateRange>,
+): Promise<IncomeStatement> {
   return runReport(context, range, async report => {
     const { period } = report;
     const previousPeriod = { from: subtractYear(period.from), to: subtractYear(period.to) };
@@ -21,12 +43,19 @@ export function getIncomeStatement(context: CompanyContext, range: Partial<DateR
   });
 }
 
-export function getBalanceSheet(context: CompanyContext, { to }: Partial<DateRange>): Promise<BalanceSheet> {
+export function getBalanceSheet(
+  context: CompanyContext,
+  { to }: Partial<DateRange>,
+): Promise<BalanceSheet> {
   return runReport(context, { to }, async report => {
     const date = report.period.to;
     const previousDate = getPreviousYearEnd(report, date);
     const current = await getCarriedBalances(report, date, previousDate);
-    const previous = await getCarriedBalances(report, previousDate, getPreviousYearEnd(report, previousDate));
+    const previous = await getCarriedBalances(
+      report,
+      previousDate,
+      getPreviousYearEnd(report, previousDate),
+    );
     return { date, previousDate, ...buildBalanceSheet({ current, previous }) };
   });
 }
@@ -39,7 +68,10 @@ export async function getTrialBalanceRows(report: ReportContext): Promise<TrialB
   );
 }
 
-export function getTrialBalance(context: CompanyContext, range: Partial<DateRange>): Promise<TrialBalance> {
+export function getTrialBalance(
+  context: CompanyContext,
+  range: Partial<DateRange>,
+): Promise<TrialBalance> {
   return runReport(context, range, async report => {
     const items = await getTrialBalanceRows(report);
     return { period: report.period, items, totals: sumColumns(items, MOVEMENT_COLUMNS) };

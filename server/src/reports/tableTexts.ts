@@ -17,11 +17,19 @@ export async function loadTableTexts(context: CompanyContext, language: Language
     language,
     getLabel,
     getAccountLabel: (account: string) => `${account} ${accountNames.get(account) ?? ''}`.trim(),
-    createColumn: (key: ReportLabel, type: TableColumn['type'] = 'amount', width = AMOUNT_COLUMN_WIDTH): TableColumn => ({ label: getLabel(key), type, width }),
+    createColumn: (
+      key: ReportLabel,
+      type: TableColumn['type'] = 'amount',
+      width = AMOUNT_COLUMN_WIDTH,
+    ): TableColumn => ({ label: getLabel(key), type, width }),
     createHeading(key: ReportLabel, scope: DateRange | CalendarDate) {
       const isDate = typeof scope === 'string';
       const scopeText = isDate ? formatDate(scope) : formatPeriod(scope);
-      return { title: getLabel(key), subtitle: `${scopeText} · ${getLabel('amountsInChf')}`, date: isDate ? scope : scope.to };
+      return {
+        title: getLabel(key),
+        subtitle: `${scopeText} · ${getLabel('amountsInChf')}`,
+        date: isDate ? scope : scope.to,
+      };
     },
   };
 }

@@ -13,7 +13,10 @@ function formatLines(rows: readonly (readonly unknown[])[]): string {
 }
 
 /** Streams `fields` of each record. Without the byte order mark, Excel would misread UTF-8. */
-export function streamCsv<Item>(fields: readonly (keyof Item & string)[], batches: AsyncIterable<Item[]>): Readable {
+export function streamCsv<Item>(
+  fields: readonly (keyof Item & string)[],
+  batches: AsyncIterable<Item[]>,
+): Readable {
   async function* generateChunks() {
     yield Papa.BYTE_ORDER_MARK + formatLines([fields]);
     for await (const records of batches) {

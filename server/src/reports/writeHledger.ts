@@ -1,5 +1,9 @@
 import { Readable } from 'node:stream';
-import { isExpenseAccount, isOtherIncomeAccount, isRevenueAccount } from '@treuva/domain/books/accounts';
+import {
+  isExpenseAccount,
+  isOtherIncomeAccount,
+  isRevenueAccount,
+} from '@treuva/domain/books/accounts';
 import { formatEntryText } from '@treuva/domain/books/descriptions';
 import type { Account, JournalListRow } from '@treuva/domain/contract/books';
 import type { Language } from '@treuva/domain/languages';
@@ -17,10 +21,18 @@ function getAccountType(account: string): string {
 }
 
 /** Streams one transaction per entry. The rows of an entry must be adjacent in `batches`. */
-export function streamHledger(chart: Account[], batches: AsyncIterable<JournalListRow[]>, language: Language): Readable {
-  const labels = new Map(chart.map(({ number, names }) => [number, sanitizeText(`${number} ${names[language]}`)]));
-  const formatPosting = (account: string, amount: string) => `    ${labels.get(account) ?? account}  ${amount} CHF\n`;
-  const formatHeader = (row: JournalListRow) => `\n${row.date} (${row.entryNo}) ${sanitizeText(formatEntryText(row, language))}\n`;
+export function streamHledger(
+  chart: Account[],
+  batches: AsyncIterable<JournalListRow[]>,
+  language: Language,
+): Readable {
+  const labels = new Map(
+    chart.map(({ number, names }) => [number, sanitizeText(`${number} ${names[language]}`)]),
+  );
+  const formatPosting = (account: string, amount: string) =>
+    `    ${labels.get(account) ?? account}  ${amount} CHF\n`;
+  const formatHeader = (row: JournalListRow) =>
+    `\n${row.date} (${row.entryNo}) ${sanitizeText(formatEntryText(row, language))}\n`;
 
   async function* generateChunks() {
     yield 'commodity 1000.00 CHF\n\n';

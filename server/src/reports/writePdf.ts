@@ -1,6 +1,12 @@
 import { formatDate, type CalendarDate } from '@treuva/domain/dates';
 import { formatAmount } from '@treuva/domain/money';
-import { convertMmToPoints, createPdfDocument, finishPdfDocument, PDF_COLORS, type PdfDocument } from '../pdf/document';
+import {
+  convertMmToPoints,
+  createPdfDocument,
+  finishPdfDocument,
+  PDF_COLORS,
+  type PdfDocument,
+} from '../pdf/document';
 import { FONTS } from '../pdf/fonts';
 import { isBoldRow, type CompanyTable, type TableColumn, type TableRow } from './table';
 
@@ -49,7 +55,11 @@ function getTextColor({ style }: TableRow): string {
   return style === 'detail' ? PDF_COLORS.secondaryText : PDF_COLORS.text;
 }
 
-function drawRow(document: PdfDocument, row: TableRow, { cells, height }: ReturnType<typeof layOutRow>): void {
+function drawRow(
+  document: PdfDocument,
+  row: TableRow,
+  { cells, height }: ReturnType<typeof layOutRow>,
+): void {
   const top = document.y;
   const width = document.page.width - 2 * MARGIN;
   if (row.style === 'subtotal' || row.style === 'total') {
@@ -100,7 +110,11 @@ function drawFooters(document: PdfDocument, { companyName, title }: CompanyTable
     const footer = `${companyName} · ${title} · ${pageIndex + 1}/${pageCount}`;
     document.font(FONTS.regular).fontSize(7.5).fillColor(PDF_COLORS.secondaryText);
     // With `height` set, text in the bottom margin does not start a new page.
-    document.text(footer, MARGIN, height - MARGIN + 12, { width: width - 2 * MARGIN, height: 24, align: 'right' });
+    document.text(footer, MARGIN, height - MARGIN + 12, {
+      width: width - 2 * MARGIN,
+      height: 24,
+      align: 'right',
+    });
   }
 }
 

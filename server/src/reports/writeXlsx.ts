@@ -19,12 +19,22 @@ function toRow(row: TableRow, columns: TableColumn[]): Row {
   }));
 }
 
-export function writeTableXlsx({ companyName, title, subtitle, columns, rows }: CompanyTable): Promise<Buffer> {
+export function writeTableXlsx({
+  companyName,
+  title,
+  subtitle,
+  columns,
+  rows,
+}: CompanyTable): Promise<Buffer> {
   const headerRows: Row[] = [
     [{ value: `${title} · ${companyName}`, fontWeight: 'bold' }],
     [subtitle],
     [],
-    columns.map(({ label, type }) => ({ value: label, fontWeight: 'bold', align: type === 'text' ? 'left' : 'right' })),
+    columns.map(({ label, type }) => ({
+      value: label,
+      fontWeight: 'bold',
+      align: type === 'text' ? 'left' : 'right',
+    })),
   ];
   return writeXlsxFile([...headerRows, ...rows.map(row => toRow(row, columns))], {
     sheet: title.slice(0, MAX_SHEET_NAME_LENGTH),
