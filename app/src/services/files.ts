@@ -8,7 +8,10 @@ import {
 
 export const fileService = baseService.injectEndpoints({
   endpoints: build => ({
-    uploadFile: defineUpload(build, 'uploadFile', { changesRecords: false }),
+    uploadFile: defineUpload(build, 'uploadFile', {
+      changesRecords: false,
+      handledCodes: ['duplicate_file'],
+    }),
     downloadFile: defineDownload(build, 'downloadFile'),
     getFileInfo: defineQuery(build, 'getFileInfo'),
     getFileThumbnail: defineTransientQuery(build, 'getFileThumbnail'),

@@ -7,13 +7,15 @@ import {
   uuidSchema,
 } from '../schemas/primitives';
 import { createRequiredTextSchema, createTextSchema } from '../schemas/text';
-import { declareJson, EMPTY_OUTPUT, type Endpoints } from './endpoint';
+import { declareJson, EMPTY_OUTPUT, FILE_OUTPUT, type Endpoints } from './endpoint';
 import { pageFields, type Page } from './pagination';
 
 const MAX_TAGS = 20;
 
 export interface DocumentSummary {
   issuedCount: number;
+  /** Documents whose reading has not finished. */
+  pendingCount: number;
   awaitingBookingCount: number;
   /** The most used tags, most frequent first. */
   tags: string[];
@@ -54,7 +56,7 @@ export const documentEndpoints = {
     method: 'GET',
     path: '/documents/summary',
     access: 'records.read',
-    summary: 'Count issued and unbooked documents, and list the tags in use.',
+    summary: 'Count issued, unread and unbooked documents, and list the tags in use.',
     input: emptyInputSchema,
     output: declareJson<DocumentSummary>(),
   },
@@ -73,6 +75,14 @@ export const documentEndpoints = {
     summary: 'Read a document with its text.',
     input: idInputSchema,
     output: declareJson<Document>(),
+  },
+  downloadDocument: {
+    method: 'GET',
+    path: '/documents/:id/file',
+    access: 'records.read',
+    summary: 'Download the original file under the current name of the document.',
+    input: idInputSchema,
+    output: FILE_OUTPUT,
   },
   updateDocument: {
     method: 'PATCH',

@@ -15,11 +15,15 @@ export function getRetentionEnd(
   return getFiscalYearRange(fiscalYear + RETENTION_YEARS, fiscalYearStart).to;
 }
 
+export function isRetained(retainedUntil: CalendarDate | null, today: CalendarDate): boolean {
+  return retainedUntil !== null && today <= retainedUntil;
+}
+
 export function assertRetentionEnded(
   retainedUntil: CalendarDate | null,
   today: CalendarDate,
 ): void {
-  if (retainedUntil !== null && today <= retainedUntil) {
+  if (retainedUntil && isRetained(retainedUntil, today)) {
     throw new ApiError('document_retained', { retainedUntil });
   }
 }

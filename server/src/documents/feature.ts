@@ -4,6 +4,7 @@ import type { Feature } from '../features';
 import { createFolder, deleteFolder, updateFolder } from '../folders/editFolders';
 import { getFolder, listFolders } from '../folders/queries';
 import { bindRoutes } from '../http/route';
+import { downloadDocument } from './downloadDocument';
 import {
   createDocument,
   deleteDocument,
@@ -23,6 +24,7 @@ export const documentFeature: Feature = {
       getDocumentSummary,
       createDocument,
       getDocument,
+      downloadDocument,
       updateDocument,
       deleteDocument,
       retryDocumentReading,

@@ -26,10 +26,11 @@ async function listTags({ db, companyId }: CompanyContext): Promise<string[]> {
 }
 
 export async function getDocumentSummary(context: CompanyContext): Promise<DocumentSummary> {
-  const [issuedCount, awaitingBookingCount, tags] = await Promise.all([
+  const [issuedCount, pendingCount, awaitingBookingCount, tags] = await Promise.all([
     countDocuments(selectDocuments(context).where('origin', '=', 'issued')),
+    countDocuments(selectDocuments(context).where('ocrStatus', '=', 'pending')),
     countDocumentsAwaitingBooking(context),
     listTags(context),
   ]);
-  return { issuedCount, awaitingBookingCount, tags };
+  return { issuedCount, pendingCount, awaitingBookingCount, tags };
 }

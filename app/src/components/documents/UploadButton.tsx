@@ -1,0 +1,29 @@
+import Upload from 'lucide-react-native/icons/upload';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePermission } from '../../hooks/usePermission';
+import type { UploadTarget } from '../../store/slices/documentUploads';
+import { Button, IconButton } from '../common';
+import { useUploadSheet } from './useUploadSheet';
+
+interface UploadButtonProps {
+  target?: UploadTarget;
+  variant?: 'primary' | 'secondary' | 'icon';
+}
+
+/** Hidden for a role that cannot upload. */
+export function UploadButton({ target, variant = 'primary' }: UploadButtonProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const canUpload = usePermission('documents.write');
+  const openUploadSheet = useUploadSheet(target);
+  if (!canUpload) return null;
+
+  const props = {
+    icon: Upload,
+    label: t('documents.upload.action'),
+    disabled: !isOnline,
+    onPress: openUploadSheet,
+  };
+  return variant === 'icon' ? <IconButton {...props} /> : <Button {...props} variant={variant} />;
+}

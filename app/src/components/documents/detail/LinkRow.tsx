@@ -1,0 +1,52 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { Action } from '../../../hooks/usePendingAction';
+import { Fill, IconButton, IconTile, ListRow, Row } from '../../common';
+
+interface LinkRowProps {
+  icon: LucideIcon;
+  title: string;
+  subtitle?: string;
+  onPress: Action;
+}
+
+/** A linked record. It has a button to remove the link if `onUnlink` is given. */
+export function LinkRow({ icon, onUnlink, ...rowProps }: LinkRowProps & { onUnlink?: Action }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <Row $gap={0}>
+      <Fill>
+        <ListRow
+          {...rowProps}
+          leading={<IconTile icon={icon} />}
+          trailing={onUnlink ? null : undefined}
+        />
+      </Fill>
+      {onUnlink && (
+        <IconButton
+          icon={Unlink}
+          color="secondary"
+          label={t('documents.links.remove', { name: rowProps.title })}
+          disabled={!isOnline}
+          onPress={onUnlink}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function AddLinkRow({ icon, ...rowProps }: LinkRowProps) {
+  const isOnline = useIsOnline();
+  return (
+    <ListRow
+      {...rowProps}
+      titleColor="brand"
+      leading={<IconTile icon={icon} tone="neutral" />}
+      trailing={null}
+      disabled={!isOnline}
+    />
+  );
+}

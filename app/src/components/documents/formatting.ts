@@ -1,0 +1,22 @@
+import { BYTES_PER_MEGABYTE } from '@treuva/domain/contract/endpoint';
+import { formatDate, toZurichDate } from '@treuva/domain/dates';
+import type { DocumentHeader } from '@treuva/domain/documents/document';
+import { formatAmount } from '@treuva/domain/money';
+import type { ReceiptSuggestion } from '@treuva/domain/receipts/suggestion';
+
+export function formatTotal(suggestion: ReceiptSuggestion | null): string | null {
+  if (!suggestion?.total) return null;
+  return [suggestion.currency, formatAmount(suggestion.total)].filter(Boolean).join(' ');
+}
+
+/** The date on the document, or else that of its upload, and the supplier. */
+export function describeDocument({ suggestion, uploadedAt }: DocumentHeader): string {
+  const date = suggestion?.date ?? toZurichDate(new Date(uploadedAt));
+  return [formatDate(date), suggestion?.supplier].filter(Boolean).join(' · ');
+}
+
+export function formatFileSize(sizeBytes: number): string {
+  return sizeBytes < BYTES_PER_MEGABYTE
+    ? `${Math.ceil(sizeBytes / 1024)} kB`
+    : `${(sizeBytes / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
+}

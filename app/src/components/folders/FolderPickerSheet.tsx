@@ -1,0 +1,38 @@
+import type { Folder } from '@treuva/domain/contract/folders';
+import { OptionSheet, type Option } from '../common';
+import { formatFolderPath } from './formatFolderPath';
+import { useFolders } from './useFolders';
+
+interface FolderPickerSheetProps {
+  title: string;
+  /** Names the option whose value is null. */
+  rootLabel: string;
+  selectedId: string | null;
+  /** This folder and its subfolders are not offered. */
+  excludedId?: string;
+  onSelect: (folderId: string | null) => void;
+  onClose: () => void;
+}
+
+function listDepthFirst(folders: Folder[], parentId: string | null): Folder[] {
+  return folders
+    .filter(folder => folder.parentId === parentId)
+    .flatMap(folder => [folder, ...listDepthFirst(folders, folder.id)]);
+}
+
+export function FolderPickerSheet({
+  rootLabel,
+  selectedId,
+  excludedId,
+  ...sheetProps
+}: FolderPickerSheetProps) {
+  const folders = useFolders().filter(({ id }) => id !== excludedId);
+  const options: Option<string | null>[] = [
+    { value: null, label: rootLabel },
+    ...listDepthFirst(folders, null).map(({ id }) => ({
+      value: id,
+      label: formatFolderPath(folders, id),
+    })),
+  ];
+  return <OptionSheet {...sheetProps} options={options} selectedValue={selectedId} />;
+}

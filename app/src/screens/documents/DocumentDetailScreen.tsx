@@ -1,0 +1,54 @@
+import type { Document } from '@treuva/domain/documents/document';
+import { useTranslation } from 'react-i18next';
+import { Column, QueryView, Screen } from '../../components/common';
+import { BookingActions } from '../../components/documents/detail/BookingActions';
+import { DocumentMenu } from '../../components/documents/detail/DocumentMenu';
+import { DuplicateNotice } from '../../components/documents/detail/DuplicateNotice';
+import { FileSection } from '../../components/documents/detail/FileSection';
+import { FilingSection } from '../../components/documents/detail/FilingSection';
+import { LinksSection } from '../../components/documents/detail/LinksSection';
+import { ReadingNotice } from '../../components/documents/detail/ReadingNotice';
+import { SuggestionSection } from '../../components/documents/detail/SuggestionSection';
+import { TextSection } from '../../components/documents/detail/TextSection';
+import { usePolledDocument } from '../../components/documents/usePolledDocument';
+import { PreviewCard } from '../../components/files/PreviewCard';
+import { usePermission } from '../../hooks/usePermission';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useGetFilePagesQuery } from '../../services/files';
+
+function DocumentContent({ document }: { document: Document }) {
+  const { id, fileId, fileName, suggestion, ocrText, duplicateOfId } = document;
+  const navigation = useAppNavigation();
+  const previewQuery = useGetFilePagesQuery({ id: fileId, pageLimit: 1 });
+  return (
+    <Column>
+      <ReadingNotice document={document} />
+      {duplicateOfId !== null && <DuplicateNotice duplicateOfId={duplicateOfId} />}
+      <PreviewCard
+        query={previewQuery}
+        onPress={() => navigation.navigate('FileViewer', { fileId, title: fileName })}
+      />
+      {suggestion && <SuggestionSection suggestion={suggestion} />}
+      <FilingSection document={document} />
+      <LinksSection document={document} />
+      {ocrText !== null && <TextSection text={ocrText} />}
+      <FileSection document={document} />
+    </Column>
+  );
+}
+
+export function DocumentDetailScreen({ route }: ScreenProps<'DocumentDetail'>) {
+  const { t } = useTranslation();
+  const canBook = usePermission('expenses.write');
+  const query = usePolledDocument(route.params.documentId);
+  const document = query.currentData;
+  return (
+    <Screen
+      title={document?.fileName ?? t('documents.document')}
+      actions={document && <DocumentMenu document={document} />}
+      footer={canBook && document?.awaitsBooking && <BookingActions documentId={document.id} />}
+    >
+      <QueryView query={query}>{data => <DocumentContent document={data} />}</QueryView>
+    </Screen>
+  );
+}
