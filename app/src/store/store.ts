@@ -11,6 +11,7 @@ import type { Environment } from '../environment';
 import { baseService } from '../services/baseService';
 import { addDraftListeners } from './draftQueue/draftListeners';
 import { createDraftQueue, type DraftQueue } from './draftQueue/draftQueue';
+import { addPrefetchListener } from './draftQueue/prefetchListener';
 import { createOfflineCache } from './offlineCache';
 import { addSessionListeners } from './sessionListeners';
 import { connectivitySlice } from './slices/connectivity';
@@ -51,6 +52,7 @@ export function createAppStore(environment: Environment) {
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreExtra>({ extra });
   addSessionListeners(listeners.startListening);
   addDraftListeners(listeners.startListening);
+  addPrefetchListener(listeners.startListening);
 
   return configureStore({
     reducer,

@@ -4,23 +4,28 @@ import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/sessionThunks';
 import { useConfirm } from '../common';
 
-/** Returns the sign-out action. It syncs first, and asks before it deletes unsynced drafts. */
-export function useSignOut(): () => Promise<void> {
+/** Returns a function that syncs, and asks only if signing out would delete unsynced drafts. */
+export function useConfirmSignOut(): () => Promise<boolean> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
 
-  function confirmDraftLoss(count: number) {
+  return async () => {
+    const unsyncedDrafts = await dispatch(syncDrafts());
+    if (unsyncedDrafts.length === 0) return true;
     return confirm({
       title: t('invoiceEditor.signOut.title'),
-      message: t('invoiceEditor.signOut.message', { count }),
+      message: t('invoiceEditor.signOut.message', { count: unsyncedDrafts.length }),
       confirmLabel: t('invoiceEditor.signOut.confirm'),
       isDestructive: true,
     });
-  }
+  };
+}
 
+export function useSignOut(): () => Promise<void> {
+  const dispatch = useAppDispatch();
+  const confirmSignOut = useConfirmSignOut();
   return async () => {
-    const { length: unsyncedCount } = await dispatch(syncDrafts());
-    if (unsyncedCount === 0 || (await confirmDraftLoss(unsyncedCount))) await dispatch(signOut());
+    if (await confirmSignOut()) await dispatch(signOut());
   };
 }

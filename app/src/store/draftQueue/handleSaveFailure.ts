@@ -32,12 +32,6 @@ async function isConflict(api: Api, draft: LocalDraft, { code }: Failure): Promi
   );
 }
 
-function findDeletedItemId(draft: LocalDraft, { code, params }: Failure): string | null {
-  if (code !== 'item_not_found') return null;
-  const linkedIds = draft.values.lines.flatMap(line => [line.itemId, line.variantId]);
-  return linkedIds.find(id => id === params?.id) ?? null;
-}
-
 /** Resolves to true if the draft can be sent again at once. */
 export function handleSaveFailure(draft: LocalDraft, failure: Failure): AppThunk<boolean> {
   return async (dispatch, _getState, { api, device }) => {
@@ -51,11 +45,7 @@ export function handleSaveFailure(draft: LocalDraft, failure: Failure): AppThunk
       return false;
     }
 
-    const deletedId = findDeletedItemId(draft, failure);
-    if (deletedId) {
-      dispatch(draftActions.rejectRequest({ localId, failure: null }));
-      dispatch(draftActions.unlinkDeletedItem({ localId, deletedId }));
-    } else if (await isConflict(api, draft, failure)) {
+    if (await isConflict(api, draft, failure)) {
       dispatch(draftActions.rejectRequest({ localId, failure: null }));
       dispatch(draftActions.convertToConflictCopy({ localId, invoiceId: device.createUuid() }));
       showErrorToast(i18n.t('invoiceEditor.queue.conflict'));

@@ -13,11 +13,11 @@ export const sendSaveRequest = createAsyncThunk<
   { draft: LocalDraft; request: SaveRequest },
   { extra: ThunkExtra; rejectValue: Failure }
 >('drafts/sendSaveRequest', ({ draft, request }, { extra: { api }, rejectWithValue }) => {
-  const { invoiceId: id, companyId, version } = draft;
+  const { invoiceId: id, companyId, version, isConflictCopy } = draft;
   const options = { companyId, idempotencyKey: request.idempotencyKey };
   const response =
     version === null
-      ? api.call('createInvoice', { ...request.fields, id }, options)
+      ? api.call('createInvoice', { ...request.fields, id, isConflictCopy }, options)
       : api.call('updateInvoice', { ...request.fields, id, version }, options);
   return response.catch((error: unknown) => rejectWithValue(toFailure(error)));
 });

@@ -128,13 +128,6 @@ export const draftsSlice = createSlice({
       draft.version = null;
       draft.isConflictCopy = true;
     }),
-    /** Lines keep their copied values when their item or variant is deleted. */
-    unlinkDeletedItem: createDraftReducer<{ deletedId: string }>((draft, { deletedId }) => {
-      for (const line of draft.values.lines) {
-        if (line.itemId === deletedId) line.itemId = null;
-        if (line.itemId === null || line.variantId === deletedId) line.variantId = null;
-      }
-    }),
   },
   extraReducers: builder =>
     builder.addCase(updateSession, (state, { payload: { profile } }) => {

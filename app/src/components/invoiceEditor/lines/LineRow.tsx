@@ -1,0 +1,67 @@
+import { calculateLineNet } from '@treuva/domain/invoices/totals';
+import { formatAmount, formatPercentage, isZero } from '@treuva/domain/money';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import type { DraftLine } from '../../../store/draftQueue/localDraft';
+import { useAppDispatch } from '../../../store/hooks';
+import { draftActions } from '../../../store/slices/drafts';
+import { Amount, Column, Row, Text, Touchable } from '../../common';
+import { getLineTitle } from './lineTitle';
+import { QuantityStepper } from './QuantityStepper';
+
+interface LineRowProps {
+  localId: string;
+  line: DraftLine;
+  showsVat: boolean;
+  onEdit: (line: DraftLine) => void;
+}
+
+const Container = styled(Row)`
+  padding: 12px 0px;
+`;
+
+export const LineRow = memo(function LineRow({ localId, line, showsVat, onEdit }: LineRowProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const title = getLineTitle(line);
+  const quantityText = `${formatAmount(line.quantity)} ${line.unit}`.trim();
+  const rateTexts = [
+    !isZero(line.discountPct) &&
+      t('invoiceEditor.lines.discountOf', { rate: formatPercentage(line.discountPct) }),
+    showsVat && t('invoiceEditor.lines.vatOf', { rate: formatPercentage(line.vatRate) }),
+  ].filter(Boolean);
+
+  return (
+    <Container $align="stretch">
+      <Touchable style={{ flex: 1 }} onPress={() => onEdit(line)}>
+        <Column $gap={2}>
+          <Text variant="strong" numberOfLines={3}>
+            {title}
+          </Text>
+          {line.name && line.description ? (
+            <Text variant="caption" color="secondary" numberOfLines={2}>
+              {line.description}
+            </Text>
+          ) : null}
+          <Text color="brand">{`${quantityText} × ${formatAmount(line.unitPrice)}`}</Text>
+          {rateTexts.length > 0 && (
+            <Text variant="caption" color="secondary">
+              {rateTexts.join(' · ')}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
+      <Column $gap={4} $align="flex-end">
+        <Amount value={calculateLineNet(line)} showsCurrency={false} />
+        <QuantityStepper
+          lineTitle={title}
+          quantity={line.quantity}
+          onChange={quantity =>
+            dispatch(draftActions.putLine({ localId, line: { ...line, quantity } }))
+          }
+        />
+      </Column>
+    </Container>
+  );
+});

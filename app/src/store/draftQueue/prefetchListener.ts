@@ -1,0 +1,64 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { MAX_PAGE_SIZE } from '@treuva/domain/contract/pagination';
+import { hasPermission } from '@treuva/domain/roles';
+import { companyService } from '../../services/company';
+import { contactService } from '../../services/contacts';
+import { FRESH_READ } from '../../services/invoiceEditor';
+import { itemService } from '../../services/items';
+import { selectIsOnline } from '../slices/connectivity';
+import { selectMembership, updateSession } from '../slices/session';
+import type { StartListening } from '../store';
+
+const MAX_PAGE_COUNT = 10;
+const DEBOUNCE_MS = 200;
+
+// The offline cache is keyed by URL, so these must equal the inputs of the two picker sheets.
+const CUSTOMERS_INPUT = { type: 'customer', limit: MAX_PAGE_SIZE } as const;
+const ITEMS_INPUT = { limit: MAX_PAGE_SIZE };
+
+const { listContacts, createContact, updateContact, deleteContact } = contactService.endpoints;
+const { listItems, createItem, updateItem, deleteItem } = itemService.endpoints;
+
+/** The session is updated at start, on reconnecting and on each return to the foreground. */
+const triggersPrefetch = isAnyOf(
+  updateSession,
+  createContact.matchFulfilled,
+  updateContact.matchFulfilled,
+  deleteContact.matchFulfilled,
+  createItem.matchFulfilled,
+  updateItem.matchFulfilled,
+  deleteItem.matchFulfilled,
+);
+
+type PageFetcher = (
+  options: typeof FRESH_READ & { direction?: 'forward' },
+) => Promise<{ isSuccess: boolean; hasNextPage: boolean; data?: { pages: unknown[] } }>;
+
+async function fetchPages(fetchPage: PageFetcher): Promise<void> {
+  let result = await fetchPage(FRESH_READ);
+  while (
+    result.isSuccess &&
+    result.hasNextPage &&
+    (result.data?.pages.length ?? 0) < MAX_PAGE_COUNT
+  ) {
+    result = await fetchPage({ ...FRESH_READ, direction: 'forward' });
+  }
+}
+
+/** Fills the offline cache with what the editor needs, even if no screen has shown it yet. */
+export function addPrefetchListener(startListening: StartListening): void {
+  startListening({
+    matcher: triggersPrefetch,
+    async effect(_action, { dispatch, getState, cancelActiveListeners, delay }) {
+      cancelActiveListeners();
+      await delay(DEBOUNCE_MS);
+      const role = selectMembership(getState())?.role;
+      if (!role || !hasPermission(role, 'drafts.write') || !selectIsOnline(getState())) return;
+      await Promise.all([
+        dispatch(companyService.endpoints.getCompany.initiate(undefined, FRESH_READ)),
+        fetchPages(options => dispatch(listContacts.initiate(CUSTOMERS_INPUT, options))),
+        fetchPages(options => dispatch(listItems.initiate(ITEMS_INPUT, options))),
+      ]);
+    },
+  });
+}
