@@ -1,6 +1,10 @@
-import type { Timestamp } from '../dates';
-import type { Role } from '../roles';
-import type { Endpoints } from './endpoint';
+import { object } from 'yup';
+import type { CalendarDate, Timestamp } from '../dates';
+import { ROLES, type Role } from '../roles';
+import { createChoiceSchema, emptyInputSchema, idInputSchema } from '../schemas/primitives';
+import { emailSchema } from '../schemas/text';
+import { declareJson, EMPTY_OUTPUT, type Endpoints } from './endpoint';
+import { pageFields, type Page } from './pagination';
 
 export type MembershipStatus = 'invited' | 'active' | 'removed';
 
@@ -15,4 +19,65 @@ export interface Membership {
   acceptedAt: Timestamp | null;
 }
 
-export const teamEndpoints = {} satisfies Endpoints;
+export interface TeamMember extends Membership {
+  /** Null until the invite is accepted. */
+  displayName: string | null;
+  /** Null unless the status is `invited`. */
+  expiryDate: CalendarDate | null;
+  isExpired: boolean;
+}
+
+const roleSchema = createChoiceSchema(ROLES).required('required');
+
+export const inviteSchema = object({ email: emailSchema.required('required'), role: roleSchema });
+
+export const teamEndpoints = {
+  listMembers: {
+    method: 'GET',
+    path: '/team/members',
+    access: 'team.read',
+    summary: 'List the members and the pending and expired invites.',
+    input: object(pageFields),
+    output: declareJson<Page<TeamMember>>(),
+  },
+  inviteMember: {
+    method: 'POST',
+    path: '/team/invites',
+    access: 'team.manage',
+    summary: 'Invite an e-mail address with a role, replacing any earlier invite to it.',
+    input: inviteSchema,
+    output: declareJson<TeamMember>(),
+  },
+  resendInvite: {
+    method: 'POST',
+    path: '/team/invites/:id/resend',
+    access: 'team.manage',
+    summary: 'Mail an invite again and restart its 14 days.',
+    input: idInputSchema,
+    output: declareJson<TeamMember>(),
+  },
+  changeRole: {
+    method: 'PATCH',
+    path: '/team/members/:id',
+    access: 'team.manage',
+    summary: 'Change the role of a member or an invite.',
+    input: idInputSchema.shape({ role: roleSchema }),
+    output: declareJson<TeamMember>(),
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/team/members/:id',
+    access: 'team.manage',
+    summary: 'Remove a member or revoke an invite.',
+    input: idInputSchema,
+    output: declareJson<TeamMember>(),
+  },
+  leaveCompany: {
+    method: 'POST',
+    path: '/team/leave',
+    access: 'company.leave',
+    summary: 'End the user’s own membership.',
+    input: emptyInputSchema,
+    output: EMPTY_OUTPUT,
+  },
+} satisfies Endpoints;
