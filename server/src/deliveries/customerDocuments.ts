@@ -6,20 +6,21 @@ import { isVatRegisteredOn } from '@treuva/domain/vatRates';
 import { getCompany } from '../company/queries';
 import { getContact } from '../contacts/queries';
 import type { CompanyContext } from '../context';
+import { listLines } from '../invoices/lines';
 import { composeCancellation } from './letters/cancellationLetter';
 import type { CustomerDocument, MailableDocument } from './letters/documentSource';
 import { composeDraft, composeInvoice } from './letters/invoiceLetter';
 import { composeReminder } from './letters/reminderLetter';
-import { listInvoiceLines, type InvoiceRow } from './queries';
+import type { StoredInvoice } from './queries';
 
 /** Shows a draft with the values that sending it today would freeze. */
 export async function loadDraftDocument(
   context: CompanyContext,
-  draft: InvoiceRow,
+  draft: StoredInvoice,
 ): Promise<CustomerDocument> {
   const company = await getCompany(context);
   const contact = await getContact(context, { id: draft.contactId });
-  const lines = await listInvoiceLines(context, draft.id);
+  const lines = await listLines(context, draft.id);
   const issueDate = draft.issueDate ?? context.today;
   const dueDate = addDays(issueDate, contact.paymentTermDays);
   const isVatRegistered = isVatRegisteredOn(company, issueDate);
@@ -32,13 +33,13 @@ export async function loadDraftDocument(
 /** Reads only frozen values, so the result is the same whenever it is called. */
 export async function loadIssuedDocument(
   context: CompanyContext,
-  invoice: InvoiceRow,
+  invoice: StoredInvoice,
   content: DeliveryContent,
 ): Promise<MailableDocument> {
   const { id, snapshot, number, issueDate, dueDate } = invoice;
   if (!snapshot || !number || !issueDate || !dueDate)
     throw new Error(`Invoice ${id} is not issued`);
-  const lines = await listInvoiceLines(context, id);
+  const lines = await listLines(context, id);
   const source = { ...snapshot, invoice: { ...invoice, number, issueDate, dueDate, lines } };
   switch (content.kind) {
     case 'invoice':

@@ -9,15 +9,15 @@ import { getScaledLogo } from './logos';
 import {
   buildDeliveryUpdate,
   getDeliveryRow,
-  getInvoiceRow,
+  getStoredInvoice,
   lockDeliveryRow,
-  type InvoiceRow,
+  type StoredInvoice,
 } from './queries';
 import type { DeliveryRow } from './tables';
 
 export interface DeliveryDocument extends MailableDocument {
   delivery: DeliveryRow;
-  invoice: InvoiceRow;
+  invoice: StoredInvoice;
 }
 
 export async function loadDeliveryDocument(
@@ -25,7 +25,7 @@ export async function loadDeliveryDocument(
   deliveryId: string,
 ): Promise<DeliveryDocument> {
   const delivery = await getDeliveryRow(context, deliveryId);
-  const invoice = await getInvoiceRow(context, delivery.invoiceId);
+  const invoice = await getStoredInvoice(context, delivery.invoiceId);
   return { ...(await loadIssuedDocument(context, invoice, delivery.content)), delivery, invoice };
 }
 

@@ -4,7 +4,7 @@ import type { NewFile } from '../files/storedFiles';
 import type { FileResponse } from '../http/route';
 import { loadDraftDocument } from './customerDocuments';
 import { getOrCreatePdf, loadDeliveryDocument, renderPdf } from './deliveryPdf';
-import { getInvoiceRow, listDeliveries } from './queries';
+import { getStoredInvoice, listDeliveries } from './queries';
 
 export async function getDeliveryPdf(
   context: CompanyContext,
@@ -14,7 +14,7 @@ export async function getDeliveryPdf(
 }
 
 export async function getInvoicePdf(context: CompanyContext, invoiceId: string): Promise<NewFile> {
-  const invoice = await getInvoiceRow(context, invoiceId);
+  const invoice = await getStoredInvoice(context, invoiceId);
   if (invoice.number === null) return renderPdf(context, await loadDraftDocument(context, invoice));
 
   const deliveries = await listDeliveries(context, invoiceId);

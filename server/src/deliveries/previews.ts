@@ -7,7 +7,7 @@ import type { NewFile } from '../files/storedFiles';
 import { loadIssuedDocument } from './customerDocuments';
 import { renderPdf } from './deliveryPdf';
 import { getDeliveryPdf, getInvoicePdf } from './downloads';
-import { getInvoiceRow } from './queries';
+import { getStoredInvoice } from './queries';
 
 function renderPages(
   context: CompanyContext,
@@ -38,7 +38,7 @@ export async function previewCustomerDocument(
   content: DeliveryContent,
   options: PreviewOptions,
 ): Promise<PagePreview> {
-  const invoice = await getInvoiceRow(context, invoiceId);
+  const invoice = await getStoredInvoice(context, invoiceId);
   const pdf = await renderPdf(context, await loadIssuedDocument(context, invoice, content));
   return renderPages(context, pdf, options);
 }

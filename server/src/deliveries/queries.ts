@@ -3,7 +3,7 @@ import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import type { CompanyContext, Transactional } from '../context';
 import type { DeliveryRow } from './tables';
 
-const DELIVERY_COLUMNS = [
+export const DELIVERY_COLUMNS = [
   'id',
   'invoiceId',
   'kind',
@@ -58,8 +58,8 @@ export function lockDeliveryRow(
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-/** Unlike getInvoice(), this includes the snapshot and loads no related records. */
-export function getInvoiceRow({ db, companyId }: CompanyContext, id: string) {
+/** Includes the snapshot, which the API does not expose. */
+export function getStoredInvoice({ db, companyId }: CompanyContext, id: string) {
   return db
     .selectFrom('invoices')
     .selectAll()
@@ -67,13 +67,4 @@ export function getInvoiceRow({ db, companyId }: CompanyContext, id: string) {
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-export type InvoiceRow = Awaited<ReturnType<typeof getInvoiceRow>>;
-
-export function listInvoiceLines({ db, companyId }: CompanyContext, invoiceId: string) {
-  return db
-    .selectFrom('invoiceLines')
-    .selectAll()
-    .where(eb => eb.and({ companyId, invoiceId }))
-    .orderBy('position')
-    .execute();
-}
+export type StoredInvoice = Awaited<ReturnType<typeof getStoredInvoice>>;

@@ -1,8 +1,10 @@
+import type { Delivery } from '@treuva/domain/contract/deliveries';
 import type { DeliveryMethod } from '@treuva/domain/contract/invoices';
 import type { DeliveryContent } from '@treuva/domain/deliveries/content';
 import type { WriteContext } from '../context';
-import { enqueueJob } from '../jobs/job';
+import { buildEnqueueCall } from '../jobs/job';
 import { deliverDocumentJob } from './deliverDocument';
+import { DELIVERY_COLUMNS } from './queries';
 
 export interface NewDelivery {
   invoiceId: string;
@@ -12,13 +14,15 @@ export interface NewDelivery {
   content: DeliveryContent;
 }
 
-/** Queues the job that renders, files and mails a document. Returns the delivery's id. */
+/** Queues the job that renders, files and mails a document. */
 export async function queueDelivery(
   { db, companyId, user, now }: WriteContext,
   { invoiceId, method, recipient, content }: NewDelivery,
-): Promise<string> {
+): Promise<Delivery> {
   const id = crypto.randomUUID();
-  await db
+  const payload = { companyId, deliveryId: id, resendCount: 0 };
+  // One statement, because the caller holds the company's lock.
+  const { job, ...delivery } = await db
     .insertInto('deliveries')
     .values({
       id,
@@ -30,7 +34,7 @@ export async function queueDelivery(
       createdBy: user.id,
       createdAt: now,
     })
-    .execute();
-  await enqueueJob(db, deliverDocumentJob, { companyId, deliveryId: id, resendCount: 0 });
-  return id;
+    .returning([...DELIVERY_COLUMNS, buildEnqueueCall(deliverDocumentJob, payload).as('job')])
+    .executeTakeFirstOrThrow();
+  return delivery;
 }

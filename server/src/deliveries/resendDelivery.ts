@@ -6,7 +6,7 @@ import { getContact } from '../contacts/queries';
 import type { WriteContext } from '../context';
 import { enqueueJob } from '../jobs/job';
 import { deliverDocumentJob } from './deliverDocument';
-import { buildDeliveryUpdate, getDelivery, getInvoiceRow, lockDeliveryRow } from './queries';
+import { buildDeliveryUpdate, getDelivery, getStoredInvoice, lockDeliveryRow } from './queries';
 
 const NO_FAILURE = { failureReason: null, failureDetail: null };
 
@@ -16,7 +16,7 @@ export async function resendDelivery(
 ): Promise<Delivery> {
   const { db, companyId, now } = context;
   const delivery = await lockDeliveryRow(context, id);
-  const invoice = await getInvoiceRow(context, delivery.invoiceId);
+  const invoice = await getStoredInvoice(context, delivery.invoiceId);
   const errorCode = findResendError(delivery, invoice);
   if (errorCode) throw new ApiError(errorCode, { maxResends: MAX_RESENDS });
   const { email } = await getContact(context, { id: invoice.contactId });

@@ -11,7 +11,6 @@ import { recordActivity } from '../activity/recordActivity';
 import { lockLedger, postEntry, type LedgerContext } from '../books/ledger';
 import { getContact } from '../contacts/queries';
 import type { WriteContext } from '../context';
-import { listDeliveries } from '../deliveries/queries';
 import { queueDelivery } from '../deliveries/queueDelivery';
 import { createSearchText } from './filters';
 import { getInvoiceRow, INVOICE_COLUMNS, type InvoiceRow } from './invoiceRows';
@@ -80,7 +79,7 @@ export async function sendInvoice(
     invoiceId: id,
     postings: plan.postings,
   });
-  await queueDelivery(ledger, {
+  const queuedDelivery = await queueDelivery(ledger, {
     invoiceId: id,
     method: delivery,
     recipient: contact.email,
@@ -95,6 +94,5 @@ export async function sendInvoice(
     createdAt: now,
   };
   await recordActivity(ledger, { type: event.type, invoiceId: id, ...event.details });
-  const deliveries = await listDeliveries(ledger, id);
-  return assembleInvoice(issued, { lines, deliveries, history: [event] });
+  return assembleInvoice(issued, { lines, deliveries: [queuedDelivery], history: [event] });
 }

@@ -43,7 +43,7 @@ async function saveReminders(ledger: LedgerContext, plans: AddressedReminder[]):
     const { contact, method, reminder, sourceId: id } = plan;
     const invoiceId = plan.invoice.id;
     const content = createReminderContent(plan, contact);
-    const deliveryId = await queueDelivery(ledger, {
+    const { id: deliveryId } = await queueDelivery(ledger, {
       invoiceId,
       method,
       recipient: contact.email,

@@ -2,6 +2,7 @@ import { addDays, formatDate } from '@treuva/domain/dates';
 import type { ReminderContent } from '@treuva/domain/deliveries/content';
 import { formatChf, negateMoney, subtractMoney, sumMoney } from '@treuva/domain/money';
 import { createQrBill } from '@treuva/domain/qrBill/qrBill';
+import { REMINDER_INTERVAL_DAYS } from '@treuva/domain/reminders/reminders';
 import type { Letter } from '../../pdf/letter/letter';
 import type { DocumentTexts } from '../texts/documentTexts';
 import { TEXTS_BY_LANGUAGE } from '../texts/textsByLanguage';
@@ -9,8 +10,6 @@ import type { DocumentSource, MailableDocument, PrintedInvoice } from './documen
 import { composePaymentBlock, toParagraphBlocks } from './mailBlocks';
 import { composeParties } from './parties';
 import { formatAmounts, formatFeeLabel, omitZeroAmounts } from './subtotals';
-
-const REMINDER_INTERVAL_DAYS = 10;
 
 /** Returns the rows that add up to the open amount. */
 function listBalanceRows(invoice: PrintedInvoice, content: ReminderContent, texts: DocumentTexts) {

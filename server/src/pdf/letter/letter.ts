@@ -8,7 +8,7 @@ export interface LetterRow {
   title: string;
   /** Printed below the title. May be empty. */
   description: string;
-  /** One per right-aligned column. */
+  /** One per right-aligned column. The last is the amount. */
   figures: string[];
 }
 

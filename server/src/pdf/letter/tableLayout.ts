@@ -9,19 +9,21 @@ export const DESCRIPTION_LEFT = CONTENT_LEFT + POSITION_WIDTH;
 const MAX_FIGURE_WIDTH = convertMmToPoints(28);
 const COLUMN_GAP = convertMmToPoints(5);
 
-type RowStyles = Record<keyof LetterRow, TextStyle>;
+type RowStyles = Record<keyof LetterRow | 'amount', TextStyle>;
 
 const BODY_STYLES: RowStyles = {
   position: STYLES.secondary,
   title: STYLES.body,
   description: STYLES.secondary,
-  figures: STYLES.figure,
+  figures: STYLES.body,
+  amount: STYLES.figure,
 };
 const HEADING_STYLES: RowStyles = {
   position: STYLES.columnHeading,
   title: STYLES.columnHeading,
   description: STYLES.columnHeading,
   figures: STYLES.columnHeading,
+  amount: STYLES.columnHeading,
 };
 
 export interface RowLayout {
@@ -30,36 +32,53 @@ export interface RowLayout {
   figures: { lines: TextLine[]; right: number }[];
 }
 
-/** Each figure column is as wide as its widest cell, and the description takes the rest. */
-export function layOutTable(document: PdfDocument, { headings, rows }: LetterTable) {
-  const wrapFigures = (row: LetterRow, styles: RowStyles) => ({
-    row,
-    styles,
-    cells: row.figures.map(text =>
-      wrapText(document, { text, style: styles.figures }, MAX_FIGURE_WIDTH),
-    ),
-  });
-  const headingRow = wrapFigures(headings, HEADING_STYLES);
-  const bodyRows = rows.map(row => wrapFigures(row, BODY_STYLES));
+interface MeasuredRow {
+  row: LetterRow;
+  styles: RowStyles;
+  figureCells: TextLine[][];
+}
 
-  const columnWidths = headings.figures.map((_, index) => {
-    const lines = [headingRow, ...bodyRows].flatMap(({ cells }) => cells[index] ?? []);
-    return Math.max(...lines.map(line => line.width)) + COLUMN_GAP;
+function measureRow(document: PdfDocument, row: LetterRow, styles: RowStyles): MeasuredRow {
+  const figureCells = row.figures.map((text, index) => {
+    const style = index === row.figures.length - 1 ? styles.amount : styles.figures;
+    return wrapText(document, { text, style }, MAX_FIGURE_WIDTH);
   });
+  return { row, styles, figureCells };
+}
+
+function layOutRow(
+  document: PdfDocument,
+  { row, styles, figureCells }: MeasuredRow,
+  columnWidths: number[],
+): RowLayout {
   const getColumnLeft = (index: number) =>
     columnWidths.slice(index).reduce((left, width) => left - width, CONTENT_RIGHT);
-  const textWidth = getColumnLeft(0) - DESCRIPTION_LEFT;
+  const wrapField = (field: 'position' | 'title' | 'description', width: number) =>
+    row[field] ? wrapText(document, { text: row[field], style: styles[field] }, width) : [];
 
-  const layOutRow = ({ row, styles, cells }: typeof headingRow): RowLayout => ({
-    positionLines: wrapText(
-      document,
-      { text: row.position, style: styles.position },
-      POSITION_WIDTH,
-    ),
-    textLines: (['title', 'description'] as const)
-      .filter(field => row[field])
-      .flatMap(field => wrapText(document, { text: row[field], style: styles[field] }, textWidth)),
-    figures: cells.map((lines, index) => ({ lines, right: getColumnLeft(index + 1) })),
+  // Below one-line figures, the description has room up to the amount column.
+  const hasWrappedFigure = figureCells.some(lines => lines.length > 1);
+  const descriptionRight = getColumnLeft(hasWrappedFigure ? 0 : columnWidths.length - 1);
+  return {
+    positionLines: wrapField('position', POSITION_WIDTH),
+    textLines: [
+      ...wrapField('title', getColumnLeft(0) - DESCRIPTION_LEFT),
+      ...wrapField('description', descriptionRight - DESCRIPTION_LEFT),
+    ],
+    figures: figureCells.map((lines, index) => ({ lines, right: getColumnLeft(index + 1) })),
+  };
+}
+
+/** Each figure column is as wide as its widest cell, and the text takes the rest. */
+export function layOutTable(document: PdfDocument, table: LetterTable) {
+  const headings = measureRow(document, table.headings, HEADING_STYLES);
+  const rows = table.rows.map(row => measureRow(document, row, BODY_STYLES));
+  const columnWidths = headings.figureCells.map((_, index) => {
+    const lines = [headings, ...rows].flatMap(row => row.figureCells[index] ?? []);
+    return Math.max(...lines.map(line => line.width)) + COLUMN_GAP;
   });
-  return { headings: layOutRow(headingRow), rows: bodyRows.map(layOutRow) };
+  return {
+    headings: layOutRow(document, headings, columnWidths),
+    rows: rows.map(row => layOutRow(document, row, columnWidths)),
+  };
 }

@@ -34,7 +34,7 @@ export function drawTotals(
   }
 
   const rows = subtotals.map(subtotal => layOutRow(subtotal, STYLES.secondary, STYLES.figure));
-  const totalRow = layOutRow(total, STYLES.total, STYLES.total);
+  const totalRow = layOutRow(total, STYLES.total, STYLES.totalFigure);
   const bandHeight = totalRow.height + 2 * BAND_PADDING;
 
   flow.y += BLOCK_GAP;
