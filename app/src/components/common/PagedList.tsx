@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import type { Page } from '@treuva/domain/contract/pagination';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -9,7 +10,7 @@ import { Divider } from './Layout';
 import { QueryFallback, type QueryResult } from './QueryView';
 
 interface Pages<Item> {
-  pages: { items: Item[] }[];
+  pages: Page<Item>[];
 }
 
 /** The result of a hook made with defineList(). */
