@@ -39,7 +39,7 @@ function prefersTesseract({ paddle, tesseract }: RecognizedBox): boolean {
 export function composePageText(boxes: RecognizedBox[]): PageText {
   const rows = groupIntoRows(boxes);
   const joinRows = (selectResult: (box: RecognizedBox) => EngineResult) =>
-    rows.map(row => row.map(box => selectResult(box).text).join(' ')).join('\n');
+    rows.map(row => row.map(box => selectResult(box).text || box.paddle.text).join(' ')).join('\n');
   return {
     text: joinRows(box => (prefersTesseract(box) ? box.tesseract : box.paddle)),
     alternativeText: joinRows(box => (prefersTesseract(box) ? box.paddle : box.tesseract)),

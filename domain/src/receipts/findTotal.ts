@@ -1,0 +1,113 @@
+import { Decimal, isGreaterThan, subtractMoney, ZERO, type Money } from '../money';
+import { hasNegativeAmount } from './amounts';
+import { scoreSignals, selectBest, type Candidate } from './candidates';
+import type { LineKind } from './lineKinds';
+import type { ReceiptLine } from './receiptLines';
+import type { Finding } from './suggestion';
+
+export interface TotalFinding extends Finding<Money> {
+  /** The currency printed beside the total, if any. */
+  currency: string | null;
+}
+
+interface TotalCandidate extends Candidate<Money> {
+  line: ReceiptLine;
+}
+
+const SCORE_BY_KIND: Partial<Record<LineKind, number>> = {
+  grandTotal: 6,
+  total: 5,
+  amount: 2.5,
+  payment: 2,
+  subtotal: 1,
+};
+
+const SIGNAL_WEIGHTS = {
+  isPaid: 3,
+  isCalculated: 2,
+  isRepeated: 1,
+  isLargestTotal: 0.5,
+  isTendered: -3,
+  isConverted: -4,
+  isFractionOfTotal: -3,
+};
+
+const MIN_CONFIDENT_SCORE = 5;
+const MIN_CONFIDENT_LEAD = 1;
+/** How many lines above a total can hold its subtotal, VAT, discount or rounding. */
+const CALCULATION_LINE_COUNT = 4;
+/** A ticket prints its price without a label. In a longer text such an amount is not a total. */
+const MAX_TICKET_CHARACTERS = 700;
+
+function findLargest(amounts: Money[]): Money {
+  return amounts.reduce(
+    (largest, amount) => (isGreaterThan(amount, largest) ? amount : largest),
+    ZERO,
+  );
+}
+
+function listAmounts(lines: ReceiptLine[], ...kinds: LineKind[]): Money[] {
+  return lines.filter(line => kinds.includes(line.kind)).flatMap(line => line.amounts);
+}
+
+/** True if `value` is a total or subtotal in `precedingLines`, plus or minus an amount there. */
+function isCalculatedFrom(precedingLines: ReceiptLine[], value: Money): boolean {
+  const amounts = precedingLines.flatMap(line => line.amounts);
+  const deductions = listAmounts(precedingLines, 'adjustment');
+  return listAmounts(precedingLines, 'subtotal', 'amount', 'total', 'grandTotal').some(
+    base =>
+      amounts.includes(subtractMoney(value, base)) ||
+      deductions.includes(subtractMoney(base, value)),
+  );
+}
+
+function listCandidates(lines: ReceiptLine[], mainCurrency: string | null): TotalCandidate[] {
+  const change = listAmounts(lines, 'change').at(-1) ?? ZERO;
+  const paidAmounts = listAmounts(lines, 'payment').map(amount => subtractMoney(amount, change));
+  const largestTotal = findLargest(listAmounts(lines, 'total', 'grandTotal'));
+  const isTicket = lines.map(line => line.text).join('').length <= MAX_TICKET_CHARACTERS;
+
+  return lines.flatMap((line, index) => {
+    const isTicketPrice = isTicket && line.kind === 'other' && line.currency !== null;
+    const kindScore = isTicketPrice ? 0 : SCORE_BY_KIND[line.kind];
+    if (kindScore === undefined || line.amounts.length === 0) return [];
+
+    const value = findLargest(line.amounts);
+    const signalScore = scoreSignals(SIGNAL_WEIGHTS, {
+      isPaid: line.kind !== 'payment' && paidAmounts.includes(value),
+      isCalculated: isCalculatedFrom(lines.slice(0, index).slice(-CALCULATION_LINE_COUNT), value),
+      isRepeated: lines.some(other => other !== line && other.amounts.includes(value)),
+      isLargestTotal: value === largestTotal,
+      isTendered: line.kind === 'payment' && change !== ZERO,
+      isConverted: line.currency !== null && line.currency !== mainCurrency,
+      isFractionOfTotal: isGreaterThan(largestTotal, new Decimal(value).times(4)),
+    });
+    return [{ value, score: kindScore + signalScore, line }];
+  });
+}
+
+/** Scores the labelled amounts of each reading by their label and by what confirms them. */
+export function findTotal(
+  readings: ReceiptLine[][],
+  mainCurrency: string | null,
+): TotalFinding | null {
+  // Each further reading is less accurate, and loses one point.
+  const candidates = readings.flatMap((lines, readingIndex) =>
+    listCandidates(lines, mainCurrency).map(candidate => ({
+      ...candidate,
+      score: candidate.score - readingIndex,
+    })),
+  );
+  const best = selectBest(candidates);
+  if (!best) return null;
+
+  const isContested = candidates.some(
+    ({ value, score }) => value !== best.value && best.score - score < MIN_CONFIDENT_LEAD,
+  );
+  return {
+    value: best.value,
+    currency: best.line.currency,
+    isDoubtful:
+      best.score < MIN_CONFIDENT_SCORE || isContested || hasNegativeAmount(best.line.text),
+  };
+}

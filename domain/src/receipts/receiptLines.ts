@@ -1,0 +1,51 @@
+import type { Money } from '../money';
+import { findAmounts } from './amounts';
+import { findLineCurrency } from './currencies';
+import { classifyLabel, toLabel, type LineKind } from './lineKinds';
+
+export interface ReceiptLine {
+  text: string;
+  /** The folded words of `text`, without numbers and punctuation. */
+  label: string;
+  kind: LineKind;
+  amounts: Money[];
+  currency: string | null;
+}
+
+/** A long document has its sender at the start and its total at the end. The rest is skipped. */
+const MAX_LINES_PER_END = 200;
+const MAX_LINE_LENGTH = 200;
+const MAX_AMOUNTS_PER_LINE = 4;
+const CURRENCY_CODE_LENGTH = 3;
+
+function parseLine(text: string): ReceiptLine {
+  const label = toLabel(text);
+  const amounts = [...new Set(findAmounts(text))].slice(-MAX_AMOUNTS_PER_LINE);
+  return { text, label, kind: classifyLabel(label), amounts, currency: findLineCurrency(text) };
+}
+
+function isBareAmount({ amounts, kind, label }: ReceiptLine): boolean {
+  const words = label.split(' ');
+  return (
+    amounts.length === 1 &&
+    kind === 'other' &&
+    words.every(word => word.length <= CURRENCY_CODE_LENGTH)
+  );
+}
+
+/** An amount in large print, or on skewed paper, ends up on the line below or above its label. */
+function attachAdjacentAmount(line: ReceiptLine, index: number, lines: ReceiptLine[]): ReceiptLine {
+  if (line.kind === 'other' || line.amounts.length > 0) return line;
+  const source = [lines[index + 1], lines[index - 1]].find(other => other && isBareAmount(other));
+  return source
+    ? { ...line, amounts: source.amounts, currency: line.currency ?? source.currency }
+    : line;
+}
+
+export function parseReceiptLines(text: string): ReceiptLine[] {
+  const texts = text.split('\n').filter(line => line.trim() !== '');
+  return texts
+    .filter((_, index) => index < MAX_LINES_PER_END || index >= texts.length - MAX_LINES_PER_END)
+    .map(line => parseLine(line.replace(/\s+/g, ' ').trim().slice(0, MAX_LINE_LENGTH)))
+    .map(attachAdjacentAmount);
+}
