@@ -1,0 +1,80 @@
+import type { ImportPreview, ImportSummary } from '@treuva/domain/contract/contactImport';
+import type { Contact } from '@treuva/domain/contract/contacts';
+import type { Input } from '@treuva/domain/contract/endpoints';
+import { sql } from 'kysely';
+import { buildNewContact, toContactRow } from '../contacts/contactRows';
+import { selectContacts } from '../contacts/queries';
+import type { WriteContext } from '../context';
+import { insertRows } from '../db/insertRows';
+import type { UploadedFile } from '../http/route';
+
+/** Rows are prepared on the request thread, which serves other requests between batches. */
+const BATCH_SIZE = 500;
+
+function splitIntoBatches<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
+
+/** Of several contacts with one identifier, a row matches the oldest that is not archived. */
+function selectExistingContacts(context: WriteContext) {
+  return selectContacts(context).orderBy('archived').orderBy('createdAt').orderBy('id');
+}
+
+/** Serializes a company's imports until the transaction ends, without blocking its postings. */
+async function lockImports({ db, companyId }: WriteContext): Promise<void> {
+  const lockName = `contactImport:${companyId}`;
+  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(db);
+}
+
+async function saveMergedContacts(
+  { db, companyId, now }: WriteContext,
+  contacts: Contact[],
+): Promise<void> {
+  await sql`
+    update contacts
+    set first_name = merged."firstName", last_name = merged."lastName", uid = merged.uid,
+      email = merged.email, phone = merged.phone, iban = merged.iban, address = merged.address,
+      search_text = merged."searchText", updated_at = ${now}
+    from jsonb_to_recordset(${JSON.stringify(contacts.map(toContactRow))}) as merged(
+      id uuid, "firstName" text, "lastName" text, uid text, email text, phone text, iban text,
+      address jsonb, "searchText" text
+    )
+    where contacts.id = merged.id and contacts.company_id = ${companyId}
+  `.execute(db);
+}
+
+export async function previewContactImport(
+  context: WriteContext,
+  input: Input<'previewContactImport'>,
+  { bytes }: UploadedFile,
+): Promise<ImportPreview> {
+  const existingContacts = await selectExistingContacts(context).execute();
+  return context.services.compute.run('previewContactFile', { ...input, bytes, existingContacts });
+}
+
+export async function importContacts(
+  context: WriteContext,
+  input: Input<'importContacts'>,
+  { bytes, fileName }: UploadedFile,
+): Promise<ImportSummary> {
+  await lockImports(context);
+  const existingContacts = await selectExistingContacts(context)
+    // Otherwise a merge could overwrite an edit that is saved while the file is read.
+    .$if(input.onDuplicate === 'merge', query => query.forNoKeyUpdate())
+    .execute();
+  const plan = await context.services.compute.run('planContactImport', {
+    ...input,
+    bytes,
+    existingContacts,
+  });
+
+  for (const batch of splitIntoBatches(plan.mergedContacts))
+    await saveMergedContacts(context, batch);
+  for (const batch of splitIntoBatches(plan.newContacts)) {
+    const rows = batch.map(values => toContactRow(buildNewContact(context, values, fileName)));
+    await insertRows(context.db, 'contacts', rows);
+  }
+  return plan.summary;
+}
