@@ -1,0 +1,50 @@
+import type { ImportFormat, ImportSummary } from '@treuva/domain/contract/contactImport';
+import { useState } from 'react';
+import { FileStep, type PreviewedFile } from '../../components/contactImport/FileStep';
+import { MappingStep } from '../../components/contactImport/MappingStep';
+import { PreviewStep } from '../../components/contactImport/PreviewStep';
+import { SummaryStep } from '../../components/contactImport/SummaryStep';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useAppNavigation } from '../../navigation/routes';
+
+type ImportState =
+  | { step: 'file' }
+  | ({ step: 'mapping' | 'preview' } & PreviewedFile)
+  | { step: 'summary'; summary: ImportSummary; format: ImportFormat };
+
+export function ContactImportScreen() {
+  const navigation = useAppNavigation();
+  const [state, setState] = useState<ImportState>({ step: 'file' });
+  useDiscardGuard(state.step === 'mapping' || state.step === 'preview');
+  const leaveScreen = () => navigation.goBack();
+
+  switch (state.step) {
+    case 'file':
+      return (
+        <FileStep
+          onContinue={previewedFile => setState({ step: 'mapping', ...previewedFile })}
+          onBack={leaveScreen}
+        />
+      );
+    case 'mapping':
+      return (
+        <MappingStep
+          {...state}
+          onContinue={preview => setState({ ...state, step: 'preview', preview })}
+          onBack={() => setState({ step: 'file' })}
+        />
+      );
+    case 'preview':
+      return (
+        <PreviewStep
+          {...state}
+          onImported={summary =>
+            setState({ step: 'summary', summary, format: state.preview.format })
+          }
+          onBack={() => setState({ ...state, step: 'mapping' })}
+        />
+      );
+    case 'summary':
+      return <SummaryStep {...state} onDone={leaveScreen} />;
+  }
+}

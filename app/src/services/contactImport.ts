@@ -1,0 +1,10 @@
+import { baseService, defineUpload } from './baseService';
+
+const contactImportService = baseService.injectEndpoints({
+  endpoints: build => ({
+    previewContactImport: defineUpload(build, 'previewContactImport', { changesRecords: false }),
+    importContacts: defineUpload(build, 'importContacts'),
+  }),
+});
+
+export const { usePreviewContactImportMutation, useImportContactsMutation } = contactImportService;
