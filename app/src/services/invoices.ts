@@ -3,10 +3,23 @@ import { baseService, defineList, defineMutation, defineQuery } from './baseServ
 export const invoiceService = baseService.injectEndpoints({
   endpoints: build => ({
     listInvoices: defineList(build, 'listInvoices'),
+    getInvoiceSummary: defineQuery(build, 'getInvoiceSummary'),
     getInvoice: defineQuery(build, 'getInvoice'),
+    setReadyToSend: defineMutation(build, 'updateInvoice'),
     deleteInvoice: defineMutation(build, 'deleteInvoice'),
+    cancelInvoice: defineMutation(build, 'cancelInvoice'),
+    duplicateInvoice: defineMutation(build, 'duplicateInvoice'),
+    carryOverInvoice: defineMutation(build, 'carryOverInvoice'),
   }),
 });
 
-export const { useListInvoicesInfiniteQuery, useGetInvoiceQuery, useDeleteInvoiceMutation } =
-  invoiceService;
+export const {
+  useListInvoicesInfiniteQuery,
+  useGetInvoiceSummaryQuery,
+  useGetInvoiceQuery,
+  useSetReadyToSendMutation,
+  useDeleteInvoiceMutation,
+  useCancelInvoiceMutation,
+  useDuplicateInvoiceMutation,
+  useCarryOverInvoiceMutation,
+} = invoiceService;

@@ -4,6 +4,7 @@ import type { ErrorBody } from '../errors/apiError';
 import type { Money } from '../money';
 import { emptyInputSchema, idInputSchema, uuidSchema } from '../schemas/primitives';
 import { declareJson, type Endpoints } from './endpoint';
+import { previewFields, type PagePreview } from './files';
 import { deliveryMethodSchema, type Invoice, type InvoiceHeader } from './invoices';
 
 export const MAX_REMINDERS_PER_BATCH = 200;
@@ -33,6 +34,8 @@ export interface DueReminders {
   /** At most MAX_REMINDERS_PER_BATCH: those that can be mailed first, then by due date. */
   items: DueReminder[];
   hasMore: boolean;
+  /** The first later day on which an invoice that has been reminded can be reminded again. */
+  nextDate: CalendarDate | null;
 }
 
 export interface ReminderOutcome {
@@ -42,6 +45,14 @@ export interface ReminderOutcome {
 }
 
 export const reminderEndpoints = {
+  previewReminder: {
+    method: 'GET',
+    path: '/invoices/:id/reminders/preview',
+    access: 'invoices.send',
+    summary: 'Render the next reminder without issuing it.',
+    input: idInputSchema.shape(previewFields),
+    output: declareJson<PagePreview & { reminder: DueReminder }>(),
+  },
   sendReminder: {
     method: 'POST',
     path: '/invoices/:id/reminders',

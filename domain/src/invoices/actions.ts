@@ -29,5 +29,3 @@ export function getAllowedActions(invoice: InvoiceHeader, member: { role: Role; 
     delete: isDraft && can(isAuthor ? 'drafts.write' : 'drafts.deleteAny'),
   };
 }
-
-export type AllowedActions = ReturnType<typeof getAllowedActions>;

@@ -1,7 +1,8 @@
 import { MAX_REMINDERS_PER_BATCH, type DueReminders } from '@treuva/domain/contract/reminders';
-import { addDays } from '@treuva/domain/dates';
+import { addDays, type CalendarDate } from '@treuva/domain/dates';
 import { sumMoney } from '@treuva/domain/money';
 import {
+  findNextReminderDate,
   getNextReminder,
   MAX_REMINDER_LEVEL,
   REMINDER_INTERVAL_DAYS,
@@ -17,13 +18,26 @@ const contactEmail = sql<string | null>`(
   where contacts.id = invoices.contact_id and contacts.company_id = invoices.company_id
 )`;
 
+function selectRemindableInvoices(context: CompanyContext) {
+  return selectInvoiceHeaders(context)
+    .where(matchFilter(context, 'overdue'))
+    .where('reminderLevel', '<', MAX_REMINDER_LEVEL);
+}
+
+async function findNextDate(context: CompanyContext, latestReminderDate: CalendarDate) {
+  const invoice = await selectRemindableInvoices(context)
+    .where('lastReminderDate', '>', latestReminderDate)
+    .orderBy('lastReminderDate')
+    .limit(1)
+    .executeTakeFirst();
+  return invoice ? findNextReminderDate(invoice, context.today) : null;
+}
+
 export async function listDueReminders(context: CompanyContext): Promise<DueReminders> {
   const company = await getCompany(context);
   const latestReminderDate = addDays(context.today, -REMINDER_INTERVAL_DAYS);
-  const rows = await selectInvoiceHeaders(context)
+  const rows = await selectRemindableInvoices(context)
     .select(contactEmail.as('recipient'))
-    .where(matchFilter(context, 'overdue'))
-    .where('reminderLevel', '<', MAX_REMINDER_LEVEL)
     .where(eb =>
       eb('lastReminderDate', 'is', null).or('lastReminderDate', '<=', latestReminderDate),
     )
@@ -38,5 +52,6 @@ export async function listDueReminders(context: CompanyContext): Promise<DueRemi
     const openAmount = sumMoney([row.openAmount, feeChf]);
     return { invoice: refreshStatus(row, context.today), level, feeChf, openAmount, recipient };
   });
-  return { items, hasMore: rows.length > items.length };
+  const nextDate = await findNextDate(context, latestReminderDate);
+  return { items, hasMore: rows.length > items.length, nextDate };
 }

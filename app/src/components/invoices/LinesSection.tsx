@@ -1,0 +1,110 @@
+import type { Invoice, InvoiceLine } from '@treuva/domain/contract/invoices';
+import { formatAmount, isZero, negateMoney, type Money } from '@treuva/domain/money';
+import { useTranslation } from 'react-i18next';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import {
+  Amount,
+  Button,
+  Card,
+  Column,
+  DetailRow,
+  Divider,
+  Fill,
+  Row,
+  Section,
+  Text,
+} from '../common';
+
+const COLLAPSED_LINE_COUNT = 10;
+
+function LineRow({ line }: { line: InvoiceLine }) {
+  const { t } = useTranslation();
+  const name = [line.name, line.variantName].filter(Boolean).join(', ');
+  const quantity = `${formatAmount(line.quantity)} ${line.unit}`.trim();
+  const price = `${quantity} × ${formatAmount(line.unitPrice)}`;
+  return (
+    <Row $align="flex-start" $gap={12}>
+      <Fill $gap={2}>
+        <Text variant="strong">{name || line.description}</Text>
+        {name && line.description ? <Text variant="caption">{line.description}</Text> : null}
+        <Text variant="caption" color="secondary">
+          {isZero(line.discountPct)
+            ? price
+            : t('invoices.lines.discounted', { price, percent: line.discountPct })}
+        </Text>
+      </Fill>
+      <Amount value={line.lineNet} variant="body" showsCurrency={false} />
+    </Row>
+  );
+}
+
+/** Left out if `amount` is zero. */
+function AmountRow({ label, amount }: { label: string; amount: Money }) {
+  return (
+    <DetailRow label={label}>
+      {!isZero(amount) && <Amount value={amount} variant="body" showsCurrency={false} />}
+    </DetailRow>
+  );
+}
+
+function Totals({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  return (
+    <Column $gap={8}>
+      {invoice.subtotal !== invoice.total && (
+        <AmountRow label={t('invoices.lines.subtotal')} amount={invoice.subtotal} />
+      )}
+      {invoice.vatByRate.map(({ rate, vat }) => (
+        <AmountRow key={rate} label={t('invoices.lines.vat', { rate })} amount={vat} />
+      ))}
+      <AmountRow label={t('invoices.lines.rounding')} amount={invoice.roundingDifference} />
+      <DetailRow label={t('common.total')} isTotal>
+        <Amount value={invoice.total} variant="heading" />
+      </DetailRow>
+    </Column>
+  );
+}
+
+function Settlement({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const { feeTotal, paidAmount, writtenOffAmount } = invoice;
+  if (invoice.status === 'cancelled' || [feeTotal, paidAmount, writtenOffAmount].every(isZero))
+    return null;
+  return (
+    <Column $gap={8}>
+      <AmountRow label={t('invoices.lines.fees')} amount={feeTotal} />
+      <AmountRow label={t('invoices.lines.paid')} amount={negateMoney(paidAmount)} />
+      <AmountRow label={t('invoices.writtenOff')} amount={negateMoney(writtenOffAmount)} />
+      <DetailRow label={t('invoices.openAmount')} isTotal>
+        <Amount value={invoice.openAmount} variant="heading" />
+      </DetailRow>
+    </Column>
+  );
+}
+
+export function LinesSection({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const allLines = useDisclosure();
+  const lineCount = invoice.lines.length;
+  const shownLines = allLines.isOpen ? invoice.lines : invoice.lines.slice(0, COLLAPSED_LINE_COUNT);
+  return (
+    <Section title={t(lineCount > 0 ? 'invoices.lines.title' : 'common.amount')}>
+      <Card>
+        {shownLines.map(line => (
+          <LineRow key={line.id} line={line} />
+        ))}
+        {shownLines.length < lineCount && (
+          <Button
+            label={t('invoices.lines.showAll', { lineCount })}
+            variant="link"
+            isCompact
+            onPress={allLines.open}
+          />
+        )}
+        {lineCount > 0 && <Divider />}
+        <Totals invoice={invoice} />
+        <Settlement invoice={invoice} />
+      </Card>
+    </Section>
+  );
+}
