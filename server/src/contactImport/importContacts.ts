@@ -28,21 +28,25 @@ async function lockImports({ db, companyId }: WriteContext): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(db);
 }
 
-async function saveMergedContacts(
-  { db, companyId, now }: WriteContext,
-  contacts: Contact[],
-): Promise<void> {
-  await sql`
-    update contacts
-    set first_name = merged."firstName", last_name = merged."lastName", uid = merged.uid,
-      email = merged.email, phone = merged.phone, iban = merged.iban, address = merged.address,
-      search_text = merged."searchText", updated_at = ${now}
-    from jsonb_to_recordset(${JSON.stringify(contacts.map(toContactRow))}) as merged(
-      id uuid, "firstName" text, "lastName" text, uid text, email text, phone text, iban text,
-      address jsonb, "searchText" text
+/** An upsert finds each row by its key. An UPDATE with a join depends on fresh statistics. */
+async function saveMergedContacts({ db, now }: WriteContext, contacts: Contact[]): Promise<void> {
+  await db
+    .insertInto('contacts')
+    .values(contacts.map(toContactRow))
+    .onConflict(conflict =>
+      conflict.columns(['id', 'companyId']).doUpdateSet(({ ref }) => ({
+        firstName: ref('excluded.firstName'),
+        lastName: ref('excluded.lastName'),
+        uid: ref('excluded.uid'),
+        email: ref('excluded.email'),
+        phone: ref('excluded.phone'),
+        iban: ref('excluded.iban'),
+        address: ref('excluded.address'),
+        searchText: ref('excluded.searchText'),
+        updatedAt: now,
+      })),
     )
-    where contacts.id = merged.id and contacts.company_id = ${companyId}
-  `.execute(db);
+    .execute();
 }
 
 export async function previewContactImport(

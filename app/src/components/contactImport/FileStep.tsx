@@ -3,13 +3,14 @@ import {
   MAX_IMPORT_ROWS,
   type ImportPreview,
 } from '@treuva/domain/contract/contactImport';
+import { BYTES_PER_MEGABYTE } from '@treuva/domain/contract/endpoint';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../device/device';
 import { useEnvironment } from '../../environment';
 import { usePreviewContactImportMutation } from '../../services/contactImport';
-import { Card, EmptyState } from '../common';
+import { Card, EmptyState, showErrorToast } from '../common';
 import { ImportStepFrame } from './ImportStepFrame';
 
 export interface PreviewedFile {
@@ -31,6 +32,9 @@ export function FileStep({ onContinue, onBack }: FileStepProps) {
     // Android reports many different types for a CSV file, so a filter would hide some.
     const [file] = await filePicker.pickFiles('any', 1);
     if (!file) return;
+    if ((file.sizeBytes ?? 0) > MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE) {
+      return showErrorToast(t('errors.file_too_large', { maxMegabytes: MAX_IMPORT_MEGABYTES }));
+    }
     const { data: preview } = await previewImport({ file });
     if (preview) onContinue({ file, preview });
   }

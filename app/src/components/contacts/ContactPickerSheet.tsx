@@ -73,7 +73,7 @@ export function ContactPickerSheet({
       <PagedList
         query={query}
         separator="line"
-        renderItem={(contact: Contact) => (
+        renderItem={contact => (
           <ContactRow contact={contact} onPress={() => selectContact(contact)} />
         )}
         emptyState={search.q ? <NoResults /> : <NoContacts />}

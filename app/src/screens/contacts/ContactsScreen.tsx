@@ -1,4 +1,4 @@
-import { CONTACT_TYPES, type Contact } from '@treuva/domain/contract/contacts';
+import { CONTACT_TYPES } from '@treuva/domain/contract/contacts';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,7 +79,7 @@ export function ContactsScreen() {
     <Screen title={t('contacts.title')} actions={actions} toolbar={toolbar} layout="list">
       <PagedList
         query={query}
-        renderItem={(contact: Contact) => (
+        renderItem={contact => (
           <RowGroup>
             <ContactRow
               contact={contact}
