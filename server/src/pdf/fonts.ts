@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { create as createFont, type Font } from 'fontkit';
+import { addLayoutCache } from './layoutCache';
 
 /** Pass these to `document.font()`. The QR-bill standard does not allow Inter on the slip. */
 export const FONTS = {
@@ -27,5 +28,5 @@ const loadedFonts: Partial<Record<FontName, Font>> = {};
 
 /** Parses each font once per process, because parsing costs more than drawing an invoice. */
 export function loadFont(name: FontName): Font {
-  return (loadedFonts[name] ??= createFont(readFileSync(FONT_PATHS[name])) as Font);
+  return (loadedFonts[name] ??= addLayoutCache(createFont(readFileSync(FONT_PATHS[name])) as Font));
 }

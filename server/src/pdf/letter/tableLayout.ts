@@ -9,21 +9,19 @@ export const DESCRIPTION_LEFT = CONTENT_LEFT + POSITION_WIDTH;
 const MAX_FIGURE_WIDTH = convertMmToPoints(28);
 const COLUMN_GAP = convertMmToPoints(5);
 
-type RowStyles = Record<keyof LetterRow | 'amount', TextStyle>;
+type RowStyles = Record<keyof LetterRow, TextStyle>;
 
 const BODY_STYLES: RowStyles = {
   position: STYLES.secondary,
   title: STYLES.body,
   description: STYLES.secondary,
-  figures: STYLES.body,
-  amount: STYLES.figure,
+  figures: STYLES.figure,
 };
 const HEADING_STYLES: RowStyles = {
   position: STYLES.columnHeading,
   title: STYLES.columnHeading,
   description: STYLES.columnHeading,
   figures: STYLES.columnHeading,
-  amount: STYLES.columnHeading,
 };
 
 export interface RowLayout {
@@ -39,10 +37,9 @@ interface MeasuredRow {
 }
 
 function measureRow(document: PdfDocument, row: LetterRow, styles: RowStyles): MeasuredRow {
-  const figureCells = row.figures.map((text, index) => {
-    const style = index === row.figures.length - 1 ? styles.amount : styles.figures;
-    return wrapText(document, { text, style }, MAX_FIGURE_WIDTH);
-  });
+  const figureCells = row.figures.map(text =>
+    wrapText(document, { text, style: styles.figures }, MAX_FIGURE_WIDTH),
+  );
   return { row, styles, figureCells };
 }
 
