@@ -1,14 +1,20 @@
 import { array, object, ref } from 'yup';
 import { moneySchema, positiveMoneySchema, vatRateSchema } from '../schemas/decimals';
 import { accountNumberSchema, dateSchema } from '../schemas/primitives';
-import { createNullableTextSchema, createRequiredTextSchema } from '../schemas/text';
+import {
+  convertEmptyToNull,
+  createNullableTextSchema,
+  createRequiredTextSchema,
+} from '../schemas/text';
 import { ACCOUNTS } from './accounts';
 
 export const MAX_ENTRY_ROWS = 100;
 const MAX_OPENING_BALANCES = 500;
 const MAX_ACCOUNT_NAME_LENGTH = 80;
 
-export const requiredAccountSchema = accountNumberSchema.required('required');
+export const requiredAccountSchema = accountNumberSchema
+  .transform(convertEmptyToNull)
+  .required('required');
 
 /** An account that must differ from the sibling field `otherField`. */
 function createOtherAccountSchema(otherField: string) {
@@ -53,6 +59,8 @@ export const manualEntrySchema = object({
 });
 
 export const reasonSchema = object({ reason: createRequiredTextSchema(500) });
+
+export const manualCorrectionSchema = manualEntrySchema.concat(reasonSchema);
 
 export const accountMoveSchema = reasonSchema.shape({
   fromAccount: requiredAccountSchema,

@@ -7,6 +7,7 @@ import {
   accountMoveSchema,
   accountSchema,
   lockSchema,
+  manualCorrectionSchema,
   manualEntrySchema,
   openingBalancesSchema,
   reasonSchema,
@@ -128,7 +129,7 @@ export const bookEndpoints = {
     path: '/journal/:id/correct',
     access: 'postings.correct',
     summary: 'Reverse a manual entry and post its replacement, which is returned.',
-    input: manualEntrySchema.concat(reasonSchema).concat(idInputSchema),
+    input: manualCorrectionSchema.concat(idInputSchema),
     output: declareJson<JournalEntry>(),
   },
   reverseManualEntry: {

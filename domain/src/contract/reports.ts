@@ -79,10 +79,9 @@ export interface AgedCustomer extends AgedAmounts {
   name: string;
 }
 
-export interface AgedReceivables {
+/** All customers on one page, largest total first. */
+export interface AgedReceivables extends Page<AgedCustomer> {
   date: CalendarDate;
-  /** Largest total first. */
-  items: AgedCustomer[];
   totals: AgedAmounts;
 }
 

@@ -26,9 +26,8 @@ const DETAIL_COLUMNS = [
     select number from invoices where id = journal.invoice_id and company_id = journal.company_id
   )`.as('invoiceNumber'),
   sql<string | null>`(
-    select contacts.name from invoices
-    join contacts on contacts.id = invoices.contact_id and contacts.company_id = invoices.company_id
-    where invoices.id = journal.invoice_id and invoices.company_id = journal.company_id
+    select customer_name from invoices
+    where id = journal.invoice_id and company_id = journal.company_id
   )`.as('contactName'),
   sql<boolean>`(
     select id from journal_rows where reverses_row_id = journal.id

@@ -4,6 +4,7 @@ import { ZERO, type Money } from '@treuva/domain/money';
 import { toBalanceMap } from '@treuva/domain/reports/balances';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
+import { sumCustomerCredit } from '../payments/queries';
 import { getAccountBalances } from './balances';
 
 export async function findInvoiceDifference({
@@ -45,7 +46,7 @@ async function sumOpenItems(context: CompanyContext): Promise<Record<string, Mon
     [ACCOUNTS.receivables]: await sumOpenInvoices(context),
     // The sum of unpaid expenses. No record posts to this account yet.
     [ACCOUNTS.payables]: ZERO,
-    [ACCOUNTS.customerCredit]: ZERO,
+    [ACCOUNTS.customerCredit]: await sumCustomerCredit(context),
   };
 }
 

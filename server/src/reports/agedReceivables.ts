@@ -39,5 +39,5 @@ export async function getAgedReceivables(
     group by contacts.id, contacts.name
     order by total desc, contacts.name
   `.execute(db);
-  return { date, items, totals: sumColumns(items, [...AGE_BUCKETS, 'total']) };
+  return { date, items, nextCursor: null, totals: sumColumns(items, [...AGE_BUCKETS, 'total']) };
 }

@@ -1,3 +1,4 @@
+import { applyNormalSign } from '@treuva/domain/books/accounts';
 import { formatEntryText } from '@treuva/domain/books/descriptions';
 import { getCounterAccount } from '@treuva/domain/books/postings';
 import type { Input } from '@treuva/domain/contract/endpoints';
@@ -23,7 +24,7 @@ function toTableRow(row: LedgerRow, account: string, { language }: TableTexts): 
       getCounterAccount(row, account),
       row.debitAccount === account ? row.amount : null,
       row.creditAccount === account ? row.amount : null,
-      row.balance,
+      applyNormalSign(account, row.balance),
     ],
   };
 }
@@ -34,7 +35,9 @@ function toLedgerTable(
   period: DateRange,
   texts: TableTexts,
 ): Table {
-  const { openingBalance, debit, credit, closingBalance, items } = ledger;
+  const { debit, credit, items } = ledger;
+  const openingBalance = applyNormalSign(account, ledger.openingBalance);
+  const closingBalance = applyNormalSign(account, ledger.closingBalance);
   const { createColumn, getLabel } = texts;
   const { title, subtitle, date } = texts.createHeading('accountLedger', period);
   return {

@@ -31,19 +31,25 @@ export function EntryHeading({ rows }: Pick<EntryRows, 'rows'>) {
   );
 }
 
+export function EntryContent({ rows }: Pick<EntryRows, 'rows'>) {
+  return (
+    <Column $gap={8}>
+      <DividedRows>
+        <EntryHeading rows={rows} />
+        {rows.map(row => (
+          <PostingRow key={row.id} posting={row} />
+        ))}
+      </DividedRows>
+    </Column>
+  );
+}
+
 export function EntryCard({ entry }: { entry: EntryRows }) {
   const navigation = useAppNavigation();
   return (
     <Touchable onPress={() => navigation.push('JournalEntry', { entryId: entry.id })}>
       <Card>
-        <Column $gap={8}>
-          <DividedRows>
-            <EntryHeading rows={entry.rows} />
-            {entry.rows.map(row => (
-              <PostingRow key={row.id} posting={row} />
-            ))}
-          </DividedRows>
-        </Column>
+        <EntryContent rows={entry.rows} />
       </Card>
     </Touchable>
   );

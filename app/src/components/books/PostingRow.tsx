@@ -1,7 +1,8 @@
 import type { Posting } from '@treuva/domain/books/postings';
+import { formatPercentage } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Amount, Fill, Row, Text } from '../common';
+import { Amount, Column, Fill, Row, Text } from '../common';
 import { useAccountLabel } from './useAccountName';
 
 const SideLabel = styled.View`
@@ -38,7 +39,14 @@ export function PostingRow({ posting }: { posting: Posting }) {
           accountLabel={getAccountLabel(posting.creditAccount)}
         />
       </Fill>
-      <Amount value={posting.amount} variant="label" showsCurrency={false} />
+      <Column $gap={0} $align="flex-end">
+        <Amount value={posting.amount} variant="label" showsCurrency={false} />
+        {posting.vatRate !== null && (
+          <Text variant="caption" color="secondary">
+            {formatPercentage(posting.vatRate)}
+          </Text>
+        )}
+      </Column>
     </Row>
   );
 }

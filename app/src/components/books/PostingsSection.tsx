@@ -4,17 +4,18 @@ import { EntryCard } from './EntryCard';
 import { useJournalEntries } from './useJournalEntries';
 
 interface PostingsSectionProps {
-  filter: { invoiceId: string } | { sourceId: string };
+  filter: { invoiceId: string } | { sourceId: string } | { correctsEntryId: string };
+  title?: string;
 }
 
 /** The journal entries of one record, newest first. It is hidden while there are none. */
-export function PostingsSection({ filter }: PostingsSectionProps) {
+export function PostingsSection({ filter, title }: PostingsSectionProps) {
   const { t } = useTranslation();
   const query = useJournalEntries(filter);
   const entries = query.currentData?.pages.flatMap(page => page.items);
   if (entries?.length === 0) return null;
   return (
-    <Section title={t('books.postings')}>
+    <Section title={title ?? t('books.postings')}>
       {entries?.map(entry => (
         <EntryCard key={entry.id} entry={entry} />
       ))}

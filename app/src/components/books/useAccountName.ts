@@ -6,7 +6,7 @@ import type { Option } from '../common';
 /** Every journal row asks for the chart, so mounting one must not refetch it. */
 const CHART_MAX_AGE_SECONDS = 60;
 
-function useChart(): Account[] {
+export function useChart(): Account[] {
   const { data } = useListAccountsQuery(undefined, {
     refetchOnMountOrArgChange: CHART_MAX_AGE_SECONDS,
   });

@@ -7,6 +7,7 @@ import {
   type Month,
 } from '@treuva/domain/dates';
 import { getFiscalYear, getFiscalYearRange } from '@treuva/domain/fiscalYear';
+import { useState } from 'react';
 import { useToday } from '../../hooks/useToday';
 import { useGetCompanyQuery } from '../../services/company';
 
@@ -39,4 +40,11 @@ export function usePeriodPresets(): Record<PeriodPreset, DateRange> {
     thisMonth: getMonthRange(month),
     lastMonth: getMonthRange(addMonths(month, -1)),
   };
+}
+
+/** State for a <PeriodPicker>. The period is the current fiscal year until one is chosen. */
+export function usePeriodState(initialPeriod?: DateRange) {
+  const { thisYear } = usePeriodPresets();
+  const [chosenPeriod, setPeriod] = useState(initialPeriod);
+  return [chosenPeriod ?? thisYear, setPeriod] as const;
 }

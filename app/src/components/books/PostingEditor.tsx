@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAppNavigation } from '../../navigation/routes';
+import { EditorScreen, Notice, showSuccessToast } from '../common';
+import { createSubmitAction } from '../form';
+
+interface PostingEditorProps<Values extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  onPost: (values: Output) => Promise<unknown>;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** An editor that posts to the journal and then closes. */
+export function PostingEditor<Values extends FieldValues, Output>({
+  form,
+  onPost,
+  children,
+  ...screenProps
+}: PostingEditorProps<Values, Output>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { isDirty } = useFormState({ control: form.control });
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  const postAndClose = createSubmitAction(form, async values => {
+    await onPost(values);
+    showSuccessToast(t('books.posted'));
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <EditorScreen
+      {...screenProps}
+      saveLabel={t('books.post')}
+      onSave={isOnline && isDirty ? postAndClose : undefined}
+    >
+      {!isOnline && <Notice tone="attention" message={t('common.offline.action')} />}
+      {children}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useTranslation } from 'react-i18next';
+import { AccountMenu } from '../../components/books/AccountMenu';
+import { LedgerRowCard, LedgerSummaryCard } from '../../components/books/LedgerCards';
+import { PeriodPicker } from '../../components/books/PeriodPicker';
+import { useAccountName } from '../../components/books/useAccountName';
+import { usePeriodState } from '../../components/books/usePeriodPresets';
+import { EmptyState, FilterBar, PagedList, Screen, Text } from '../../components/common';
+import { TableExportMenu } from '../../components/reports/TableExportMenu';
+import { usePermission } from '../../hooks/usePermission';
+import { useShareDownload } from '../../hooks/useShareDownload';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  useExportAccountLedgerMutation,
+  useGetAccountLedgerInfiniteQuery,
+} from '../../services/reports';
+
+export function AccountLedgerScreen({ route }: ScreenProps<'AccountLedger'>) {
+  const { account, from, to } = route.params;
+  const { t } = useTranslation();
+  const getAccountName = useAccountName();
+  const canEdit = usePermission('books.write');
+  const [period, setPeriod] = usePeriodState(from && to && { from, to });
+  const query = useGetAccountLedgerInfiniteQuery({ account, ...period });
+  const [exportLedger] = useExportAccountLedgerMutation();
+  const shareLedger = useShareDownload(exportLedger);
+  const firstPage = query.currentData?.pages[0];
+
+  const actions = (
+    <>
+      <TableExportMenu onExport={options => shareLedger({ ...options, ...period, account })} />
+      {canEdit && <AccountMenu number={account} />}
+    </>
+  );
+  const toolbar = (
+    <>
+      <Text variant="heading">{getAccountName(account)}</Text>
+      <FilterBar>
+        <PeriodPicker value={period} onChange={setPeriod} />
+      </FilterBar>
+    </>
+  );
+  return (
+    <Screen
+      title={`${t('books.account')} ${account}`}
+      layout="list"
+      actions={actions}
+      toolbar={toolbar}
+    >
+      <PagedList
+        query={query}
+        header={firstPage && <LedgerSummaryCard account={account} movement={firstPage} />}
+        renderItem={row => <LedgerRowCard account={account} row={row} />}
+        emptyState={
+          <EmptyState
+            icon={BookOpen}
+            tone="neutral"
+            title={t('books.ledger.emptyTitle')}
+            message={t('books.ledger.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { getEntryLabel } from '@treuva/domain/books/descriptions';
+import { SOURCE_TYPES, type SourceType } from '@treuva/domain/books/postings';
+import type { DateRange } from '@treuva/domain/dates';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EntryCard } from '../../components/books/EntryCard';
+import { JournalExportMenu } from '../../components/books/JournalExportMenu';
+import { NewEntryButton } from '../../components/books/NewEntryButton';
+import { PeriodPicker } from '../../components/books/PeriodPicker';
+import { SelectChip } from '../../components/books/SelectChip';
+import { useAccountOptions } from '../../components/books/useAccountName';
+import { useJournalEntries } from '../../components/books/useJournalEntries';
+import { EmptyState, FilterBar, NoResults, PagedList, Screen } from '../../components/common';
+import { useReportLabel } from '../../components/reports/useReportLabel';
+import { useLanguage } from '../../i18n/i18n';
+
+export function JournalScreen() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const getLabel = useReportLabel();
+  const [period, setPeriod] = useState<DateRange>();
+  const [sourceType, setSourceType] = useState<SourceType>();
+  const [account, setAccount] = useState<string>();
+  const query = useJournalEntries({ ...period, sourceType, account });
+  const accountOptions = useAccountOptions();
+  const sourceOptions = SOURCE_TYPES.map(value => ({
+    value,
+    label: getEntryLabel(value, language),
+  }));
+
+  const filters = (
+    <FilterBar>
+      <PeriodPicker value={period} onChange={setPeriod} onClear={() => setPeriod(undefined)} />
+      <SelectChip
+        label={t('books.source')}
+        options={sourceOptions}
+        value={sourceType}
+        onChange={setSourceType}
+      />
+      <SelectChip
+        label={t('books.account')}
+        options={accountOptions}
+        value={account}
+        onChange={setAccount}
+      />
+    </FilterBar>
+  );
+  const emptyJournal = (
+    <EmptyState
+      icon={BookOpen}
+      title={t('books.journal.emptyTitle')}
+      message={t('books.journal.emptyMessage')}
+    >
+      <NewEntryButton />
+    </EmptyState>
+  );
+  const actions = (
+    <>
+      <JournalExportMenu period={period} />
+      <NewEntryButton isIconOnly />
+    </>
+  );
+  return (
+    <Screen title={getLabel('journal')} layout="list" toolbar={filters} actions={actions}>
+      <PagedList
+        query={query}
+        renderItem={entry => <EntryCard entry={entry} />}
+        emptyState={period || sourceType || account ? <NoResults /> : emptyJournal}
+      />
+    </Screen>
+  );
+}

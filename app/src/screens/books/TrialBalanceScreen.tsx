@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { PeriodPicker } from '../../components/books/PeriodPicker';
+import { useAccountLabel } from '../../components/books/useAccountName';
+import { usePeriodState } from '../../components/books/usePeriodPresets';
+import { Column, QueryView, Text, Touchable } from '../../components/common';
+import { AmountsCard } from '../../components/reports/AmountsCard';
+import { ReportScreen } from '../../components/reports/ReportScreen';
+import { useAppNavigation } from '../../navigation/routes';
+import { useGetTrialBalanceQuery } from '../../services/reports';
+
+const DETAIL_KEYS = ['openingBalance', 'debit', 'credit'] as const;
+
+export function TrialBalanceScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const getAccountLabel = useAccountLabel();
+  const [period, setPeriod] = usePeriodState();
+  const query = useGetTrialBalanceQuery(period);
+  return (
+    <ReportScreen
+      type="trialBalance"
+      range={period}
+      picker={<PeriodPicker value={period} onChange={setPeriod} />}
+    >
+      <QueryView query={query}>
+        {({ items, totals }) => (
+          <Column>
+            <AmountsCard
+              title={t('reports.allAccounts')}
+              total={totals.closingBalance}
+              keys={['debit', 'credit']}
+              amounts={totals}
+              isSummary
+            />
+            <Text variant="caption" color="secondary">
+              {items.length > 0 ? t('reports.signHint') : t('books.ledger.emptyMessage')}
+            </Text>
+            {items.map(row => (
+              <Touchable
+                key={row.account}
+                onPress={() =>
+                  navigation.push('AccountLedger', { account: row.account, ...period })
+                }
+              >
+                <AmountsCard
+                  title={getAccountLabel(row.account)}
+                  total={row.closingBalance}
+                  keys={DETAIL_KEYS}
+                  amounts={row}
+                />
+              </Touchable>
+            ))}
+          </Column>
+        )}
+      </QueryView>
+    </ReportScreen>
+  );
+}
