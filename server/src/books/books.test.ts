@@ -5,6 +5,7 @@ import { addMember, createOwner } from '../../../dev/accounts';
 import { createDraft, createSentInvoice } from '../../../dev/sampleRecords';
 import { formatRows, parseRow, postManualEntry, readBalances } from '../../test/books';
 import { startTestServer, TEST_DATE } from '../../test/testServer';
+import { lockLedger, postEntry } from './ledger';
 
 const server = await startTestServer();
 const reason = 'Wrong account';
@@ -233,6 +234,25 @@ describe('corrections', () => {
     expect(await readBalances(owner)).toEqual({ 1100: '291.85', 2200: '-21.85', 3400: '-270.00' });
   });
 
+  it('mirrors the moved revenue when the invoice is cancelled', async () => {
+    const owner = await createOwner(server);
+    const { invoiceId, entryId } = await createInvoiceEntry(owner);
+    await moveRevenue(owner, entryId);
+    await owner.call('cancelInvoice', { id: invoiceId });
+    expect(await readBalances(owner)).toEqual({});
+  });
+
+  it('does not move an account of a payment', async () => {
+    const owner = await createOwner(server);
+    const { invoiceId } = await createInvoiceEntry(owner);
+    await owner.call('recordPayment', { id: invoiceId, amount: '100' });
+    const { items } = await owner.call('listJournal', { sourceType: 'payment' });
+    const move = { id: items[0].entryId, fromAccount: '1020', toAccount: '1000', reason };
+    await expect(owner.call('moveEntryAccount', move)).rejects.toMatchObject({
+      code: 'entry_not_correctable',
+    });
+  });
+
   it.each([
     ['6500', 'account_class_mismatch'],
     ['1020', 'account_class_mismatch'],
@@ -284,6 +304,19 @@ describe('lock date', () => {
     }),
   )('rejects %s in the locked period', async (_name, action) => {
     await expect(action(await createLockedOwner())).rejects.toMatchObject({
+      code: 'period_locked',
+    });
+  });
+
+  it.each([
+    ['recordPayment', { amount: '10' }],
+    ['writeOffInvoice', {}],
+    ['cancelInvoice', {}],
+  ])('rejects %s while today is locked', async (name, input) => {
+    const owner = await createOwner(server);
+    const { id } = await createSentInvoice(owner);
+    await owner.call('lockPeriod', { lockDate: TEST_DATE });
+    await expect(owner.call(name, { id, ...input })).rejects.toMatchObject({
       code: 'period_locked',
     });
   });
@@ -358,6 +391,37 @@ describe('verification', () => {
     expect(await owner.call('verifyBooks')).toMatchObject({ rowCount: 604, difference: null });
   });
 
+  it('passes books with customer credit', async () => {
+    const owner = await createOwner(server);
+    const { id } = await createSentInvoice(owner);
+    await owner.call('recordPayment', { id, amount: '300', acceptOverpayment: true });
+    expect(await owner.call('verifyBooks')).toMatchObject({ difference: null });
+  });
+
+  it.each(['1100', '2000', '2030'])(
+    'finds a row on %s that no open item explains',
+    async account => {
+      const owner = await createOwner(server);
+      await server.db.transaction().execute(async db => {
+        const ledger = await lockLedger({ ...owner, db, now: server.clock.now().toISOString() });
+        const postings = [
+          { ...parseRow(`6500/${account} 5.00`), kind: 'manual', vatAmount: '0.00' },
+        ];
+        await postEntry(ledger, {
+          date: TEST_DATE,
+          sourceType: 'manual',
+          sourceId: crypto.randomUUID(),
+          postings,
+        });
+      });
+      expect((await owner.call('verifyBooks')).difference).toMatchObject({
+        type: 'open_items',
+        account,
+        recordedAmount: '0.00',
+      });
+    },
+  );
+
   it('passes empty books', async () => {
     expect(await (await createOwner(server)).call('verifyBooks')).toMatchObject({
       rowCount: 0,
@@ -389,7 +453,7 @@ describe('verification', () => {
       { type: 'monthly_balance', account: '6000' },
     ],
     [
-      'update invoices set open_amount = 1 where true',
+      'update invoices set open_amount = 1, paid_amount = 290.85 where true',
       {
         type: 'open_invoice',
         invoiceNumber: 'RE-00001',

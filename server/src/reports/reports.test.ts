@@ -6,11 +6,11 @@ import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { describe, expect, it } from 'vitest';
 import { createOwner } from '../../../dev/accounts';
+import { extractText } from '../../../dev/pdfInspection';
 import { createCustomer, createSentInvoice } from '../../../dev/sampleRecords';
 import { parseRow, postManualEntry, readBalances } from '../../test/books';
 import { startTestServer, TEST_DATE } from '../../test/testServer';
 import { assertRowLimit } from '../books/journalQueries';
-import { openPdf } from '../files/pdfDocument';
 
 const server = await startTestServer();
 
@@ -112,7 +112,21 @@ describe('account ledger', () => {
   });
 });
 
-describe('aged receivables', () => {
+describe('aged receivables', async () => {
+  const client = await createOwner(server);
+  const { id } = await createSentInvoice(client, { issueDate: '2026-10-01' });
+  await client.call('recordPayment', { id, amount: '91.85', date: '2026-11-10' });
+  await client.call('cancelInvoice', { id });
+
+  it.each([
+    ['2026-09-30', []],
+    ['2026-11-09', [{ overdue1To30: '291.85', total: '291.85' }]],
+    ['2026-12-31', [{ overdue61To90: '200.00', total: '200.00' }]],
+    [TEST_DATE, []],
+  ])('shows what was open on %s despite a later payment and cancellation', async (to, expected) => {
+    expect((await client.call('getAgedReceivables', { to })).items).toMatchObject(expected);
+  });
+
   it.each([
     [0, 'notDue'],
     [1, 'overdue1To30'],
@@ -130,19 +144,17 @@ describe('aged receivables', () => {
 });
 
 describe('exports', () => {
-  const readPdfText = bytes =>
-    openPdf(bytes, pdf => [...pdf.pages()].map(page => page.getText()).join('\n'));
   const readCsv = bytes =>
     Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true }).data;
 
   it('prints the income statement in the requested language', async () => {
     const bytes = await owner.download('exportReport', { type: 'incomeStatement', language: 'fr' });
-    expect(await readPdfText(bytes)).toContain('Bénéfice ou perte 1’150.00 1’000.00');
+    expect(await extractText(bytes)).toContain('Bénéfice ou perte 1’150.00 1’000.00');
   });
 
   it.each(REPORT_TYPES)('prints the %s of empty books', async type => {
     const client = await createOwner(server);
-    expect(await readPdfText(await client.download('exportReport', { type }))).toContain('0.00');
+    expect(await extractText(await client.download('exportReport', { type }))).toContain('0.00');
   });
 
   it('writes amounts to XLSX as numbers', async () => {

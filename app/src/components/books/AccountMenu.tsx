@@ -5,15 +5,15 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDeleteAccountMutation } from '../../services/books';
 import { ActionMenu, useConfirm } from '../common';
+import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 import { AccountSheet } from './AccountSheet';
 import { useChart } from './useAccountName';
-import { useServerAction } from './useServerAction';
 
 export function AccountMenu({ number }: { number: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const toServerAction = useServerAction();
+  const onlineProps = useOnlineActionProps();
   const renameSheet = useDisclosure();
   const [deleteAccount] = useDeleteAccountMutation();
   const account = useChart().find(candidate => candidate.number === number);
@@ -35,18 +35,19 @@ export function AccountMenu({ number }: { number: string }) {
     <>
       <ActionMenu
         actions={[
-          toServerAction({
+          {
             label: t('books.accounts.rename'),
             icon: Pencil,
             onPress: renameSheet.open,
-          }),
-          account.isCustom &&
-            toServerAction({
-              label: t('books.accounts.delete'),
-              icon: Trash,
-              isDestructive: true,
-              onPress: confirmAndDelete,
-            }),
+            ...onlineProps,
+          },
+          account.isCustom && {
+            label: t('books.accounts.delete'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: confirmAndDelete,
+            ...onlineProps,
+          },
         ]}
       />
       {renameSheet.isOpen && <AccountSheet account={account} onClose={renameSheet.close} />}

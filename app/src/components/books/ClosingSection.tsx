@@ -8,14 +8,14 @@ import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetCompanyQuery } from '../../services/company';
 import { IconTile, ListRow, RowGroup, Section } from '../common';
+import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 import { LinkRow } from './LinkRow';
 import { LockSheet, ReopenSheet } from './LockSheets';
-import { useServerAction } from './useServerAction';
 
 export function ClosingSection() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const toServerAction = useServerAction();
+  const onlineProps = useOnlineActionProps();
   const lockSheet = useDisclosure();
   const reopenSheet = useDisclosure();
   const canPost = usePermission('books.write');
@@ -35,23 +35,21 @@ export function ClosingSection() {
         />
         {canLock ? (
           <LinkRow
-            {...toServerAction({
-              label: t('books.lock.title'),
-              description: lockStatus,
-              icon: Lock,
-              onPress: lockSheet.open,
-            })}
+            label={t('books.lock.title')}
+            description={lockStatus}
+            icon={Lock}
+            onPress={lockSheet.open}
+            {...onlineProps}
           />
         ) : (
           <ListRow title={lockStatus} leading={<IconTile icon={Lock} tone="neutral" />} />
         )}
         {canReopen && lockDate && (
           <LinkRow
-            {...toServerAction({
-              label: t('books.reopen.title'),
-              icon: LockOpen,
-              onPress: reopenSheet.open,
-            })}
+            label={t('books.reopen.title')}
+            icon={LockOpen}
+            onPress={reopenSheet.open}
+            {...onlineProps}
           />
         )}
         {canPost && (

@@ -19,7 +19,7 @@ function groupRowsByEntry({ pages }: { pages: Page<JournalListRow>[] }) {
     if (lastEntry?.id === row.entryId) lastEntry.rows.unshift(row);
     else entries.push({ id: row.entryId, rows: [row] });
   }
-  return { pages: [{ items: entries }] };
+  return { pages: [{ items: entries, nextCursor: null }] };
 }
 
 export function useJournalEntries(filter: Input<'listJournal'>): ListQueryResult<EntryRows> {

@@ -5,8 +5,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
-import { useServerAction } from '../books/useServerAction';
 import { ActionMenu } from '../common';
+import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 
 interface TableExportMenuProps {
   onExport: (options: { format: TableFormat; language: Language }) => Promise<void>;
@@ -18,13 +18,12 @@ const ICONS = { pdf: FileText, xlsx: FileSpreadsheet };
 export function TableExportMenu({ onExport }: TableExportMenuProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const toServerAction = useServerAction();
-  const actions = TABLE_FORMATS.map(format =>
-    toServerAction({
-      label: t(`reports.formats.${format}`),
-      icon: ICONS[format],
-      onPress: () => onExport({ format, language }),
-    }),
-  );
+  const onlineProps = useOnlineActionProps();
+  const actions = TABLE_FORMATS.map(format => ({
+    label: t(`reports.formats.${format}`),
+    icon: ICONS[format],
+    onPress: () => onExport({ format, language }),
+    ...onlineProps,
+  }));
   return <ActionMenu label={t('reports.export')} icon={Share} actions={actions} />;
 }

@@ -1,3 +1,4 @@
+import type { LedgerRow } from '@treuva/domain/contract/reports';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 import { AccountMenu } from '../../components/books/AccountMenu';
@@ -47,7 +48,7 @@ export function AccountLedgerScreen({ route }: ScreenProps<'AccountLedger'>) {
       actions={actions}
       toolbar={toolbar}
     >
-      <PagedList
+      <PagedList<LedgerRow>
         query={query}
         header={firstPage && <LedgerSummaryCard account={account} movement={firstPage} />}
         renderItem={row => <LedgerRowCard account={account} row={row} />}

@@ -33,7 +33,7 @@ export function AgedReceivablesScreen() {
       picker={<ReportDatePicker value={to} onChange={setTo} />}
       layout="list"
     >
-      <PagedList
+      <PagedList<AgedCustomer>
         query={query}
         header={
           totals && (

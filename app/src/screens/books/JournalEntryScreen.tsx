@@ -5,6 +5,7 @@ import { CorrectionActions } from '../../components/books/CorrectionActions';
 import { EntryContent } from '../../components/books/EntryCard';
 import { EntrySourceSection } from '../../components/books/EntrySourceSection';
 import { PostingsSection } from '../../components/books/PostingsSection';
+import { VouchersSection } from '../../components/books/VouchersSection';
 import { Card, Column, Divider, QueryView, Screen, Text } from '../../components/common';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../navigation/routes';
@@ -32,6 +33,7 @@ function EntryDetails({ entry }: { entry: JournalEntry }) {
         filter={{ correctsEntryId: entry.id }}
       />
       <EntrySourceSection row={firstRow} />
+      <VouchersSection entry={entry} />
     </Column>
   );
 }
