@@ -20,3 +20,8 @@ export const COMPANY_DEFAULTS: Omit<Company, 'id' | 'legalName' | 'address' | 'c
   reminderFeeChf: ZERO,
   lockDate: null,
 };
+
+/** Outside a VAT group, a registered company's VAT number is its UID. */
+export function getVatNumber({ vatRegistered, vatNumber, uid }: Company): string | null {
+  return vatNumber ?? (vatRegistered ? uid : null);
+}

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useCustomerPrefetch } from '../components/contacts/useCustomerPrefetch';
 import { DocuBoxScreen } from '../screens/documents/DocuBoxScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
@@ -10,7 +9,6 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator() {
-  useCustomerPrefetch();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tabs.Screen name="Home" component={HomeScreen} />

@@ -1,5 +1,5 @@
 import { completeAddress } from '@treuva/domain/address';
-import { COMPANY_DEFAULTS } from '@treuva/domain/companyDefaults';
+import { COMPANY_DEFAULTS, getVatNumber } from '@treuva/domain/companyDefaults';
 import type { Company } from '@treuva/domain/contract/company';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import { recordActivity } from '../activity/recordActivity';
@@ -10,16 +10,15 @@ export async function createCompany(
   input: Input<'createCompany'>,
 ): Promise<Company> {
   const { db, user, now } = context;
-  const company: Company = {
+  const values = {
     ...COMPANY_DEFAULTS,
     replyToEmail: user.email,
     ...input,
     id: crypto.randomUUID(),
     address: completeAddress(input.address),
-    // Outside a VAT group, the VAT number is the UID.
-    vatNumber: input.vatNumber ?? (input.vatRegistered ? input.uid : null) ?? null,
     createdAt: now,
   };
+  const company: Company = { ...values, vatNumber: getVatNumber(values) };
   await db.insertInto('companies').values(company).execute();
   await db
     .insertInto('memberships')

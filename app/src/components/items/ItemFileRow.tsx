@@ -22,7 +22,7 @@ export function ItemFileRow({ fileId, onRemove }: { fileId: string; onRemove?: (
       {onRemove && (
         <IconButton
           icon={X}
-          label={t('items.removeNamed', { name: title })}
+          label={t('common.removeNamed', { name: title })}
           color="secondary"
           onPress={onRemove}
         />

@@ -72,12 +72,12 @@ export function VariantsField({ control }: { control: ItemFormControl }) {
               <Row $gap={0}>
                 <IconButton
                   icon={Pencil}
-                  label={t('items.editNamed', { name: variant.name })}
+                  label={t('common.editNamed', { name: variant.name })}
                   onPress={() => setEditedIndex(index)}
                 />
                 <IconButton
                   icon={X}
-                  label={t('items.removeNamed', { name: variant.name })}
+                  label={t('common.removeNamed', { name: variant.name })}
                   color="secondary"
                   onPress={() => replaceVariant(index, [])}
                 />
