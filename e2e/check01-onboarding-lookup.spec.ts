@@ -20,5 +20,6 @@ test('acceptance check 1: a register hit fills in the company and opens an empty
 
   await tapButton(page, 'Continue');
   await tapButton(page, 'Create company');
-  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await expectText(page, 'Create first invoice');
+  await expectText(page, 'Upload document');
 });

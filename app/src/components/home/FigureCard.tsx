@@ -1,0 +1,75 @@
+import { calculateChangePercent } from '@treuva/domain/dashboard/figures';
+import {
+  formatAmount,
+  formatChf,
+  formatPercentage,
+  isPositive,
+  type Money,
+} from '@treuva/domain/money';
+import type { LucideIcon } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import type { Tone } from '../../theme/themes';
+import { Amount, Card, IconTile, Row, Text, Touchable } from '../common';
+
+interface FigureCardProps {
+  label: string;
+  value: Money;
+  /** The same figure a year earlier. */
+  previousValue?: Money;
+  icon: LucideIcon;
+  tone: Tone;
+  isWide?: boolean;
+  onPress: () => void;
+}
+
+/** The longest amount that fits a half-width card in the `title` size. */
+const MAX_LARGE_AMOUNT_LENGTH = 10;
+
+const Surface = styled(Card)`
+  flex-grow: 1;
+  gap: 6px;
+  padding: 12px;
+`;
+
+export function FigureCard({
+  label,
+  value,
+  previousValue,
+  icon,
+  tone,
+  isWide = false,
+  onPress,
+}: FigureCardProps) {
+  const { t } = useTranslation();
+  const percent = previousValue ? calculateChangePercent(value, previousValue) : null;
+  const change =
+    percent &&
+    t('home.changeOnLastYear', {
+      change: (isPositive(percent) ? '+' : '') + formatPercentage(percent),
+    });
+  const narrowVariant = formatAmount(value).length > MAX_LARGE_AMOUNT_LENGTH ? 'heading' : 'title';
+
+  return (
+    <Touchable
+      aria-label={[label, formatChf(value), change].filter(Boolean).join(', ')}
+      style={{ flexGrow: 1, minWidth: isWide ? '100%' : '48%' }}
+      onPress={onPress}
+    >
+      <Surface $tone={tone}>
+        <Row>
+          <IconTile icon={icon} tone={tone} size={28} />
+          <Text variant="label" color={tone}>
+            {label}
+          </Text>
+        </Row>
+        <Amount value={value} showsCurrency={isWide} variant={isWide ? 'display' : narrowVariant} />
+        {change ? (
+          <Text variant="caption" color="neutral">
+            {change}
+          </Text>
+        ) : null}
+      </Surface>
+    </Touchable>
+  );
+}

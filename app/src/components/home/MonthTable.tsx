@@ -1,0 +1,48 @@
+import type { Figures } from '@treuva/domain/dashboard/figures';
+import { useTranslation } from 'react-i18next';
+import { Amount, Column, Divider, Fill, Row, Text } from '../common';
+
+export interface MonthTableRow extends Omit<Figures, 'result'> {
+  label: string;
+  isTotal?: boolean;
+}
+
+const COLUMNS = ['revenue', 'expenses'] as const;
+
+export function MonthTable({ rows }: { rows: MonthTableRow[] }) {
+  const { t } = useTranslation();
+  return (
+    <Column $gap={8}>
+      <Row $gap={4}>
+        <Fill>
+          <Text variant="caption" color="secondary">
+            CHF
+          </Text>
+        </Fill>
+        {COLUMNS.map(name => (
+          <Fill key={name}>
+            <Text variant="caption" color="secondary" align="right">
+              {t(`home.figures.${name}`)}
+            </Text>
+          </Fill>
+        ))}
+      </Row>
+      <Divider />
+      {rows.map(row => {
+        const variant = row.isTotal ? 'strong' : 'body';
+        return (
+          <Row key={row.label} $gap={4} accessible>
+            <Fill>
+              <Text variant={variant}>{row.label}</Text>
+            </Fill>
+            {COLUMNS.map(name => (
+              <Fill key={name}>
+                <Amount value={row[name]} variant={variant} align="right" showsCurrency={false} />
+              </Fill>
+            ))}
+          </Row>
+        );
+      })}
+    </Column>
+  );
+}

@@ -1,0 +1,79 @@
+import { hasPermission, type Permission } from '@treuva/domain/roles';
+import type { LucideIcon } from 'lucide-react-native';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
+import Percent from 'lucide-react-native/icons/percent';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+import { useRole } from '../../hooks/usePermission';
+import { useAppNavigation } from '../../navigation/routes';
+import { useGetTodosQuery } from '../../services/dashboard';
+import type { Tone } from '../../theme/themes';
+
+export interface TodoItem {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  subtitle?: string;
+  actionLabel: string;
+  onPress: () => void;
+}
+
+/** The rows of the to-do card, most urgent first. Undefined until the counts have loaded. */
+export function useTodoItems(): TodoItem[] | undefined {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const role = useRole();
+  const { data: todos } = useGetTodosQuery();
+  if (!todos) return undefined;
+
+  const getActionLabel = (
+    permission: Permission,
+    action: 'remind' | 'send' | 'book' | 'answer' | 'review',
+  ) => t(`home.todos.actions.${hasPermission(role, permission) ? action : 'view'}`);
+
+  const items: (TodoItem | false)[] = [
+    todos.failedDeliveryCount > 0 && {
+      icon: MailWarning,
+      tone: 'danger',
+      title: t('home.todos.failedDeliveries', { count: todos.failedDeliveryCount }),
+      actionLabel: getActionLabel('invoices.send', 'review'),
+      onPress: () => navigate('InvoiceList', { filter: 'delivery_failed' }),
+    },
+    todos.overdueCount > 0 && {
+      icon: ClockAlert,
+      tone: 'danger',
+      title: t('home.todos.overdueInvoices', { count: todos.overdueCount }),
+      actionLabel: getActionLabel('invoices.send', 'remind'),
+      onPress: () =>
+        hasPermission(role, 'invoices.send')
+          ? navigate('RemindAll')
+          : navigate('InvoiceList', { filter: 'overdue' }),
+    },
+    todos.openQuestionCount > 0 && {
+      icon: MessageCircleQuestion,
+      tone: 'attention',
+      title: t('home.todos.openQuestions', { count: todos.openQuestionCount }),
+      actionLabel: getActionLabel('notes.write', 'answer'),
+      onPress: () => navigate('Notes'),
+    },
+    todos.readyToSendCount > 0 && {
+      icon: Send,
+      tone: 'brand',
+      title: t('home.todos.readyDrafts', { count: todos.readyToSendCount }),
+      actionLabel: getActionLabel('invoices.send', 'send'),
+      onPress: () => navigate('InvoiceList', { filter: 'ready_to_send' }),
+    },
+    todos.receiptsToBookCount > 0 && {
+      icon: ReceiptText,
+      tone: 'brand',
+      title: t('home.todos.receiptsToBook', { count: todos.receiptsToBookCount }),
+      actionLabel: getActionLabel('books.write', 'book'),
+      onPress: () => navigate('Expenses', { status: 'proposed' }),
+    },
+  ];
+  return items.filter(item => item !== false);
+}

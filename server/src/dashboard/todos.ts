@@ -1,0 +1,39 @@
+import type { CompanyOverview, Todos } from '@treuva/domain/contract/dashboard';
+import type { Page } from '@treuva/domain/contract/pagination';
+import type { CompanyContext, UserContext } from '../context';
+import { countDocumentsAwaitingBooking } from '../documents/summary';
+import { getInvoiceSummary } from '../invoices/summary';
+import { countOpenQuestions } from '../notes/queries';
+
+export async function getTodos(context: CompanyContext): Promise<Todos> {
+  const { counts, overdueTotal } = await getInvoiceSummary(context, {});
+  return {
+    companyId: context.companyId,
+    overdueTotal,
+    overdueCount: counts.overdue,
+    readyToSendCount: counts.ready_to_send,
+    failedDeliveryCount: counts.delivery_failed,
+    receiptsToBookCount: await countDocumentsAwaitingBooking(context),
+    openQuestionCount: await countOpenQuestions(context),
+  };
+}
+
+export async function listCompanyOverviews(context: UserContext): Promise<Page<CompanyOverview>> {
+  const memberships = await context.db
+    .selectFrom('memberships')
+    .select('companyId')
+    .where('userId', '=', context.user.id)
+    .where('status', '=', 'active')
+    .execute();
+
+  // One company at a time, so that a user with many cannot occupy the whole connection pool.
+  const items: CompanyOverview[] = [];
+  for (const { companyId } of memberships) {
+    const { overdueTotal, receiptsToBookCount, openQuestionCount } = await getTodos({
+      ...context,
+      companyId,
+    });
+    items.push({ companyId, overdueTotal, receiptsToBookCount, openQuestionCount });
+  }
+  return { items, nextCursor: null };
+}
