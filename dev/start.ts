@@ -5,7 +5,8 @@ import {
   DEV_DATABASE_URL,
   listDatabases,
 } from './databases';
-import { DEMO_LOGINS, seedDemoCompanyOnce } from './demo/demoCompany';
+import { hasDemoCompany, seedDemoCompany } from './demo/demoCompany';
+import { TEAM } from './demo/masterData';
 import { startInbox } from './inbox';
 import { startLocalServer } from './localServer';
 import { startWebDevServer } from './webServer';
@@ -27,7 +28,10 @@ const server = await startLocalServer({
   filesDirectory: path.join(import.meta.dirname, '../.data', databaseName),
   port: apiPort,
 });
-await seedDemoCompanyOnce(server);
+if (!(await hasDemoCompany(server))) {
+  console.log('Creating the demo company. This happens once.');
+  await seedDemoCompany(server);
+}
 const appUrl = await startWebDevServer(server.url, apiPort + 1);
 const inboxUrl = await startInbox(server.mailCatcher.mails, apiPort + 2);
 
@@ -41,7 +45,7 @@ Treuva is running.
 Sign in with a test login, or with any other address to set up a new company.
 The code arrives in the inbox.
 
-${Object.values(DEMO_LOGINS)
-  .map(email => `  ${email}`)
+${Object.values(TEAM)
+  .map(({ email }) => `  ${email}`)
   .join('\n')}
 `);
