@@ -1,4 +1,6 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
+import { ActivityScreen } from './ActivityScreen';
+import { NotesScreen } from './NotesScreen';
 
 export type TeamRoutes = {
   Team: undefined;
@@ -8,4 +10,7 @@ export type TeamRoutes = {
   Notes: undefined;
 };
 
-export const teamScreens: ScreenDefinitions<TeamRoutes> = {};
+export const teamScreens: ScreenDefinitions<TeamRoutes> = {
+  Activity: { component: ActivityScreen },
+  Notes: { component: NotesScreen },
+};
