@@ -5,6 +5,7 @@ import type { Company } from '../contract/company';
 import type { Contact } from '../contract/contacts';
 import type { DeliveryMethod } from '../contract/invoices';
 import { addDays, type CalendarDate } from '../dates';
+import { assertPrintable, type LineTexts } from '../deliveries/printLimit';
 import { ApiError } from '../errors/apiError';
 import { isGreaterThan, isNegative, isZero, MAX_AMOUNT } from '../money';
 import { createCreditorReference, createQrReference } from '../swiss/reference';
@@ -14,7 +15,7 @@ import { calculateTotals, type InvoiceTotals, type LineAmounts } from './totals'
 export interface IssueRequest {
   company: Company;
   contact: Pick<Contact, 'email' | 'paymentTermDays'>;
-  draft: { issueDate: CalendarDate | null; lines: readonly LineAmounts[] };
+  draft: { issueDate: CalendarDate | null; lines: readonly (LineAmounts & LineTexts)[] };
   delivery: DeliveryMethod;
   today: CalendarDate;
 }
@@ -66,6 +67,7 @@ function assertCreditorComplete(company: Company): void {
 export function planIssue({ company, contact, draft, delivery, today }: IssueRequest): IssuePlan {
   if (delivery === 'email' && !contact.email) throw new ApiError('contact_has_no_email');
   if (draft.lines.length === 0) throw new ApiError('no_lines');
+  assertPrintable(draft.lines);
 
   const issueDate = draft.issueDate ?? today;
   if (issueDate > today) throw new ApiError('issue_date_in_future');

@@ -4,7 +4,7 @@ import { isGreaterThan, isPositive, MAX_AMOUNT, type Money } from '../money';
 import { isQrIban, isSwissIban } from '../swiss/iban';
 import { isCreditorReference, isQrReference } from '../swiss/reference';
 import { formatBillingInformation, type BilledInvoice } from './billingInformation';
-import { toQrBillText } from './characterSet';
+import { countUtf8Bytes, toQrBillText } from './characterSet';
 
 export interface QrBillParty {
   name: string;
@@ -31,6 +31,9 @@ export interface QrBillRequest extends Pick<InvoiceSnapshot, 'supplier' | 'custo
 
 /** The message and the billing information share this length. */
 const MAX_INFORMATION_LENGTH = 140;
+
+/** The QR code holds 997 bytes, of which the fields other than free text take up to 115. */
+const MAX_TEXT_BYTES = 997 - 115;
 
 /** Stands for a mandatory creditor field of which no character is permitted. */
 const PLACEHOLDER = '.';
@@ -67,6 +70,20 @@ function acceptsReference(iban: string, reference: string | null): boolean {
   return isSwissIban(iban) && (reference === null || isCreditorReference(reference));
 }
 
+/** The limits per field count characters, so accented letters can still overflow the code. */
+function fitsQrCode({ creditor, debtor, message, billingInformation }: QrBill): boolean {
+  const partyTexts = [creditor, debtor]
+    .filter(party => party !== null)
+    .flatMap(({ name, address }) => [
+      name,
+      address.street,
+      address.buildingNumber,
+      address.zip,
+      address.city,
+    ]);
+  return countUtf8Bytes([...partyTexts, message, billingInformation].join('')) <= MAX_TEXT_BYTES;
+}
+
 /** Returns null if the amount, account, reference or creditor would make a bank reject the slip. */
 export function createQrBill(request: QrBillRequest): QrBill | null {
   const { supplier, customer, invoice, amount } = request;
@@ -81,7 +98,7 @@ export function createQrBill(request: QrBillRequest): QrBill | null {
     amount,
   );
   const fitsBoth = message.length + billingInformation.length <= MAX_INFORMATION_LENGTH;
-  return {
+  const bill = {
     iban: supplier.iban,
     creditor: toCreditor(supplier),
     debtor: toDebtor(customer),
@@ -90,4 +107,5 @@ export function createQrBill(request: QrBillRequest): QrBill | null {
     message,
     billingInformation: fitsBoth ? billingInformation : null,
   };
+  return fitsQrCode(bill) ? bill : { ...bill, debtor: null };
 }

@@ -1,5 +1,6 @@
 import { addDays } from '@treuva/domain/dates';
 import type { DeliveryContent } from '@treuva/domain/deliveries/content';
+import { assertPrintable } from '@treuva/domain/deliveries/printLimit';
 import { createSnapshot } from '@treuva/domain/invoices/snapshot';
 import { calculateTotals } from '@treuva/domain/invoices/totals';
 import { isVatRegisteredOn } from '@treuva/domain/vatRates';
@@ -21,6 +22,7 @@ export async function loadDraftDocument(
   const company = await getCompany(context);
   const contact = await getContact(context, { id: draft.contactId });
   const lines = await listLines(context, draft.id);
+  assertPrintable(lines);
   const issueDate = draft.issueDate ?? context.today;
   const dueDate = addDays(issueDate, contact.paymentTermDays);
   const isVatRegistered = isVatRegisteredOn(company, issueDate);
