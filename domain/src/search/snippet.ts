@@ -1,3 +1,4 @@
+import { foldText } from '../foldText';
 import { matchesPattern, type QueryTerm, type WordPattern } from './query';
 import { normalizeWord, tokenizeText, type TextRange, type Token } from './tokenize';
 
@@ -6,10 +7,6 @@ export interface Snippet {
   text: string;
   /** Ordered, disjoint ranges of `text`. */
   highlights: TextRange[];
-}
-
-interface Match extends TextRange {
-  term: QueryTerm;
 }
 
 const LEADING_CONTEXT_LENGTH = 30;
@@ -36,19 +33,30 @@ function locateMatch(text: string, token: Token, pattern: WordPattern): TextRang
   return range.start < range.end ? range : token;
 }
 
-function findMatches(text: string, terms: QueryTerm[]): Match[] {
-  const matches: Match[] = [];
+function findMatches(text: string, terms: QueryTerm[]): TextRange[] {
+  const matches: TextRange[] = [];
   for (const token of tokenizeText(text)) {
-    for (const term of terms) {
-      const pattern = term.patterns.find(candidate => matchesPattern(token.word, candidate));
-      if (pattern) matches.push({ ...locateMatch(text, token, pattern), term });
+    for (const { patterns } of terms) {
+      const pattern = patterns.find(candidate => matchesPattern(token.word, candidate));
+      if (pattern) matches.push(locateMatch(text, token, pattern));
     }
   }
   return matches.sort((first, second) => first.start - second.start);
 }
 
-function countTerms(matches: Match[]): number {
-  return new Set(matches.map(({ term }) => term)).size;
+/** A cheap test that spares tokenizing most lines of a long document. */
+function canLineMatch(line: string, { patterns }: QueryTerm): boolean {
+  const removeSeparators = (text: string) => text.replace(/[^a-z\d]+/g, '');
+  const foldedLine = removeSeparators(foldText(line));
+  return patterns.some(({ text }) => foldedLine.includes(removeSeparators(text)));
+}
+
+function findFirstMatch(text: string, term: QueryTerm): TextRange | undefined {
+  for (const { 0: line, index } of text.matchAll(/.+/g)) {
+    const [match] = canLineMatch(line, term) ? findMatches(line, [term]) : [];
+    if (match) return { start: index + match.start, end: index + match.end };
+  }
+  return undefined;
 }
 
 function mergeRanges(ranges: TextRange[]): TextRange[] {
@@ -70,28 +78,24 @@ function getExcerptRange(text: string, match: TextRange): TextRange {
   return { start: start + (cutHead?.[0].length ?? 0), end: end - (cutTail?.[0].length ?? 0) };
 }
 
-function cutSnippet(text: string, matches: Match[]): Snippet {
-  // The longest query word is usually the most telling one.
-  const [anchor] = [...matches].sort((a, b) => b.term.word.length - a.term.word.length);
-  const { start, end } = getExcerptRange(text, anchor ?? { start: 0, end: 0 });
-  const prefix = start > 0 ? ELLIPSIS : '';
-  const suffix = end < text.length ? ELLIPSIS : '';
-  const shift = prefix.length - start;
+function cutSnippet(text: string, anchor: TextRange, terms: QueryTerm[]): Snippet {
+  const { start, end } = getExcerptRange(text, anchor);
+  const excerpt =
+    (start > 0 ? ELLIPSIS : '') + text.slice(start, end) + (end < text.length ? ELLIPSIS : '');
   return {
-    text: prefix + text.slice(start, end).replace(/\s/g, ' ') + suffix,
-    highlights: mergeRanges(matches.filter(match => match.start >= start && match.end <= end)).map(
-      range => ({ start: range.start + shift, end: range.end + shift }),
-    ),
+    text: excerpt.replace(/\s/g, ' '),
+    highlights: mergeRanges(findMatches(excerpt, terms)),
   };
 }
 
-/** Cuts the snippet from the first of `texts` that matches the most terms. */
+/** Cuts the snippet from the first of `texts` that matches the most terms, around the longest one. */
 export function createSnippet(texts: string[], terms: QueryTerm[]): Snippet {
-  let best = { text: '', matches: [] as Match[] };
+  const longestFirst = [...terms].sort((first, second) => second.word.length - first.word.length);
+  let best: { text: string; matches: TextRange[] } = { text: '', matches: [] };
   for (const text of texts) {
-    const matches = findMatches(text, terms);
-    if (countTerms(matches) > countTerms(best.matches)) best = { text, matches };
-    if (countTerms(matches) === terms.length) break;
+    const matches = longestFirst.flatMap(term => findFirstMatch(text, term) ?? []);
+    if (matches.length > best.matches.length) best = { text, matches };
+    if (matches.length === terms.length) break;
   }
-  return cutSnippet(best.text, best.matches);
+  return cutSnippet(best.text, best.matches[0] ?? { start: 0, end: 0 }, terms);
 }
