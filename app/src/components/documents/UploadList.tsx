@@ -4,7 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Upload from 'lucide-react-native/icons/upload';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import type { Failure, FailureCode } from '../../api/requestError';
+import type { Failure } from '../../api/requestError';
 import { translateError } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import type { DocumentUpload } from '../../store/slices/documentUploads';
@@ -19,21 +19,13 @@ import {
   Row,
   Text,
 } from '../common';
+import { FINAL_FAILURE_CODES } from '../files/finalFailures';
 import { useDocumentUploads } from './useDocumentUploads';
 
 interface UploadListProps {
   /** Called when Retry or "Add anyway" creates a document. */
   onRetried?: (document: Document) => void;
 }
-
-/** The same file would be rejected again. */
-const FINAL_FAILURE_CODES: FailureCode[] = [
-  'file_empty',
-  'file_too_large',
-  'file_damaged',
-  'image_too_large',
-  'unsupported_file_type',
-];
 
 function RunningUploads({
   current,

@@ -3,8 +3,10 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import styled from 'styled-components/native';
+import { toFailure } from '../../api/requestError';
 import { translateError } from '../../i18n/i18n';
 import { Button, Chip, Notice, Touchable, type QueryResult } from '../common';
+import { FINAL_FAILURE_CODES } from './finalFailures';
 
 interface PreviewCardProps {
   /** A query with `pageLimit: 1`. */
@@ -35,7 +37,7 @@ export function PreviewCard({ query, onPress }: PreviewCardProps) {
   const page = preview?.pages[0];
 
   if (!preview && query.error && !query.isFetching) {
-    const retryButton = (
+    const retryButton = !FINAL_FAILURE_CODES.includes(toFailure(query.error).code) && (
       <Button label={t('common.retry')} variant="link" isCompact onPress={query.refetch} />
     );
     return (

@@ -17,6 +17,7 @@ import {
 import {
   ActionMenu,
   IconButton,
+  showErrorToast,
   showSuccessToast,
   useConfirm,
   type MenuAction,
@@ -32,6 +33,8 @@ function useDeleteAction({ id, fileName, retainedUntil }: Document): MenuAction 
   const mustBeKept = isRetained(retainedUntil, useToday());
 
   async function confirmAndDelete() {
+    if (mustBeKept)
+      return showErrorToast(t('documents.errors.document_retained', { retainedUntil }));
     const isConfirmed = await confirm({
       title: t('documents.delete.title'),
       message: t('documents.delete.message', { name: fileName }),
@@ -45,12 +48,8 @@ function useDeleteAction({ id, fileName, retainedUntil }: Document): MenuAction 
 
   return {
     label: t('common.delete'),
-    description: mustBeKept
-      ? t('documents.errors.document_retained', { retainedUntil })
-      : undefined,
     icon: Trash,
     isDestructive: true,
-    disabled: mustBeKept,
     onPress: confirmAndDelete,
   };
 }
