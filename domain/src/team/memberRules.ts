@@ -25,3 +25,20 @@ export function isLastOwner(member: TeamEntry, team: readonly TeamEntry[]): bool
     isActiveOwner(member) && !team.some(other => other.id !== member.id && isActiveOwner(other))
   );
 }
+
+export type MemberAction = 'resend' | 'changeRole' | 'makeOwner' | 'revoke' | 'remove' | 'leave';
+
+/** What `actor` may do with `member`, who can be the actor. */
+export function listMemberActions(
+  actor: TeamEntry,
+  member: TeamEntry,
+  team: readonly TeamEntry[],
+): MemberAction[] {
+  const canManage = canManageRole(actor.role, member.role);
+  if (isLastOwner(member, team)) return [];
+  if (member.id === actor.id) return canManage ? ['changeRole', 'leave'] : ['leave'];
+  if (!canManage) return [];
+  if (member.status === 'invited') return ['resend', 'changeRole', 'revoke'];
+  const canMakeOwner = member.role !== 'owner' && canManageRole(actor.role, 'owner');
+  return canMakeOwner ? ['changeRole', 'makeOwner', 'remove'] : ['changeRole', 'remove'];
+}

@@ -2,6 +2,7 @@ import { noteEndpoints } from '@treuva/domain/contract/notes';
 import type { Feature } from '../features';
 import { uploadFile } from '../files/transfers';
 import { bindRoutes } from '../http/route';
+import { deleteNoteFileJob } from './deleteNoteFileJob';
 import { createNote, replyToQuestion, updateQuestion } from './editNotes';
 import { listNotes } from './queries';
 
@@ -13,4 +14,5 @@ export const noteFeature: Feature = {
     replyToQuestion,
     updateQuestion,
   }),
+  jobs: [deleteNoteFileJob],
 };

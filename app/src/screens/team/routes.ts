@@ -1,6 +1,8 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
 import { ActivityScreen } from './ActivityScreen';
 import { NotesScreen } from './NotesScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { TeamScreen } from './TeamScreen';
 
 export type TeamRoutes = {
   Team: undefined;
@@ -11,6 +13,8 @@ export type TeamRoutes = {
 };
 
 export const teamScreens: ScreenDefinitions<TeamRoutes> = {
+  Team: { component: TeamScreen },
+  Profile: { component: ProfileScreen },
   Activity: { component: ActivityScreen },
   Notes: { component: NotesScreen },
 };

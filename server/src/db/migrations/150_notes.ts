@@ -38,5 +38,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on notes (contact_id) where contact_id is not null;
     create index on notes (question_id) where question_id is not null;
     create index on notes (file_id) where file_id is not null;
+
+    create function queue_note_file_deletion() returns trigger language plpgsql as $$
+    begin
+      perform graphile_worker.add_job(
+        'delete_note_file',
+        json_build_object('companyId', old.company_id, 'id', old.file_id),
+        max_attempts => 10
+      );
+      return null;
+    end $$;
+    create trigger delete_file after delete on notes
+      for each row when (old.file_id is not null) execute function queue_note_file_deletion();
   `.execute(db);
 }

@@ -1,0 +1,83 @@
+import type { TeamMember } from '@treuva/domain/contract/team';
+import { isLastOwner, listMemberActions, type MemberAction } from '@treuva/domain/team/memberRules';
+import Crown from 'lucide-react-native/icons/crown';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import MailX from 'lucide-react-native/icons/mail-x';
+import Send from 'lucide-react-native/icons/send';
+import UserCog from 'lucide-react-native/icons/user-cog';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useTranslation } from 'react-i18next';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Action } from '../../hooks/usePendingAction';
+import { useAppSelector } from '../../store/hooks';
+import { selectMembership } from '../../store/slices/session';
+import { ActionRows, Notice, OptionSheet, Row, Sheet, Text, type MenuAction } from '../common';
+import { RoleChip } from './RoleChip';
+import { useLeaveCompany } from './useLeaveCompany';
+import { useMemberCommands } from './useMemberCommands';
+import { useRoleOptions } from './useRoleOptions';
+
+interface MemberSheetProps {
+  member: TeamMember;
+  team: TeamMember[];
+  onClose: () => void;
+}
+
+export function MemberSheet({ member, team, onClose }: MemberSheetProps) {
+  const { t } = useTranslation();
+  const actor = useAppSelector(selectMembership);
+  const isOnline = useIsOnline();
+  const roleSheet = useDisclosure();
+  const roleOptions = useRoleOptions();
+  const leaveCompany = useLeaveCompany();
+  const { changeRole, removeMember, resendInvite } = useMemberCommands(member);
+  if (!actor) return null;
+
+  if (roleSheet.isOpen) {
+    return (
+      <OptionSheet
+        title={t('team.changeRole.action')}
+        options={roleOptions}
+        selectedValue={member.role}
+        onSelect={role => void changeRole(role)}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const closeBefore = (action: Action) => () => {
+    onClose();
+    return action();
+  };
+  const definitions: Record<MemberAction, Omit<MenuAction, 'label'>> = {
+    resend: { icon: Send, onPress: closeBefore(resendInvite) },
+    changeRole: { icon: UserCog, onPress: roleSheet.open },
+    makeOwner: { icon: Crown, onPress: closeBefore(() => changeRole('owner')) },
+    revoke: { icon: MailX, isDestructive: true, onPress: closeBefore(removeMember) },
+    remove: { icon: UserMinus, isDestructive: true, onPress: closeBefore(removeMember) },
+    leave: { icon: DoorOpen, isDestructive: true, onPress: closeBefore(leaveCompany) },
+  };
+  const actions = listMemberActions(actor, member, team).map(action => ({
+    ...definitions[action],
+    label: t(`team.${action}.action`),
+    disabled: !isOnline,
+  }));
+
+  return (
+    <Sheet title={member.displayName ?? member.email} onClose={onClose}>
+      <Row>
+        <RoleChip role={member.role} />
+      </Row>
+      <Text color="secondary">{t(`team.roleDescriptions.${member.role}`)}</Text>
+      {member.isExpired && (
+        <Notice tone="attention" message={t('team.expiredOn', { expiryDate: member.expiryDate })} />
+      )}
+      {member.id === actor.id && isLastOwner(member, team) && (
+        <Notice message={t('team.lastOwner')} />
+      )}
+      {!isOnline && actions.length > 0 && <Notice tone="attention" message={t('team.offline')} />}
+      <ActionRows actions={actions} />
+    </Sheet>
+  );
+}
