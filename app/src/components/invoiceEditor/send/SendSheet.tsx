@@ -6,24 +6,28 @@ import { addDays, formatDate } from '@treuva/domain/dates';
 import { LANGUAGE_NAMES } from '@treuva/domain/languages';
 import Send from 'lucide-react-native/icons/send';
 import Share2 from 'lucide-react-native/icons/share-2';
+import UserPen from 'lucide-react-native/icons/user-pen';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../hooks/useToday';
 import { Amount, Button, Card, Column, DetailRow, Notice, Sheet, Text } from '../../common';
 import { useDraftTotals } from '../useDraftTotals';
 import type { SendableDraft } from './sendableDraft';
 
+/** Null if the user closes the sheet. */
+export type SendAnswer = DeliveryMethod | 'complete_customer' | null;
+
 interface SendSheetProps {
   draft: SendableDraft;
   company: Company;
   contact: Contact;
-  /** Receives null if the user closes the sheet. */
-  onAnswer: (delivery: DeliveryMethod | null) => void;
+  onAnswer: (answer: SendAnswer) => void;
 }
 
 export function SendSheet({ draft, company, contact, onAnswer }: SendSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
   const { totals } = useDraftTotals(company, draft);
+  const hasAddress = isAddressComplete(contact.address);
   const dueDate = addDays(draft.issueDate ?? today, contact.paymentTermDays);
 
   const footer = (
@@ -41,6 +45,10 @@ export function SendSheet({ draft, company, contact, onAnswer }: SendSheetProps)
         variant={contact.email ? 'secondary' : 'primary'}
         onPress={() => onAnswer('share')}
       />
+      {/* Placed last, so that a double tap on Send hits this text instead of a button. */}
+      <Text color="secondary" align="center">
+        {t('invoiceEditor.send.consequence')}
+      </Text>
     </>
   );
   return (
@@ -59,12 +67,18 @@ export function SendSheet({ draft, company, contact, onAnswer }: SendSheetProps)
         </DetailRow>
       </Column>
       {!contact.email && <Notice tone="attention" message={t('invoiceEditor.send.noEmail')} />}
-      {!isAddressComplete(contact.address) && (
+      {!hasAddress && (
         <Notice tone="attention" message={t('invoiceEditor.send.addressIncomplete')} />
       )}
-      <Text variant="caption" color="secondary">
-        {t('invoiceEditor.send.consequence')}
-      </Text>
+      {(!contact.email || !hasAddress) && (
+        <Button
+          label={t('invoiceEditor.send.completeCustomer')}
+          icon={UserPen}
+          variant="link"
+          isCompact
+          onPress={() => onAnswer('complete_customer')}
+        />
+      )}
     </Sheet>
   );
 }

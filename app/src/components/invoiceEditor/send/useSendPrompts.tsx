@@ -3,9 +3,10 @@ import { companyService, useUpdateCompanyMutation } from '../../../services/comp
 import { contactService } from '../../../services/contacts';
 import { FRESH_READ, type MissingDetailCode } from '../../../services/invoiceEditor';
 import { useAppDispatch } from '../../../store/hooks';
+import { CustomerDetailsSheet } from './CustomerDetailsSheet';
 import { MISSING_DETAIL_SHEETS } from './missingDetailSheets';
 import type { SendableDraft } from './sendableDraft';
-import { SendSheet } from './SendSheet';
+import { SendSheet, type SendAnswer } from './SendSheet';
 import { usePrompt } from './usePrompt';
 
 /** The questions that sending an invoice can ask. */
@@ -22,9 +23,12 @@ export function useSendPrompts() {
   /** Resolves to null if the user does not confirm. */
   async function askForDelivery(draft: SendableDraft): Promise<DeliveryMethod | null> {
     const [company, contact] = await Promise.all([fetchCompany(), fetchContact(draft.contactId)]);
-    return showPrompt<DeliveryMethod | null>(onAnswer => (
+    const answer = await showPrompt<SendAnswer>(onAnswer => (
       <SendSheet draft={draft} company={company} contact={contact} onAnswer={onAnswer} />
     ));
+    if (answer !== 'complete_customer') return answer;
+    await showPrompt<void>(onClose => <CustomerDetailsSheet contact={contact} onClose={onClose} />);
+    return askForDelivery(draft);
   }
 
   /** Resolves to true once the detail is saved in the company's settings. */

@@ -1,0 +1,50 @@
+import {
+  applyContactChanges,
+  completeContact,
+  listMatchingTypes,
+} from '@treuva/domain/contacts/contactValues';
+import { ApiError } from '@treuva/domain/errors/apiError';
+import {
+  compareNames,
+  deleteRecord,
+  getRecord,
+  matchesSearch,
+  putRecord,
+  toPage,
+  type Handlers,
+} from './records';
+
+export const contactHandlers: Handlers = {
+  listContacts({ contacts }, { q, type, archived = false, ...page }) {
+    const matches = [...contacts.values()]
+      .filter(contact => contact.archived === archived && matchesSearch(contact.name, q))
+      .filter(contact => !type || listMatchingTypes(type).includes(contact.type));
+    return toPage(matches.sort(compareNames), page);
+  },
+  getContact: ({ contacts }, { id }) => getRecord(contacts, id),
+  createContact: ({ contacts, company, now }, input) =>
+    putRecord(contacts, {
+      ...completeContact(input),
+      id: crypto.randomUUID(),
+      companyId: company.id,
+      importSource: null,
+      archived: false,
+      createdAt: now,
+      updatedAt: now,
+    }),
+  updateContact({ contacts, now }, { id, archived, ...changes }) {
+    const contact = getRecord(contacts, id);
+    return putRecord(contacts, {
+      ...contact,
+      ...applyContactChanges(contact, changes),
+      archived: archived ?? contact.archived,
+      updatedAt: now,
+    });
+  },
+  deleteContact({ contacts, invoices }, { id }) {
+    const ownInvoices = [...invoices.values()].filter(invoice => invoice.contactId === id);
+    if (ownInvoices.some(invoice => invoice.number)) throw new ApiError('contact_has_invoices');
+    if (ownInvoices.length > 0) throw new ApiError('contact_has_drafts');
+    return deleteRecord(contacts, id);
+  },
+};
