@@ -65,7 +65,7 @@ function toTrialBalanceTable({ period, items, totals }: TrialBalance, texts: Tab
   return {
     ...texts.createHeading('trialBalance', period),
     columns: [
-      texts.createColumn('account', 'text', 34),
+      texts.createColumn('account', 'text', 50),
       ...MOVEMENT_COLUMNS.map(key => texts.createColumn(key)),
     ],
     rows: [

@@ -1,4 +1,5 @@
 import { ACCOUNTS, applyNormalSign, isControlAccount } from '@treuva/domain/books/accounts';
+import { isPeriodOpen } from '@treuva/domain/books/journal';
 import type { OpeningBalance } from '@treuva/domain/books/openingBalances';
 import { openingBalancesSchema } from '@treuva/domain/books/schemas';
 import type { OpeningBalances } from '@treuva/domain/contract/books';
@@ -44,6 +45,14 @@ function acceptsOpeningBalance(account: string): boolean {
   return account !== ACCOUNTS.opening && !isControlAccount(account);
 }
 
+function OpeningNotice({ current, lockDate }: OpeningBalancesFormProps) {
+  const { t } = useTranslation();
+  if (!current.date) return <Notice message={t('books.opening.message')} />;
+  if (isPeriodOpen(lockDate, current.date))
+    return <Notice message={t('books.opening.replaceMessage')} />;
+  return <Notice tone="attention" message={t('books.opening.lockedMessage')} />;
+}
+
 export function OpeningBalancesForm({ current, lockDate }: OpeningBalancesFormProps) {
   const { t } = useTranslation();
   const [setOpeningBalances] = useSetOpeningBalancesMutation();
@@ -72,9 +81,7 @@ export function OpeningBalancesForm({ current, lockDate }: OpeningBalancesFormPr
         </DetailRow>
       }
     >
-      <Notice
-        message={current.date ? t('books.opening.replaceMessage') : t('books.opening.message')}
-      />
+      <OpeningNotice current={current} lockDate={lockDate} />
       <Card>
         <EntryDateField
           control={control}

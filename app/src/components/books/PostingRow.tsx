@@ -6,7 +6,7 @@ import { Amount, Column, Fill, Row, Text } from '../common';
 import { useAccountLabel } from './useAccountName';
 
 const SideLabel = styled.View`
-  min-width: 38px;
+  min-width: 42px;
 `;
 
 function PostingSide({ label, accountLabel }: { label: string; accountLabel: string }) {

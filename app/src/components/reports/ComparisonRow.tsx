@@ -1,16 +1,21 @@
 import type { ComparedAmounts } from '@treuva/domain/reports/statements';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
-import { Amount, Text } from '../common';
+import styled, { useTheme } from 'styled-components/native';
+import { Amount, Row, Text } from '../common';
 
 const Line = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
   align-items: center;
   align-content: center;
-  gap: 2px 4px;
+  gap: 2px 12px;
   min-height: ${({ theme }) => theme.minTouchSize}px;
-  padding: 6px 0px;
+  padding: 10px 12px;
+`;
+
+const Label = styled(Row)`
+  max-width: 100%;
 `;
 
 const Cells = styled.View`
@@ -50,14 +55,27 @@ interface ComparisonRowProps {
   label: string;
   amounts: ComparedAmounts;
   variant: 'label' | 'caption';
+  icon?: LucideIcon;
   color?: 'default' | 'brand';
   previousWidth: number;
 }
 
-export function ComparisonRow({ label, amounts, previousWidth, ...textProps }: ComparisonRowProps) {
+export function ComparisonRow({
+  label,
+  amounts,
+  previousWidth,
+  icon: Icon,
+  ...textProps
+}: ComparisonRowProps) {
+  const { colors } = useTheme();
   return (
     <ComparisonColumns
-      label={<Text {...textProps}>{label}</Text>}
+      label={
+        <Label $gap={4}>
+          {Icon && <Icon size={14} color={colors.secondaryText} />}
+          <Text {...textProps}>{label}</Text>
+        </Label>
+      }
       current={<Amount value={amounts.amount} showsCurrency={false} {...textProps} />}
       previous={
         <Amount

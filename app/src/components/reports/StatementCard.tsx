@@ -3,11 +3,9 @@ import { formatAmount } from '@treuva/domain/money';
 import type { StatementLine } from '@treuva/domain/reports/statements';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { useAppNavigation } from '../../navigation/routes';
-import { useAccountLabel } from '../books/useAccountName';
-import { Card, DividedRows, MAX_FONT_SCALE, Text, Touchable } from '../common';
-import { ComparisonColumns, ComparisonRow } from './ComparisonRow';
-import { useReportLabel } from './useReportLabel';
+import { Card, DividedRows, MAX_FONT_SCALE, Text } from '../common';
+import { ComparisonColumns } from './ComparisonRow';
+import { StatementLineRows } from './StatementLineRows';
 
 interface StatementCardProps {
   lines: StatementLine[];
@@ -26,11 +24,6 @@ const Frame = styled(Card)`
   overflow: hidden;
 `;
 
-const Band = styled.View<{ $isTinted?: boolean }>`
-  padding: 0px 12px;
-  background-color: ${({ theme, $isTinted }) => ($isTinted ? theme.tones.brand.tint : theme.colors.card)};
-`;
-
 function usePreviousColumnWidth(lines: StatementLine[], heading: string): number {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const rows = lines.flatMap(line => [line, ...line.accounts]);
@@ -39,9 +32,6 @@ function usePreviousColumnWidth(lines: StatementLine[], heading: string): number
 }
 
 export function StatementCard({ lines, currentLabel, previousLabel, range }: StatementCardProps) {
-  const navigation = useAppNavigation();
-  const getLabel = useReportLabel();
-  const getAccountLabel = useAccountLabel();
   const previousWidth = usePreviousColumnWidth(lines, previousLabel);
   const renderHeading = (text: string) => (
     <Text variant="caption" color="secondary">
@@ -49,45 +39,24 @@ export function StatementCard({ lines, currentLabel, previousLabel, range }: Sta
     </Text>
   );
 
-  function renderLine(line: StatementLine) {
-    return (
-      <Band key={line.key} $isTinted={line.type === 'subtotal' || line.type === 'total'}>
-        <ComparisonRow
-          label={getLabel(line.key)}
-          amounts={line}
-          variant="label"
-          color={line.type === 'total' ? 'brand' : 'default'}
-          previousWidth={previousWidth}
-        />
-        {line.accounts.map(({ account, ...amounts }) => (
-          <Touchable
-            key={account}
-            onPress={() => navigation.push('AccountLedger', { account, ...range })}
-          >
-            <ComparisonRow
-              label={getAccountLabel(account)}
-              amounts={amounts}
-              variant="caption"
-              previousWidth={previousWidth}
-            />
-          </Touchable>
-        ))}
-      </Band>
-    );
-  }
-
   return (
     <Frame>
       <DividedRows>
-        <Band>
-          <ComparisonColumns
-            label={renderHeading('CHF')}
-            current={renderHeading(currentLabel)}
-            previous={renderHeading(previousLabel)}
+        <ComparisonColumns
+          label={renderHeading('CHF')}
+          current={renderHeading(currentLabel)}
+          previous={renderHeading(previousLabel)}
+          previousWidth={previousWidth}
+        />
+
+        {lines.map(line => (
+          <StatementLineRows
+            key={line.key}
+            line={line}
+            range={range}
             previousWidth={previousWidth}
           />
-        </Band>
-        {lines.map(renderLine)}
+        ))}
       </DividedRows>
     </Frame>
   );
