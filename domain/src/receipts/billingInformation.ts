@@ -7,7 +7,13 @@ import { addVat, reconcileVatShares } from './vatShares';
 
 type BillingInformation = Pick<ReceiptValues, 'date' | 'dueDate' | 'supplierUid' | 'vat'>;
 
-const TAGS = { invoiceDate: '11', uid: '30', vatDetails: '32', paymentTerms: '40' };
+const TAGS = {
+  invoiceDate: '11',
+  uid: '30',
+  vatDetails: '32',
+  importTax: '33',
+  paymentTerms: '40',
+};
 
 /** A field is `/tag/value`. Within a value, a backslash escapes the next character. */
 const FIELD_PATTERN = /\/(\d\d)\/((?:\\.|[^\\/])*)/g;
@@ -41,10 +47,12 @@ export function parseBillingInformation(text: string, total: Money | null): Bill
 
   const date = parseDate(getValue(TAGS.invoiceDate));
   const uid = parseUid(`CHE${getValue(TAGS.uid)}`);
+  // Import tax is a part of the total to which no rate applies.
+  const includesImportTax = getValue(TAGS.importTax) !== '';
   return {
     date,
     dueDate: date && parseDueDate(getValue(TAGS.paymentTerms), date),
     supplierUid: uid && hasValidUidCheckDigit(uid) ? uid : null,
-    vat: total ? parseVatDetails(getValue(TAGS.vatDetails), total) : [],
+    vat: total && !includesImportTax ? parseVatDetails(getValue(TAGS.vatDetails), total) : [],
   };
 }

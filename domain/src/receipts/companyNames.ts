@@ -14,13 +14,17 @@ const LEGAL_FORM_PATTERN = new RegExp(
   'u',
 );
 
+const LEADING_LEGAL_FORM_PATTERN =
+  /^(genossenschaft|(soci[ée]t[ée] )?coop[ée]rativ[ae]|stiftung|fondation|fondazione) ?\p{L}/iu;
+
 /** The fraction of a name's letters that OCR may get wrong. */
 const MAX_ERROR_RATIO = 0.15;
 /** A shorter name must match whole words, because it occurs inside unrelated names. */
 const MIN_FUZZY_NAME_LENGTH = 8;
 
-/** Returns `text` up to the end of its legal form, or null if it has none after a name. */
+/** Returns the name in `text` with its legal form, or null if it has no legal form. */
 export function extractLegalName(text: string): string | null {
+  if (LEADING_LEGAL_FORM_PATTERN.test(text)) return text;
   const match = LEGAL_FORM_PATTERN.exec(text);
   return match && match.index > 0 ? text.slice(0, match.index + match[0].length) : null;
 }

@@ -1,4 +1,4 @@
-import { selectBest } from './candidates';
+import { scoreSignals, selectBest } from './candidates';
 import type { Finding } from './suggestion';
 
 export const HOME_CURRENCY = 'CHF';
@@ -18,8 +18,11 @@ const CANADIAN_TAX_PATTERN = /\b(TPS|TVQ|HST|QST)\b/;
 const SWISS_ORIGIN_PATTERN = /\bCHE[- ]?\d{3}|\bCH-\d{4}|\+41[ (]|\w\.ch\b/i;
 const EURO_VAT_NUMBER_PATTERN = /(DE|ATU|FR|IT|NL|BE) ?\d[\d ]{7}/;
 
-/** Swiss shops often leave CHF unstated and name only the euro, for a converted total and its rate. */
-const INFERRED_CURRENCY_SCORE = 2.5;
+const SIGNAL_WEIGHTS = {
+  // Outweighs two mentions: a Swiss shop may name only the euro, for a conversion and its rate.
+  isInferred: 2.25,
+  isHome: 0.5,
+};
 
 export function findLineCurrency(text: string): string | null {
   const symbolCurrency = SYMBOL_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
@@ -46,7 +49,10 @@ export function findMainCurrency(texts: string[]): Finding<string> | null {
       value,
       score:
         statedCurrencies.filter(currency => currency === value).length +
-        (value === inferredCurrency ? INFERRED_CURRENCY_SCORE : 0),
+        scoreSignals(SIGNAL_WEIGHTS, {
+          isInferred: value === inferredCurrency,
+          isHome: value === HOME_CURRENCY,
+        }),
     })),
   );
   return best && { value: best.value, isDoubtful: !statedCurrencies.includes(best.value) };

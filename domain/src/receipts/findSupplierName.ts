@@ -15,8 +15,9 @@ const STREET_LABEL = createLabelPattern(
 const BANK_LABEL = createLabelPattern('bank|banque|banca');
 const POSTCODE_PATTERN = /(^|[ ,-])\d{4,5} ?\p{Lu}\p{L}{2}/u;
 const DOMAIN_PATTERN = /(?:www\.|@|\/\/)(?!www)([a-z]{3}[a-z-]*)\.[a-z]{2}/i;
+const OCR_NOISE_PATTERN = /\p{Ll}\d\p{Ll}|\.\.|[%#=~]/u;
 /** Separates the parts of a one-line letterhead. */
-const SEGMENT_SEPARATOR = / [-–|/·•●] |, |: ?/;
+const SEGMENT_SEPARATOR = / [-–|/·•●] |, |: /;
 
 const SIGNAL_WEIGHTS = {
   hasLegalForm: 4,
@@ -29,7 +30,7 @@ const SIGNAL_WEIGHTS = {
 const FIRST_LINE_SCORE = 4;
 const SCORE_DECAY_PER_LINE = 0.75;
 const MIN_SCORE = 2;
-const MIN_CONFIDENT_SCORE = 6;
+const MIN_CONFIDENT_SCORE = 6.5;
 const MIN_NAME_LETTERS = 3;
 const MAX_NAME_LENGTH = 60;
 const MAX_NAME_WORDS = 7;
@@ -54,6 +55,7 @@ function isPlausibleName(name: string): boolean {
     name.split(' ').length <= MAX_NAME_WORDS &&
     toLetters(name).length >= Math.max(MIN_NAME_LETTERS, name.length / 2) &&
     !NON_NAME_LABEL.test(toLabel(name)) &&
+    !OCR_NOISE_PATTERN.test(name) &&
     !isAddress(name)
   );
 }

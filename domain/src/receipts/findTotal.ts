@@ -1,4 +1,4 @@
-import { Decimal, isGreaterThan, subtractMoney, ZERO, type Money } from '../money';
+import { Decimal, isGreaterThan, isPositive, subtractMoney, ZERO, type Money } from '../money';
 import { hasNegativeAmount } from './amounts';
 import { scoreSignals, selectBest, type Candidate } from './candidates';
 import type { LineKind } from './lineKinds';
@@ -27,7 +27,6 @@ const SIGNAL_WEIGHTS = {
   isCalculated: 2,
   isRepeated: 1,
   isLargestTotal: 0.5,
-  isTendered: -3,
   isConverted: -4,
   isFractionOfTotal: -3,
 };
@@ -70,15 +69,14 @@ function listCandidates(lines: ReceiptLine[], mainCurrency: string | null): Tota
   return lines.flatMap((line, index) => {
     const isTicketPrice = isTicket && line.kind === 'other' && line.currency !== null;
     const kindScore = isTicketPrice ? 0 : SCORE_BY_KIND[line.kind];
-    if (kindScore === undefined || line.amounts.length === 0) return [];
+    const value = subtractMoney(findLargest(line.amounts), line.kind === 'payment' ? change : ZERO);
+    if (kindScore === undefined || !isPositive(value)) return [];
 
-    const value = findLargest(line.amounts);
     const signalScore = scoreSignals(SIGNAL_WEIGHTS, {
       isPaid: line.kind !== 'payment' && paidAmounts.includes(value),
       isCalculated: isCalculatedFrom(lines.slice(0, index).slice(-CALCULATION_LINE_COUNT), value),
       isRepeated: lines.some(other => other !== line && other.amounts.includes(value)),
       isLargestTotal: value === largestTotal,
-      isTendered: line.kind === 'payment' && change !== ZERO,
       isConverted: line.currency !== null && line.currency !== mainCurrency,
       isFractionOfTotal: isGreaterThan(largestTotal, new Decimal(value).times(4)),
     });

@@ -1,7 +1,7 @@
 import { Decimal, ZERO } from '../money';
 import { parseBillingInformation } from './billingInformation';
-import { mentionsCompany } from './companyNames';
 import { isOwnIban } from './findIdentifiers';
+import { toLabel } from './lineKinds';
 import { parseQrBill } from './parseQrBill';
 import type { OwnCompany, ReceiptValues } from './suggestion';
 
@@ -27,7 +27,7 @@ export function readQrValues(payloads: string[], company: OwnCompany): QrValues 
     iban: bill.iban,
     reference: bill.reference,
     isOwnBill:
-      isOwnIban(bill.iban, company) || mentionsCompany(bill.creditorName, company.legalName),
+      isOwnIban(bill.iban, company) || toLabel(bill.creditorName) === toLabel(company.legalName),
     hasSeveralAmounts: bills.filter(({ amount }) => amount !== null).length > 1,
   };
 }

@@ -17,6 +17,7 @@ const MAX_LINES_PER_END = 200;
 const MAX_LINE_LENGTH = 200;
 const MAX_AMOUNTS_PER_LINE = 4;
 const CURRENCY_CODE_LENGTH = 3;
+const ZERO_AMOUNT_PATTERN = /0[.,]00/;
 
 function parseLine(text: string): ReceiptLine {
   const label = toLabel(text);
@@ -33,19 +34,34 @@ function isBareAmount({ amounts, kind, label }: ReceiptLine): boolean {
   );
 }
 
+/** OCR can lose a decimal point. `Total 195` is read as 1.95 if that amount is on another line. */
+function restoreDecimalPoint(line: ReceiptLine, lines: ReceiptLine[]): ReceiptLine | null {
+  const digits = line.text.replace(/\D/g, '');
+  const amount = lines
+    .flatMap(({ amounts }) => amounts)
+    .find(other => other.replace('.', '') === digits);
+  return amount ? { ...line, amounts: [amount] } : null;
+}
+
 /** An amount in large print, or on skewed paper, ends up on the line below or above its label. */
-function attachAdjacentAmount(line: ReceiptLine, index: number, lines: ReceiptLine[]): ReceiptLine {
-  if (line.kind === 'other' || line.amounts.length > 0) return line;
+function attachAdjacentAmount(line: ReceiptLine, lines: ReceiptLine[]): ReceiptLine | null {
+  const index = lines.indexOf(line);
   const source = [lines[index + 1], lines[index - 1]].find(other => other && isBareAmount(other));
-  return source
-    ? { ...line, amounts: source.amounts, currency: line.currency ?? source.currency }
-    : line;
+  if (!source) return null;
+  return { ...line, amounts: source.amounts, currency: line.currency ?? source.currency };
+}
+
+function completeLine(line: ReceiptLine, lines: ReceiptLine[]): ReceiptLine {
+  const lacksAmount =
+    line.kind !== 'other' && line.amounts.length === 0 && !ZERO_AMOUNT_PATTERN.test(line.text);
+  if (!lacksAmount) return line;
+  return restoreDecimalPoint(line, lines) ?? attachAdjacentAmount(line, lines) ?? line;
 }
 
 export function parseReceiptLines(text: string): ReceiptLine[] {
   const texts = text.split('\n').filter(line => line.trim() !== '');
-  return texts
+  const lines = texts
     .filter((_, index) => index < MAX_LINES_PER_END || index >= texts.length - MAX_LINES_PER_END)
-    .map(line => parseLine(line.replace(/\s+/g, ' ').trim().slice(0, MAX_LINE_LENGTH)))
-    .map(attachAdjacentAmount);
+    .map(line => parseLine(line.replace(/\s+/g, ' ').trim().slice(0, MAX_LINE_LENGTH)));
+  return lines.map(line => completeLine(line, lines));
 }

@@ -37,7 +37,9 @@ function toFinding<Value>(
 
 function suggestAmount({ qr, readings }: Evidence) {
   const mainCurrency =
-    toFinding(qr?.currency) ?? findMainCurrency(readings[0].map(line => line.text));
+    toFinding(qr?.currency) ??
+    readings.map(lines => findMainCurrency(lines.map(line => line.text))).find(Boolean) ??
+    null;
   const printedTotal = findTotal(readings, mainCurrency?.value ?? null);
   return {
     total: toFinding(qr?.total, qr?.hasSeveralAmounts) ?? printedTotal,
