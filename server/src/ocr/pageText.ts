@@ -22,8 +22,10 @@ function extractLetters(text: string): string {
   return foldText(text.replace(/\P{L}/gu, ''));
 }
 
+/** Digits within a word, as in `Du11iken`, are misread letters and are left out. */
 function extractNumbers(text: string): string {
-  return (text.match(/\d([.,](?=\d))?/g) ?? []).join('').replaceAll(',', '.');
+  const compactText = text.replace(/\s/g, '').replace(/(?<=\p{L})\d\d?(?=\p{Ll}{2})/gu, '');
+  return (compactText.match(/\d([.,](?=\d))?/g) ?? []).join('').replaceAll(',', '.');
 }
 
 /** PaddleOCR is the more accurate, above all on digits, but it drops accents and spaces. */

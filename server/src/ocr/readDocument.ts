@@ -2,6 +2,7 @@ import { ApiError } from '@treuva/domain/errors/apiError';
 import type { DocumentReading } from '@treuva/domain/receipts/suggestion';
 import workerpool from 'workerpool';
 import type { FileContent } from '../files/imageDecoding';
+import type { PageRequest } from './decodePage';
 import type { OcrPool } from './ocrPool';
 import type { PageReading } from './readPage';
 
@@ -11,6 +12,16 @@ function toApiError(error: unknown): ApiError {
   const apiError = new ApiError(isTimeout ? 'reading_timeout' : 'reading_failed');
   apiError.cause = error;
   return apiError;
+}
+
+/** The process may have been killed for memory that earlier pages left. A new one starts empty. */
+async function readPageWithRetry(ocrPool: OcrPool, request: PageRequest): Promise<PageReading> {
+  try {
+    return await ocrPool.run('readPage', request);
+  } catch (error) {
+    if (error instanceof workerpool.TerminateError) return ocrPool.run('readPage', request);
+    throw error;
+  }
 }
 
 function joinPages(texts: string[]): string {
@@ -29,7 +40,7 @@ export async function readDocument(
   let pageCount = 1;
   try {
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-      const page = await ocrPool.run('readPage', { bytes, mimeType, pageIndex });
+      const page = await readPageWithRetry(ocrPool, { bytes, mimeType, pageIndex });
       pageCount = page.pageCount;
       pages.push(page);
     }

@@ -14,8 +14,10 @@ export interface TextBox {
   angle: number;
 }
 
-/** The detection model marks only the core of a line. This is its documented unclip ratio. */
+/** The detection model marks only the core of a line. The margin is this × area / perimeter. */
 const UNCLIP_RATIO = 1.5;
+/** In box heights. Without it the first and the last glyph are clipped. */
+const END_PADDING = 0.12;
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
@@ -62,7 +64,8 @@ export function fitBox(points: Point[], angle: number): TextBox {
 /** Grows the detected core of a line to the full extent of its glyphs. */
 export function expandBox(box: TextBox): TextBox {
   const margin = (UNCLIP_RATIO * box.width * box.height) / (2 * (box.width + box.height));
-  return { ...box, width: box.width + 2 * margin, height: box.height + 2 * margin };
+  const height = box.height + 2 * margin;
+  return { ...box, width: box.width + 2 * (margin + END_PADDING * height), height };
 }
 
 /** Returns the same rectangle with the opposite reading direction. */

@@ -5,10 +5,13 @@ import type { RecognizedBox } from '../pageText';
 import { detectBoxes } from './detectBoxes';
 import { orientBoxes } from './orientBoxes';
 import { LINE_HEIGHT_PIXELS, recognizeWithPaddle } from './paddleEngine';
-import { prepareForTesseract, recognizeWithTesseract } from './tesseractEngine';
+import { restoreAccents } from './restoreAccents';
+import { loadTesseract, prepareForTesseract } from './tesseractEngine';
 
 /** Below this, a box is usually a barcode, a logo or a pattern in the background. */
 const MIN_PADDLE_CONFIDENCE = 0.5;
+
+const recognizeWithTesseract = await loadTesseract(['deu', 'fra']);
 
 async function recognizeBox(image: GreyImage, box: TextBox): Promise<RecognizedBox> {
   const line = cropBox(image, box, LINE_HEIGHT_PIXELS);
@@ -26,5 +29,6 @@ export async function recognizeBoxes(image: GreyImage): Promise<RecognizedBox[]>
   const boxes = await orientBoxes(image, await detectBoxes(image));
   const recognizedBoxes: RecognizedBox[] = [];
   for (const box of boxes) recognizedBoxes.push(await recognizeBox(image, box));
-  return recognizedBoxes.filter(box => box.paddle.confidence >= MIN_PADDLE_CONFIDENCE);
+  const textBoxes = recognizedBoxes.filter(box => box.paddle.confidence >= MIN_PADDLE_CONFIDENCE);
+  return restoreAccents(image, textBoxes);
 }

@@ -6,8 +6,11 @@ import Tesseract from 'tesseract.js';
 import { encodePgm, toGreyImage, toSharp, type GreyImage } from '../greyImage';
 import type { EngineResult } from '../pageText';
 
-/** Together they have the letters of Italian and English too. */
-const LANGUAGES = ['deu', 'fra'];
+/** Together they cover English and nearly all letters of Italian. */
+type TesseractLanguage = 'deu' | 'fra';
+
+export type TesseractEngine = (preparedLine: GreyImage) => Promise<EngineResult>;
+
 const BORDER_PIXELS = 10;
 
 async function copyLanguageData(language: string, targetDirectory: string): Promise<void> {
@@ -19,23 +22,16 @@ async function copyLanguageData(language: string, targetDirectory: string): Prom
 }
 
 /** tesseract.js downloads its languages unless `langPath` is one directory that has them all. */
-async function startWorker(): Promise<Tesseract.Worker> {
+async function startWorker(languages: TesseractLanguage[]): Promise<Tesseract.Worker> {
   const langPath = await mkdtemp(path.join(tmpdir(), 'treuva-tessdata-'));
   try {
-    await Promise.all(LANGUAGES.map(language => copyLanguageData(language, langPath)));
+    await Promise.all(languages.map(language => copyLanguageData(language, langPath)));
     const options = { langPath, cacheMethod: 'none' };
-    return await Tesseract.createWorker(LANGUAGES, Tesseract.OEM.LSTM_ONLY, options);
+    return await Tesseract.createWorker(languages, Tesseract.OEM.LSTM_ONLY, options);
   } finally {
     await rm(langPath, { recursive: true });
   }
 }
-
-const worker = await startWorker();
-await worker.setParameters({
-  tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE,
-  // Skips a second, inverted pass over each unclear line. PaddleOCR reads white on black.
-  tessedit_do_invert: '0',
-});
 
 /** Tesseract expects black on white, with a margin. */
 export async function prepareForTesseract(line: GreyImage): Promise<GreyImage> {
@@ -50,8 +46,18 @@ export async function prepareForTesseract(line: GreyImage): Promise<GreyImage> {
   return toGreyImage(toSharp(normalized).extend({ ...border, background: 'white' }));
 }
 
-/** Runs in Tesseract's worker thread. */
-export async function recognizeWithTesseract(preparedLine: GreyImage): Promise<EngineResult> {
-  const { data } = await worker.recognize(encodePgm(preparedLine));
-  return { text: data.text.replace(/\s+/g, ' ').trim(), confidence: data.confidence / 100 };
+/** The returned function takes a prepared line and reads it in a worker thread. */
+export async function loadTesseract(languages: TesseractLanguage[]): Promise<TesseractEngine> {
+  const worker = await startWorker(languages);
+  await worker.setParameters({
+    tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE,
+    // Skips a second, inverted pass over each unclear line. PaddleOCR reads white on black.
+    tessedit_do_invert: '0',
+    // Keeps Tesseract's layout statistics out of the server's log.
+    debug_file: '/dev/null',
+  });
+  return async preparedLine => {
+    const { data } = await worker.recognize(encodePgm(preparedLine));
+    return { text: data.text.replace(/\s+/g, ' ').trim(), confidence: data.confidence / 100 };
+  };
 }
