@@ -1,6 +1,6 @@
 import type { Tokens } from '@treuva/domain/contract/auth';
 import type { SecretStorage } from '../device/device';
-import { toFailure } from './requestError';
+import { RequestError, toFailure } from './requestError';
 
 interface StoredTokens extends Tokens {
   /** The keychain outlives an uninstall on iOS, and tokens must never reach another server. */
@@ -20,6 +20,7 @@ export function createTokenManager({
 }: TokenManagerOptions) {
   let tokens: StoredTokens | null = null;
   let pendingRefresh: Promise<void> | null = null;
+  let signOutCount = 0;
 
   async function restoreTokens(): Promise<boolean> {
     const stored = JSON.parse((await secretStorage.read()) ?? 'null') as StoredTokens | null;
@@ -28,6 +29,7 @@ export function createTokenManager({
   }
 
   async function setTokens(next: Tokens | null): Promise<void> {
+    if (!next) signOutCount++;
     tokens = next && {
       token: next.token,
       refreshToken: next.refreshToken,
@@ -49,11 +51,19 @@ export function createTokenManager({
   /** Calls `send`, and once more after a refresh if the token expired. Refreshes are shared. */
   async function sendWithToken<Result>(send: (token?: string) => Promise<Result>): Promise<Result> {
     const usedTokens = tokens;
+    const initialSignOutCount = signOutCount;
     try {
       return await send(usedTokens?.token);
     } catch (error) {
       if (!usedTokens || toFailure(error).code !== 'not_signed_in') throw error;
       if (tokens === usedTokens) await (pendingRefresh ??= refreshTokens(usedTokens));
+      // A retry would otherwise run as whoever has signed in since.
+      if (signOutCount !== initialSignOutCount) {
+        throw new RequestError({
+          code: 'unexpected_error',
+          message: 'The session ended while the request was in flight',
+        });
+      }
       return send(tokens?.token);
     }
   }
