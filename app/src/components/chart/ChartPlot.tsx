@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { BarChart, type stackDataItem } from 'react-native-gifted-charts';
 import { useTheme } from 'styled-components/native';
 import type { ChartAxis } from './chartAxis';
@@ -51,35 +52,37 @@ export const ChartPlot = memo(function ChartPlot({
   };
 
   return (
-    <BarChart
-      stackData={bars}
-      width={width}
-      barWidth={barWidth}
-      initialSpacing={monthGap / 2}
-      endSpacing={0}
-      stepHeight={stepHeight}
-      stepValue={axis.step}
-      noOfSections={axis.stepsAbove}
-      maxValue={axis.step * axis.stepsAbove}
-      noOfSectionsBelowXAxis={axis.stepsBelow}
-      mostNegativeValue={-axis.step * axis.stepsBelow}
-      yAxisExtraHeight={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      hideAxesAndRules
-      disableScroll
-      disablePress
-      showLine
-      lineData={results}
-      lineConfig={{ ...lineStyle, endIndex: lastActualIndex }}
-      lineData2={results}
-      lineConfig2={{
-        ...lineStyle,
-        startIndex: lastActualIndex,
-        endIndex: months.length - 1,
-        strokeDashArray: [3, 3],
-      }}
-    />
+    <View style={{ marginLeft: monthGap / 2, pointerEvents: 'none' }} aria-hidden>
+      <BarChart
+        stackData={bars}
+        width={width}
+        barWidth={barWidth}
+        initialSpacing={0}
+        endSpacing={0}
+        stepHeight={stepHeight}
+        stepValue={axis.step}
+        noOfSections={axis.stepsAbove}
+        maxValue={axis.step * axis.stepsAbove}
+        noOfSectionsBelowXAxis={axis.stepsBelow}
+        mostNegativeValue={-axis.step * axis.stepsBelow}
+        yAxisExtraHeight={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        disableScroll
+        disablePress
+        showLine
+        lineData={results}
+        lineConfig={{ ...lineStyle, endIndex: lastActualIndex }}
+        lineData2={results}
+        lineConfig2={{
+          ...lineStyle,
+          startIndex: lastActualIndex,
+          endIndex: months.length - 1,
+          strokeDashArray: [3, 3],
+        }}
+      />
+    </View>
   );
 });

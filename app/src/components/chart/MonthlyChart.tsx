@@ -67,15 +67,13 @@ export function MonthlyChart({ months, selectedIndex, onSelect }: MonthlyChartPr
             </Text>
           </ForecastArea>
         )}
-        <View aria-hidden style={styles.plot}>
-          {width > 0 && (
-            <ChartPlot months={months} axis={axis} width={width} stepHeight={stepHeight} />
-          )}
-        </View>
+        {width > 0 && (
+          <ChartPlot months={months} axis={axis} width={width} stepHeight={stepHeight} />
+        )}
         <View
           role="radiogroup"
           aria-label={t('home.chart.title')}
-          style={[StyleSheet.absoluteFill, styles.columns]}
+          style={[StyleSheet.absoluteFill, { flexDirection: 'row' }]}
         >
           {months.map((month, index) => (
             <MonthColumn
@@ -90,8 +88,3 @@ export function MonthlyChart({ months, selectedIndex, onSelect }: MonthlyChartPr
     </Frame>
   );
 }
-
-const styles = StyleSheet.create({
-  plot: { pointerEvents: 'none' },
-  columns: { flexDirection: 'row' },
-});

@@ -9,6 +9,9 @@ export interface ChartAxis {
 const TARGET_STEP_COUNT = 4;
 const MIN_RANGE = 400;
 
+/** A value may pass the lowest grid line by this share of a step, which is about two points. */
+const OVERSHOOT_TOLERANCE = 0.05;
+
 /** Returns the smallest round number that is at least `value`. */
 function roundUpStep(value: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(value));
@@ -26,7 +29,11 @@ export function calculateAxis(months: ChartMonth[]): ChartAxis {
   const max = Math.max(MIN_RANGE, ...values);
   const depth = Math.max(0, ...values.map(value => -value));
   const step = roundUpStep((max + depth) / TARGET_STEP_COUNT);
-  return { step, stepsAbove: Math.ceil(max / step), stepsBelow: Math.ceil(depth / step) };
+  return {
+    step,
+    stepsAbove: Math.ceil(max / step),
+    stepsBelow: Math.max(0, Math.ceil(depth / step - OVERSHOOT_TOLERANCE)),
+  };
 }
 
 /** Formats as `500`, `2.5k` or `1.5M`. */

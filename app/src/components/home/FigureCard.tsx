@@ -8,6 +8,7 @@ import {
 } from '@treuva/domain/money';
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import type { Tone } from '../../theme/themes';
 import { Amount, Card, IconTile, Row, Text, Touchable } from '../common';
@@ -23,8 +24,8 @@ interface FigureCardProps {
   onPress: () => void;
 }
 
-/** The longest amount that fits a half-width card in the `title` size. */
-const MAX_LARGE_AMOUNT_LENGTH = 10;
+/** The most characters that fit a half-width card, by text variant. */
+const HALF_WIDTH_CAPACITY = { title: 10, heading: 13 };
 
 const Surface = styled(Card)`
   flex-grow: 1;
@@ -48,12 +49,17 @@ export function FigureCard({
     t('home.changeOnLastYear', {
       change: (isPositive(percent) ? '+' : '') + formatPercentage(percent),
     });
-  const narrowVariant = formatAmount(value).length > MAX_LARGE_AMOUNT_LENGTH ? 'heading' : 'title';
+  // A short amount counts as a long one, so that large text moves every card to its own row.
+  const scaledLength =
+    Math.max(formatAmount(value).length, HALF_WIDTH_CAPACITY.title) *
+    useWindowDimensions().fontScale;
+  const fitsHalfWidth = scaledLength <= HALF_WIDTH_CAPACITY.heading;
+  const narrowVariant = scaledLength <= HALF_WIDTH_CAPACITY.title ? 'title' : 'heading';
 
   return (
     <Touchable
       aria-label={[label, formatChf(value), change].filter(Boolean).join(', ')}
-      style={{ flexGrow: 1, minWidth: isWide ? '100%' : '48%' }}
+      style={{ flexGrow: 1, flexBasis: isWide || !fitsHalfWidth ? '100%' : '48%' }}
       onPress={onPress}
     >
       <Surface $tone={tone}>

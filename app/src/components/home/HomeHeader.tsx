@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMembership, selectProfile } from '../../store/slices/session';
 import { Row, Text, Touchable } from '../common';
 import { CompanySheet } from './CompanySheet';
-import { TodoChip } from './TodoSection';
+import { TodoChip } from './TodoChip';
 
 const Container = styled.View`
   margin-bottom: -8px;

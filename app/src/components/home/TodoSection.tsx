@@ -1,17 +1,18 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ListTodo from 'lucide-react-native/icons/list-todo';
 import { useTranslation } from 'react-i18next';
-import { Chip, IconTile, ListRow, RowGroup, Section, Text } from '../common';
-import { useTodoItems } from './useTodoItems';
+import { IconTile, ListRow, RowGroup, Section, Text } from '../common';
+import { useTodoItems, type TodoItem } from './useTodoItems';
 
-export function TodoChip() {
-  const { t } = useTranslation();
-  const items = useTodoItems();
-  if (!items) return null;
-  if (items.length === 0)
-    return <Chip tone="good" icon={CircleCheck} label={t('home.todos.none')} />;
+export function TodoRow({ icon, tone, actionLabel, ...rowProps }: TodoItem) {
   return (
-    <Chip tone="attention" icon={ListTodo} label={t('home.todos.count', { count: items.length })} />
+    <ListRow
+      {...rowProps}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={
+        <Text variant="label" color="brand">
+          {actionLabel}
+        </Text>
+      }
+    />
   );
 }
 
@@ -22,17 +23,8 @@ export function TodoSection() {
   return (
     <Section title={t('home.todos.title')}>
       <RowGroup>
-        {items.map(({ icon, tone, actionLabel, ...rowProps }) => (
-          <ListRow
-            key={rowProps.title}
-            {...rowProps}
-            leading={<IconTile icon={icon} tone={tone} />}
-            trailing={
-              <Text variant="label" color="brand">
-                {actionLabel}
-              </Text>
-            }
-          />
+        {items.map(item => (
+          <TodoRow key={item.title} {...item} />
         ))}
       </RowGroup>
     </Section>
