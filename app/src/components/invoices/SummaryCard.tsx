@@ -3,34 +3,36 @@ import { isZero, type Money } from '@treuva/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../theme/themes';
-import { Amount, Card, Column, Row, Text } from '../common';
+import { Amount, Card, Column, DetailRow } from '../common';
 
-function Figure({ label, amount, tone }: { label: string; amount: Money; tone: Tone }) {
+interface SummaryCardProps {
+  summary: InvoiceSummary;
+  children?: ReactNode;
+}
+
+function FigureRow({ label, amount, tone }: { label: string; amount: Money; tone: Tone }) {
   return (
-    <Column $gap={2} accessible>
-      <Text variant="caption" color="secondary">
-        {label}
-      </Text>
-      <Amount value={amount} showsCurrency={false} color={isZero(amount) ? 'secondary' : tone} />
-    </Column>
+    <DetailRow label={label}>
+      <Amount value={amount} color={isZero(amount) ? 'secondary' : tone} />
+    </DetailRow>
   );
 }
 
-export function SummaryCard({
-  summary,
-  children,
-}: {
-  summary: InvoiceSummary;
-  children?: ReactNode;
-}) {
+export function SummaryCard({ summary, children }: SummaryCardProps) {
   const { t } = useTranslation();
   return (
     <Card>
-      <Row $justify="space-between" $wrap>
-        <Figure label={t('invoices.summary.paid')} amount={summary.paidTotal} tone="good" />
-        <Figure label={t('invoices.summary.open')} amount={summary.openTotal} tone="brand" />
-        <Figure label={t('invoices.summary.overdue')} amount={summary.overdueTotal} tone="danger" />
-      </Row>
+      <Column $gap={4}>
+        <DetailRow label={t('invoices.summary.open')} isTotal>
+          <Amount value={summary.openTotal} variant="title" />
+        </DetailRow>
+        <FigureRow
+          label={t('invoices.summary.overdue')}
+          amount={summary.overdueTotal}
+          tone="danger"
+        />
+        <FigureRow label={t('invoices.summary.paid')} amount={summary.paidTotal} tone="good" />
+      </Column>
       {children}
     </Card>
   );
