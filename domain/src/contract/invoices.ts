@@ -94,25 +94,8 @@ export interface InvoiceHeader extends Omit<InvoiceTotals, 'vatByRate'> {
   sentAt: Timestamp | null;
 }
 
-export const INVOICE_EVENT_TYPES = [
-  'invoice_created',
-  'invoice_sent',
-  'invoice_issued',
-  'invoice_resent',
-  'invoice_cancelled',
-  'invoice_carried_over',
-  'invoice_written_off',
-  'write_off_undone',
-  'payment_recorded',
-  'payment_reversed',
-  'reminder_sent',
-  'fees_waived',
-  'credit_applied',
-] as const satisfies ActivityType[];
-export type InvoiceEventType = (typeof INVOICE_EVENT_TYPES)[number];
-
 export interface InvoiceEvent {
-  type: InvoiceEventType;
+  type: ActivityType;
   details: ActivityDetails;
   createdBy: string;
   createdByName: string;

@@ -1,7 +1,7 @@
-import type { ActivityDetails } from '../activity';
+import type { ActivityDetails, ActivityType } from '../activity';
 import type { JournalRow } from '../books/journal';
 import type { Posting, PostingKind, SourceType } from '../books/postings';
-import type { Invoice, InvoiceEventType, InvoiceHeader } from '../contract/invoices';
+import type { Invoice, InvoiceHeader } from '../contract/invoices';
 import type { CalendarDate } from '../dates';
 import { ApiError } from '../errors/apiError';
 import { isPositive, subtractMoney, sumMoney, ZERO, type Money } from '../money';
@@ -30,7 +30,7 @@ export interface InvoiceChange {
   entry: PlannedEntry;
   /** Added to the customer's credit. */
   creditChange?: Money;
-  activity: ActivityDetails & { type: InvoiceEventType };
+  activity: ActivityDetails & { type: ActivityType };
 }
 
 /** Returns `invoice` with `values` set, and its open amount and status recalculated. */

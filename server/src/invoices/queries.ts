@@ -1,9 +1,4 @@
-import {
-  INVOICE_EVENT_TYPES,
-  type Invoice,
-  type InvoiceEvent,
-  type InvoiceEventType,
-} from '@treuva/domain/contract/invoices';
+import type { Invoice, InvoiceEvent } from '@treuva/domain/contract/invoices';
 import type { CompanyContext } from '../context';
 import { listDeliveries } from '../deliveries/queries';
 import { listPayments } from '../payments/queries';
@@ -25,9 +20,7 @@ function listEvents({ db, companyId }: CompanyContext, invoiceId: string): Promi
       'activities.createdAt',
     ])
     .where(eb => eb.and({ companyId, invoiceId }))
-    .where('type', 'in', INVOICE_EVENT_TYPES)
     .orderBy('sequence')
-    .$narrowType<{ type: InvoiceEventType }>()
     .execute();
 }
 

@@ -1,28 +1,22 @@
 import type { InvoiceEvent } from '@treuva/domain/contract/invoices';
 import { formatTimestamp } from '@treuva/domain/dates';
 import { useTranslation } from 'react-i18next';
+import { useActivityText } from '../activity/useActivityText';
 import { ListRow, RowGroup, Section } from '../common';
-import { formatReminderLevel } from '../reminders/reminderLevel';
 
 function EventRow({ event }: { event: InvoiceEvent }) {
-  const { t } = useTranslation();
-  const { amount, level, reason } = event.details;
-  const author = `${event.createdByName} · ${formatTimestamp(event.createdAt)}`;
-  return (
-    <ListRow
-      title={t(`invoices.history.${event.type}`, {
-        amount,
-        reminder: level && formatReminderLevel(level),
-      })}
-      subtitle={reason ? `${reason}\n${author}` : author}
-    />
-  );
+  const getActivityText = useActivityText();
+  // The subject is this invoice's number, which the screen's title already shows.
+  const { subject, ...details } = event.details;
+  const { sentence, detail } = getActivityText({ ...event, details });
+  const subtitleLines = [detail, formatTimestamp(event.createdAt)].filter(Boolean);
+  return <ListRow title={sentence} subtitle={subtitleLines.join('\n')} />;
 }
 
 export function HistorySection({ history }: { history: InvoiceEvent[] }) {
   const { t } = useTranslation();
   return (
-    <Section title={t('invoices.history.title')}>
+    <Section title={t('invoices.history')}>
       <RowGroup>
         {history.map((event, index) => (
           <EventRow key={index} event={event} />

@@ -15,6 +15,7 @@ import { SharePdfButton } from '../../components/invoices/SharePdfButton';
 import { StatusNotice } from '../../components/invoices/StatusNotice';
 import { useInvoiceActions } from '../../components/invoices/useInvoiceActions';
 import type { InvoiceSheetName } from '../../components/invoices/useSettlementActions';
+import { NotesSection } from '../../components/notes/NotesSection';
 import { CreditOffer } from '../../components/payments/CreditOffer';
 import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import { PaymentsSection } from '../../components/payments/PaymentsSection';
@@ -55,6 +56,7 @@ function LoadedInvoice({ invoice }: { invoice: Invoice }) {
         {invoice.number !== null && <PostingsSection filter={{ invoiceId: invoice.id }} />}
         <LinkedDocumentsSection invoiceId={invoice.id} />
         <HistorySection history={invoice.history} />
+        <NotesSection target={{ type: 'invoice', id: invoice.id }} />
       </FadeIn>
       {sheetName === 'payment' && <PaymentSheet {...sheetProps} />}
       {sheetName === 'writeOff' && <WriteOffSheet {...sheetProps} />}

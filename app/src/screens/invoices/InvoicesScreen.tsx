@@ -113,6 +113,8 @@ export function InvoicesScreen() {
       actions={<HeaderActions onSelectContact={setContact} />}
     >
       <PagedList
+        // A changed filter starts at the top of its list.
+        key={`${status}:${contactId}`}
         query={listQuery}
         header={header}
         renderItem={invoice => <InvoiceCard invoice={invoice} />}
