@@ -19,7 +19,7 @@ export interface TextLine extends Paragraph {
   width: number;
 }
 
-const BREAK_OPPORTUNITY = /(?<= |\p{L}-)/u;
+const BREAK_OPPORTUNITY = /(?<= )|(?<=\p{L}-)(?=\p{L})/u;
 const INVISIBLE_CHARACTER = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
 function substituteCharacter(character: string, fontName: FontName): string {

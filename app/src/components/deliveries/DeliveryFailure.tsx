@@ -36,11 +36,7 @@ function RecoveryButtons({ delivery, contactId, actions }: DeliveryFailureProps)
           </Fill>
         )}
         <Fill>
-          <Button
-            {...buttonProps}
-            label={t('deliveries.sharePdf')}
-            onPress={actions.shareDocument}
-          />
+          <Button {...buttonProps} label={t('common.share')} onPress={actions.shareDocument} />
         </Fill>
       </Row>
       {isOffline && (

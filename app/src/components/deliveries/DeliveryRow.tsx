@@ -27,7 +27,7 @@ const APPEARANCE_BY_STATUS: Record<DeliveryStatus, { icon: LucideIcon; tone: Ton
 };
 
 const Container = styled.View`
-  gap: 12px;
+  gap: 8px;
   padding: 12px 0px;
 `;
 
@@ -38,6 +38,7 @@ export function DeliveryRow({ delivery, invoice }: { delivery: Delivery; invoice
   const actions = useDeliveryActions(delivery, invoice);
   const { icon, tone } = APPEARANCE_BY_STATUS[delivery.status];
   const title = t(`deliveries.kinds.${delivery.kind}`, { level: delivery.reminderLevel });
+  const time = formatTimestamp(delivery.statusChangedAt);
 
   const availability = isOnline ? {} : { disabled: true, description: t('common.offline.action') };
   const openPdf = () => navigation.navigate('DeliveryPdf', { deliveryId: delivery.id, title });
@@ -66,17 +67,12 @@ export function DeliveryRow({ delivery, invoice }: { delivery: Delivery; invoice
           <Text variant="caption" color={tone}>
             {t(`deliveries.statuses.${delivery.status}`)}
           </Text>
-          <Text variant="caption" color="secondary">
-            {[
-              delivery.status !== 'shared' && delivery.recipient,
-              formatTimestamp(delivery.statusChangedAt),
-            ]
-              .filter(Boolean)
-              .join('\n')}
-          </Text>
         </Fill>
         <ActionMenu label={t('deliveries.actionsFor', { title })} actions={menuActions} />
       </Row>
+      <Text variant="caption" color="secondary" selectable>
+        {delivery.status === 'shared' ? time : `${time} · ${delivery.recipient}`}
+      </Text>
       <DeliveryFailure delivery={delivery} contactId={invoice.contactId} actions={actions} />
     </Container>
   );

@@ -16,12 +16,14 @@ export function useDeliveryActions(delivery: Delivery, invoice: InvoiceHeader) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const canSend = usePermission('invoices.send');
-  const email = useGetContactQuery({ id: invoice.contactId }, { skip: !canSend }).data?.email;
+  const contactQuery = useGetContactQuery({ id: invoice.contactId }, { skip: !canSend });
   const sharePdf = useShareDeliveryPdf();
   const [resendDelivery] = useResendDeliveryMutation();
   const [markDeliveryShared] = useMarkDeliverySharedMutation();
 
   async function resendDocument(): Promise<void> {
+    // The confirmation must name the address that the server will use.
+    const { email } = await contactQuery.refetch().unwrap();
     const isConfirmed = await confirm({
       title: t('deliveries.resend.title'),
       message: t('deliveries.resend.message', { email }),
@@ -45,7 +47,8 @@ export function useDeliveryActions(delivery: Delivery, invoice: InvoiceHeader) {
     if (isDelivered) await markDeliveryShared({ id });
   }
 
-  const canResend = canSend && Boolean(email) && findResendError(delivery, invoice) === null;
+  const hasEmail = Boolean(contactQuery.data?.email);
+  const canResend = canSend && hasEmail && findResendError(delivery, invoice) === null;
   return { canSend, canResend, resendDocument, shareDocument };
 }
 
