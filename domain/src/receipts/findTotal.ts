@@ -1,4 +1,12 @@
-import { Decimal, isGreaterThan, isPositive, subtractMoney, ZERO, type Money } from '../money';
+import {
+  Decimal,
+  isGreaterThan,
+  isPositive,
+  subtractMoney,
+  sumMoney,
+  ZERO,
+  type Money,
+} from '../money';
 import { hasNegativeAmount } from './amounts';
 import { scoreSignals, selectBest, type Candidate } from './candidates';
 import type { LineKind } from './lineKinds';
@@ -25,6 +33,7 @@ const SCORE_BY_KIND: Partial<Record<LineKind, number>> = {
 const SIGNAL_WEIGHTS = {
   isPaid: 3,
   isCalculated: 2,
+  isNetPlusTax: 1.5,
   isRepeated: 1,
   isLargestTotal: 0.5,
   isConverted: -4,
@@ -60,21 +69,35 @@ function isCalculatedFrom(precedingLines: ReceiptLine[], value: Money): boolean 
   );
 }
 
+/** Returns the sums of a net amount and its VAT, from a VAT table's row or from two lines. */
+function listGrossAmounts(lines: ReceiptLine[]): Money[] {
+  const rowSums = lines
+    .filter(({ amounts }) => amounts.length === 3)
+    .map(({ amounts }) => subtractMoney(sumMoney(amounts), findLargest(amounts)));
+  const net = listAmounts(lines, 'subtotal').at(-1);
+  const lineSums = net ? listAmounts(lines, 'tax').map(tax => sumMoney([net, tax])) : [];
+  return [...rowSums, ...lineSums];
+}
+
 function listCandidates(lines: ReceiptLine[], mainCurrency: string | null): TotalCandidate[] {
   const change = listAmounts(lines, 'change').at(-1) ?? ZERO;
   const paidAmounts = listAmounts(lines, 'payment').map(amount => subtractMoney(amount, change));
   const largestTotal = findLargest(listAmounts(lines, 'total', 'grandTotal'));
+  const grossAmounts = listGrossAmounts(lines);
   const isTicket = lines.map(line => line.text).join('').length <= MAX_TICKET_CHARACTERS;
 
   return lines.flatMap((line, index) => {
     const isTicketPrice = isTicket && line.kind === 'other' && line.currency !== null;
-    const kindScore = isTicketPrice ? 0 : SCORE_BY_KIND[line.kind];
     const value = subtractMoney(findLargest(line.amounts), line.kind === 'payment' ? change : ZERO);
-    if (kindScore === undefined || !isPositive(value)) return [];
+    const isNetPlusTax = grossAmounts.includes(value);
+    const kindScore = SCORE_BY_KIND[line.kind] ?? 0;
+    const isCandidate = kindScore > 0 || isTicketPrice || isNetPlusTax;
+    if (!isCandidate || !isPositive(value)) return [];
 
     const signalScore = scoreSignals(SIGNAL_WEIGHTS, {
       isPaid: line.kind !== 'payment' && paidAmounts.includes(value),
       isCalculated: isCalculatedFrom(lines.slice(0, index).slice(-CALCULATION_LINE_COUNT), value),
+      isNetPlusTax,
       isRepeated: lines.some(other => other !== line && other.amounts.includes(value)),
       isLargestTotal: value === largestTotal,
       isConverted: line.currency !== null && line.currency !== mainCurrency,

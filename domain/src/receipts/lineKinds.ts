@@ -75,6 +75,8 @@ const KIND_PATTERNS: [LineKind, RegExp][] = [
       String.raw`discount|\bdisc\b|saving|saved|points|rounding|round adj|\btip\b|gratuity`,
     ),
   ],
+  // Some tills print this before VAT and others after it.
+  ['amount', createLabelPattern('net total')],
   ['subtotal', createLabelPattern(String.raw`netto|\bnet\b`)],
   [
     'payment',

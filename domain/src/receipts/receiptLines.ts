@@ -34,6 +34,15 @@ function isBareAmount({ amounts, kind, label }: ReceiptLine): boolean {
   );
 }
 
+function lacksAmount({ amounts, kind, text }: ReceiptLine): boolean {
+  return kind !== 'other' && amounts.length === 0 && !ZERO_AMOUNT_PATTERN.test(text);
+}
+
+function takeWhile(lines: ReceiptLine[], predicate: (line: ReceiptLine) => boolean): ReceiptLine[] {
+  const endIndex = lines.findIndex(line => !predicate(line));
+  return endIndex === -1 ? lines : lines.slice(0, endIndex);
+}
+
 /** OCR can lose a decimal point. `Total 195` is read as 1.95 if that amount is on another line. */
 function restoreDecimalPoint(line: ReceiptLine, lines: ReceiptLine[]): ReceiptLine | null {
   const digits = line.text.replace(/\D/g, '');
@@ -43,18 +52,21 @@ function restoreDecimalPoint(line: ReceiptLine, lines: ReceiptLine[]): ReceiptLi
   return amount ? { ...line, amounts: [amount] } : null;
 }
 
-/** An amount in large print, or on skewed paper, ends up on the line below or above its label. */
+/**
+ * An amount in large print, or on skewed paper, ends up on the line below or above its label. A
+ * PDF may also list a column of labels and then the column of their amounts.
+ */
 function attachAdjacentAmount(line: ReceiptLine, lines: ReceiptLine[]): ReceiptLine | null {
   const index = lines.indexOf(line);
-  const source = [lines[index + 1], lines[index - 1]].find(other => other && isBareAmount(other));
-  if (!source) return null;
+  const labelCount = takeWhile(lines.slice(0, index + 1).reverse(), lacksAmount).length;
+  const linesBelow = takeWhile(lines.slice(index + 1, index + 1 + labelCount), isBareAmount);
+  const source = linesBelow.at(-1) ?? lines[index - 1];
+  if (!source || !isBareAmount(source)) return null;
   return { ...line, amounts: source.amounts, currency: line.currency ?? source.currency };
 }
 
 function completeLine(line: ReceiptLine, lines: ReceiptLine[]): ReceiptLine {
-  const lacksAmount =
-    line.kind !== 'other' && line.amounts.length === 0 && !ZERO_AMOUNT_PATTERN.test(line.text);
-  if (!lacksAmount) return line;
+  if (!lacksAmount(line)) return line;
   return restoreDecimalPoint(line, lines) ?? attachAdjacentAmount(line, lines) ?? line;
 }
 

@@ -90,6 +90,15 @@ describe('total', () => {
     expect(suggestFromText('Menü 17.00|Total CHF|** 31.50 **').total).toBe('31.50');
   });
 
+  test('is found in a column of amounts that follows a column of labels', () => {
+    const text = 'Zwischensumme|MWST 8.1%|Total|1000.00|81.00|1081.00';
+    expect(suggestFromText(text).total).toBe('1081.00');
+  });
+
+  test('is the sum of net and VAT when no label is recognized', () => {
+    expect(suggestFromText('HT TVA TTC|100,00 20,00 120,00').total).toBe('120.00');
+  });
+
   test('is taken from the alternative reading when the first lost the label', () => {
     expect(suggestFromText('Tcfal 31.50', 'Total 31.50').total).toBe('31.50');
   });
