@@ -48,6 +48,10 @@ export const ACTIVITY_TYPES = [
 ] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
+export function isTeamActivity(type: ActivityType): boolean {
+  return TEAM_ACTIVITY_TYPES.some(teamType => teamType === type);
+}
+
 export interface ActivityDetails {
   /** What the action was about: an invoice number, e-mail address, IBAN, supplier or file name. */
   subject?: string;

@@ -110,4 +110,37 @@ describe('sessions', () => {
     await expect(getProfile(session)).rejects.toMatchObject(NOT_SIGNED_IN);
     await expect(anonymous.call('refreshSession', session)).rejects.toMatchObject(NOT_SIGNED_IN);
   });
+
+  it('signs one user out of every device', async () => {
+    const [phone, otherUser] = [await signIn(), await signIn()];
+    const tablet = await anonymous.call('verifyCode', await requestCode(phone.user.email));
+    await createApiClient(server.url, phone).call('signOutEverywhere');
+
+    await expect(getProfile(phone)).rejects.toMatchObject(NOT_SIGNED_IN);
+    await expect(getProfile(tablet)).rejects.toMatchObject(NOT_SIGNED_IN);
+    await expect(anonymous.call('refreshSession', tablet)).rejects.toMatchObject(NOT_SIGNED_IN);
+    expect((await getProfile(otherUser)).user).toEqual(otherUser.user);
+  });
+});
+
+describe('the profile', () => {
+  it('saves the name and language', async () => {
+    const session = await signIn();
+    const changes = { displayName: 'Zoë Müller', language: 'it' };
+    await createApiClient(server.url, session).call('updateProfile', changes);
+    expect((await getProfile(session)).user).toMatchObject(changes);
+  });
+
+  it('ignores an attempt to change the address', async () => {
+    const session = await signIn();
+    const client = createApiClient(server.url, session);
+    expect(await client.call('updateProfile', { email: generateEmail() })).toEqual(session.user);
+  });
+
+  it('rejects an empty name', async () => {
+    const client = createApiClient(server.url, await signIn());
+    await expect(client.call('updateProfile', { displayName: ' ' })).rejects.toMatchObject({
+      fields: { displayName: 'required' },
+    });
+  });
 });

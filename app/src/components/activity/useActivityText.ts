@@ -1,4 +1,4 @@
-import type { ActivityDetails, ActivityType } from '@treuva/domain/activity';
+import { isTeamActivity, type ActivityDetails, type ActivityType } from '@treuva/domain/activity';
 import { formatDate } from '@treuva/domain/dates';
 import { formatChf } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,12 @@ export function useActivityText(): (activity: DescribedActivity) => ActivityText
   }
 
   return ({ type, details, createdByName }) => ({
-    sentence: t(`activity.sentences.${type}`, { name: createdByName, level: details.level }),
-    detail: formatDetails(details),
+    sentence: t(`activity.sentences.${type}`, {
+      name: createdByName,
+      subject: details.subject,
+      level: details.level,
+    }),
+    // A team sentence already names the person concerned.
+    detail: formatDetails(isTeamActivity(type) ? { ...details, subject: undefined } : details),
   });
 }
