@@ -7,6 +7,7 @@ import { EntrySourceSection } from '../../components/books/EntrySourceSection';
 import { PostingsSection } from '../../components/books/PostingsSection';
 import { VouchersSection } from '../../components/books/VouchersSection';
 import { Card, Column, Divider, QueryView, Screen, Text } from '../../components/common';
+import { NotesSection } from '../../components/notes/NotesSection';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetJournalEntryQuery } from '../../services/books';
@@ -34,6 +35,7 @@ function EntryDetails({ entry }: { entry: JournalEntry }) {
       />
       <EntrySourceSection row={firstRow} />
       <VouchersSection entry={entry} />
+      <NotesSection target={{ type: 'posting', id: entry.id }} />
     </Column>
   );
 }
