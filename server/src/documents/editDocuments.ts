@@ -1,15 +1,12 @@
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { Document } from '@treuva/domain/documents/document';
-import { assertRetentionEnded } from '@treuva/domain/documents/retention';
 import { deduplicateTags } from '@treuva/domain/documents/tags';
 import { ApiError } from '@treuva/domain/errors/apiError';
-import { recordActivity } from '../activity/recordActivity';
 import type { WriteContext } from '../context';
-import { deleteFileIfUnused } from '../files/deleteFiles';
 import { getStoredFile } from '../files/storedFiles';
 import { getDocument, lockDocument, updateDocumentRow } from './queries';
 import { enqueueReading } from './readingJob';
-import { addToIndex, removeFromDictionary, updateIndex } from './search/searchIndex';
+import { addToIndex, updateIndex } from './search/searchIndex';
 
 const LINK_PROPERTIES = ['linkedContactId', 'linkedInvoiceId'] as const;
 
@@ -67,22 +64,4 @@ export async function retryDocumentReading(
     await enqueueReading(context, id);
   }
   return getDocument(context, { id });
-}
-
-export async function deleteDocument(
-  context: WriteContext,
-  { id }: Input<'deleteDocument'>,
-): Promise<void> {
-  const document = await lockDocument(context, id);
-  const { retainedUntil } = await getDocument(context, { id });
-  assertRetentionEnded(retainedUntil, context.today);
-
-  await context.db
-    .deleteFrom('documents')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
-  await deleteFileIfUnused(context, document.fileId);
-  await recordActivity(context, { type: 'document_deleted', subject: document.fileName });
-  await removeFromDictionary(context, document);
 }

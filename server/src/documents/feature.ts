@@ -4,13 +4,9 @@ import type { Feature } from '../features';
 import { createFolder, deleteFolder, updateFolder } from '../folders/editFolders';
 import { getFolder, listFolders } from '../folders/queries';
 import { bindRoutes } from '../http/route';
+import { deleteDocument } from './deleteDocument';
 import { downloadDocument } from './downloadDocument';
-import {
-  createDocument,
-  deleteDocument,
-  retryDocumentReading,
-  updateDocument,
-} from './editDocuments';
+import { createDocument, retryDocumentReading, updateDocument } from './editDocuments';
 import { listDocuments } from './listDocuments';
 import { getDocument } from './queries';
 import { failAbandonedReadingsJob, readDocumentJob } from './readingJob';

@@ -49,7 +49,7 @@ export function DocumentCard({ document }: { document: DocumentListItem }) {
             <Text variant="caption" color="secondary" numberOfLines={1}>
               {describeDocument(document)}
             </Text>
-            <Row $wrap>
+            <Row $wrap style={{ rowGap: 4 }}>
               {total !== null && <Text variant="label">{total}</Text>}
               {status && (
                 <Chip label={t(`documents.status.${status}`)} {...CHIP_PROPS_BY_STATUS[status]} />

@@ -1,6 +1,6 @@
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
-import Upload from 'lucide-react-native/icons/upload';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePermission } from '../../hooks/usePermission';
@@ -20,7 +20,12 @@ function AddDocumentMenu({ invoiceId }: { invoiceId: string }) {
   const openUploadSheet = useUploadSheet({ linkedInvoiceId: invoiceId });
   const [updateDocument] = useUpdateDocumentMutation();
   const actions = [
-    { label: t('documents.upload.action'), icon: Upload, onPress: openUploadSheet, ...onlineProps },
+    {
+      label: t('documents.upload.action'),
+      icon: CloudUpload,
+      onPress: openUploadSheet,
+      ...onlineProps,
+    },
     { label: t('documents.pickFromDocuBox'), icon: Link, onPress: picker.open, ...onlineProps },
   ];
   return (

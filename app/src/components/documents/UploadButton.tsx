@@ -1,4 +1,4 @@
-import Upload from 'lucide-react-native/icons/upload';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
@@ -20,7 +20,7 @@ export function UploadButton({ target, variant = 'primary' }: UploadButtonProps)
   if (!canUpload) return null;
 
   const props = {
-    icon: Upload,
+    icon: CloudUpload,
     label: t('documents.upload.action'),
     disabled: !isOnline,
     onPress: openUploadSheet,

@@ -1,7 +1,7 @@
 import type { Document } from '@treuva/domain/documents/document';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
-import Upload from 'lucide-react-native/icons/upload';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../api/requestError';
@@ -38,7 +38,7 @@ function RunningUploads({
   return (
     <Card>
       <Row $gap={12}>
-        <IconTile icon={Upload} />
+        <IconTile icon={CloudUpload} />
         <Fill $gap={4}>
           <Text variant="strong" numberOfLines={1}>
             {current.file.name}

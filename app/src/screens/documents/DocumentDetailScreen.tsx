@@ -12,6 +12,7 @@ import { SuggestionSection } from '../../components/documents/detail/SuggestionS
 import { TextSection } from '../../components/documents/detail/TextSection';
 import { usePolledDocument } from '../../components/documents/usePolledDocument';
 import { PreviewCard } from '../../components/files/PreviewCard';
+import { NotesSection } from '../../components/notes/NotesSection';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useGetFilePagesQuery } from '../../services/files';
@@ -32,6 +33,7 @@ function DocumentContent({ document }: { document: Document }) {
       <FilingSection document={document} />
       <LinksSection document={document} />
       {ocrText !== null && <TextSection text={ocrText} />}
+      <NotesSection target={{ type: 'document', id }} />
       <FileSection document={document} />
     </Column>
   );

@@ -7,7 +7,7 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { usePermission } from '../../../hooks/usePermission';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useUpdateDocumentMutation } from '../../../services/documents';
-import { RowGroup, Section } from '../../common';
+import { Divider, RowGroup, Section } from '../../common';
 import { ContactPickerSheet } from '../../contacts/ContactPickerSheet';
 import { InvoicePickerSheet } from './InvoicePickerSheet';
 import { AddLinkRow, LinkRow } from './LinkRow';
@@ -47,6 +47,7 @@ function ContactLink({ document, canEdit }: LinkProps) {
           onPress={() => setContact(suggestedContactId)}
         />
       )}
+      {suggestedContactId !== null && <Divider />}
       <AddLinkRow icon={User} title={t('documents.links.contact.add')} onPress={picker.open} />
       {picker.isOpen && (
         <ContactPickerSheet
