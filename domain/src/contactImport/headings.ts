@@ -1,6 +1,6 @@
 import type { ColumnMapping, ImportField } from '../contract/contactImport';
 import { splitWords, toLookupKey } from './dictionary';
-import { findField, findQualifier } from './vocabulary';
+import { findField, findQualifier, findType } from './vocabulary';
 
 export interface ParsedHeading {
   field: ImportField | null;
@@ -8,7 +8,7 @@ export interface ParsedHeading {
   rank: number;
 }
 
-const ADDRESS_FIELDS: ColumnMapping = [
+export const ADDRESS_FIELDS: ColumnMapping = [
   'street',
   'buildingNumber',
   'addressSupplement',
@@ -55,11 +55,15 @@ export function proposeMapping(headings: string[]): ColumnMapping {
     ...parseHeading(heading),
   }));
   const hasField = (field: ImportField) => columns.some(column => column.field === field);
+  const hasNameColumn =
+    hasField('company') || columns.some(({ key }) => /^(name|nome?)1?$/.test(key));
   const zipRanks = columns.filter(({ field }) => field === 'zip').map(({ rank }) => rank);
 
   return columns.map(({ key, field, rank }, index) => {
     // Outlook's German file has a bare "Ort" that belongs to none of its addresses.
     if (field === 'city' && zipRanks.length > 0 && !zipRanks.includes(rank)) return null;
+    // Beside a name column, "Kunde" or "Supplier" holds a number or a flag.
+    if (hasNameColumn && findType(key)) return null;
     // "Nr." is a customer number unless it follows the street.
     if (field === 'buildingNumber' && /^(n|nr|no|nummer|numero)$/.test(key)) {
       return columns[index - 1]?.field === 'street' ? field : null;

@@ -169,6 +169,8 @@ it('answers arbitrary content with a plan or an ApiError', () => {
 it.each([
   ['Nome;Cognome', 'Luca;Rossi', { name: 'Luca Rossi', firstName: 'Luca', kind: 'person' }],
   ['  PRÉNOM ;nom', 'Luc;Favre', { name: 'Luc Favre', lastName: 'Favre' }],
+  ['Kunde;Name', 'x;Keller AG', { name: 'Keller AG' }],
+  ['Name;Work City;Country', 'A;Wien;AT', { address: { city: 'Wien', country: 'AT' } }],
   ['Name', 'Favre S.A.', { kind: 'company' }],
   ['Firma;Name', 'Keller AG;Anna Frei', { name: 'Keller AG', lastName: 'Anna Frei' }],
   ['Name;E-Mail', 'A;Anna <Anna@Example.ch>', { email: 'anna@example.ch' }],

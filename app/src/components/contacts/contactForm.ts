@@ -18,13 +18,17 @@ const contactFormSchema = contactSchema
 export function useContactForm(contact: Partial<ContactValues> = {}) {
   const userLanguage = useLanguage();
   const isPerson = contact.kind === 'person';
-  const hasOnlyFullName = isPerson && !formatPersonName(contact);
+  // Saving joins the two name fields, so they must not hold less than the full name.
+  const showsFullName =
+    isPerson &&
+    !(contact.firstName && contact.lastName) &&
+    contact.name !== formatPersonName(contact);
   return useSchemaForm(contactFormSchema, {
     kind: contact.kind ?? 'company',
     type: contact.type ?? 'customer',
     name: isPerson ? '' : (contact.name ?? ''),
-    firstName: contact.firstName ?? '',
-    lastName: (hasOnlyFullName ? contact.name : contact.lastName) ?? '',
+    firstName: showsFullName ? '' : (contact.firstName ?? ''),
+    lastName: (showsFullName ? contact.name : contact.lastName) ?? '',
     uid: contact.uid ?? '',
     email: contact.email ?? '',
     phone: contact.phone ?? '',
