@@ -12,9 +12,11 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { i18n } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Tone } from '../../theme/themes';
 import { ActionMenu, Fill, IconTile, Row, Text } from '../common';
+import { formatReminderLevel } from '../reminders/reminderLevel';
 import { DeliveryFailure } from './DeliveryFailure';
 import { useDeliveryActions } from './useDeliveryActions';
 
@@ -31,13 +33,19 @@ const Container = styled.View`
   padding: 12px 0px;
 `;
 
+function translateKind({ kind, reminderLevel }: Delivery): string {
+  return kind === 'reminder'
+    ? formatReminderLevel(reminderLevel ?? 1)
+    : i18n.t(`deliveries.kinds.${kind}`);
+}
+
 export function DeliveryRow({ delivery, invoice }: { delivery: Delivery; invoice: InvoiceHeader }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const actions = useDeliveryActions(delivery, invoice);
   const { icon, tone } = APPEARANCE_BY_STATUS[delivery.status];
-  const title = t(`deliveries.kinds.${delivery.kind}`, { level: delivery.reminderLevel });
+  const title = translateKind(delivery);
   const time = formatTimestamp(delivery.statusChangedAt);
 
   const availability = isOnline ? {} : { disabled: true, description: t('common.offline.action') };
