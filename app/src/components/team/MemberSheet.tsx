@@ -9,7 +9,6 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { Action } from '../../hooks/usePendingAction';
 import { useAppSelector } from '../../store/hooks';
 import { selectMembership } from '../../store/slices/session';
 import { ActionRows, Notice, OptionSheet, Row, Sheet, Text, type MenuAction } from '../common';
@@ -31,32 +30,16 @@ export function MemberSheet({ member, team, onClose }: MemberSheetProps) {
   const roleSheet = useDisclosure();
   const roleOptions = useRoleOptions();
   const leaveCompany = useLeaveCompany();
-  const { changeRole, removeMember, resendInvite } = useMemberCommands(member);
+  const { changeRole, removeMember, resendInvite } = useMemberCommands(member, onClose);
   if (!actor) return null;
 
-  if (roleSheet.isOpen) {
-    return (
-      <OptionSheet
-        title={t('team.changeRole.action')}
-        options={roleOptions}
-        selectedValue={member.role}
-        onSelect={role => void changeRole(role)}
-        onClose={onClose}
-      />
-    );
-  }
-
-  const closeBefore = (action: Action) => () => {
-    onClose();
-    return action();
-  };
   const definitions: Record<MemberAction, Omit<MenuAction, 'label'>> = {
-    resend: { icon: Send, onPress: closeBefore(resendInvite) },
+    resend: { icon: Send, onPress: resendInvite },
     changeRole: { icon: UserCog, onPress: roleSheet.open },
-    makeOwner: { icon: Crown, onPress: closeBefore(() => changeRole('owner')) },
-    revoke: { icon: MailX, isDestructive: true, onPress: closeBefore(removeMember) },
-    remove: { icon: UserMinus, isDestructive: true, onPress: closeBefore(removeMember) },
-    leave: { icon: DoorOpen, isDestructive: true, onPress: closeBefore(leaveCompany) },
+    makeOwner: { icon: Crown, onPress: () => changeRole('owner') },
+    revoke: { icon: MailX, isDestructive: true, onPress: removeMember },
+    remove: { icon: UserMinus, isDestructive: true, onPress: removeMember },
+    leave: { icon: DoorOpen, isDestructive: true, onPress: leaveCompany },
   };
   const actions = listMemberActions(actor, member, team).map(action => ({
     ...definitions[action],
@@ -78,6 +61,15 @@ export function MemberSheet({ member, team, onClose }: MemberSheetProps) {
       )}
       {!isOnline && actions.length > 0 && <Notice tone="attention" message={t('team.offline')} />}
       <ActionRows actions={actions} />
+      {roleSheet.isOpen && (
+        <OptionSheet
+          title={t('team.changeRole.action')}
+          options={roleOptions}
+          selectedValue={member.role}
+          onSelect={role => void changeRole(role)}
+          onClose={roleSheet.close}
+        />
+      )}
     </Sheet>
   );
 }

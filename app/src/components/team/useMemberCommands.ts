@@ -11,7 +11,8 @@ import { refreshProfile } from '../../store/sessionThunks';
 import { showSuccessToast, useConfirm } from '../common';
 import { useIsOwnMembership } from './useIsOwnMembership';
 
-export function useMemberCommands(member: TeamMember) {
+/** The caller must stay mounted until `onDone`, because it hosts the confirmation sheets. */
+export function useMemberCommands(member: TeamMember, onDone: () => void) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -31,13 +32,18 @@ export function useMemberCommands(member: TeamMember) {
     });
   }
 
+  function reportSuccess(message: string) {
+    onDone();
+    showSuccessToast(message);
+  }
+
   async function changeRole(role: Role) {
     if (role === member.role) return;
     if (role === 'owner' && !(await confirmCommand('makeOwner'))) return;
     if (isOwn && !(await confirmCommand('changeOwnRole'))) return;
     const { error } = await requestRoleChange({ id, role });
     if (error) return;
-    showSuccessToast(t('team.roleChanged'));
+    reportSuccess(t('team.roleChanged'));
     if (isOwn) await dispatch(refreshProfile());
   }
 
@@ -45,12 +51,12 @@ export function useMemberCommands(member: TeamMember) {
     const command = member.status === 'invited' ? 'revoke' : 'remove';
     if (!(await confirmCommand(command))) return;
     const { error } = await requestRemoval({ id });
-    if (!error) showSuccessToast(t(`team.${command}.done`));
+    if (!error) reportSuccess(t(`team.${command}.done`));
   }
 
   async function resendInvite() {
     const { error } = await requestResend({ id });
-    if (!error) showSuccessToast(t('team.invite.sent', { email }));
+    if (!error) reportSuccess(t('team.invite.sent', { email }));
   }
 
   return { changeRole, removeMember, resendInvite };
