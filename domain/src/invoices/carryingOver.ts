@@ -52,7 +52,7 @@ function calculateTotalsFromGross(amounts: GrossAmounts, isVatRegistered: boolea
 function continueSeries({ invoicePrefix, nextInvoiceNo }: Company, number: string): number {
   const digits = number.slice(invoicePrefix.length);
   const isInSeries =
-    /^\d{1,9}$/.test(digits) && formatInvoiceNumber(invoicePrefix, Number(digits)) === number;
+    /^\d{1,8}$/.test(digits) && formatInvoiceNumber(invoicePrefix, Number(digits)) === number;
   return isInSeries ? Math.max(nextInvoiceNo, Number(digits) + 1) : nextInvoiceNo;
 }
 
@@ -76,6 +76,11 @@ function createOpeningEntry(
   };
 }
 
+/** Reminders print a slip with the old reference, which is valid only with its kind of IBAN. */
+export function selectSlipIban(company: Company, reference?: string | null): string | null {
+  return reference && isQrReference(reference) ? company.qrIban : company.iban;
+}
+
 export function planCarryOver(
   input: CarriedOverInvoiceInput,
   { company, contact }: { company: Company; contact: Contact },
@@ -90,8 +95,7 @@ export function planCarryOver(
   if (isGreaterThan(openAmount, totals.total))
     throw createValidationError({ openAmount: 'too_large' });
 
-  // Reminders print a slip with the old reference, which is valid only with its kind of IBAN.
-  const iban = reference && isQrReference(reference) ? company.qrIban : company.iban;
+  const iban = selectSlipIban(company, reference);
   const snapshot = createSnapshot(company, contact, isVatRegistered);
   return {
     totals,

@@ -26,6 +26,17 @@ describe('cancelling', () => {
     expect(await listJournalRows(server, owner)).toEqual([]);
   });
 
+  it('reverses VAT that was rounded up from a half by the same amount', async () => {
+    const { id } = await createSentInvoice(owner, {
+      lines: [{ description: 'Paper', unitPrice: '25.00' }],
+    });
+    await owner.call('cancelInvoice', { id });
+    expect((await listJournalRows(server, owner)).at(-1)).toMatchObject({
+      debitAccount: '2200',
+      amount: '2.05',
+    });
+  });
+
   it('queues a notice on request', async () => {
     const { id } = await createSentInvoice(owner);
     const { deliveries } = await owner.call('cancelInvoice', { id, notice: 'email' });
@@ -61,6 +72,14 @@ describe('a draft', () => {
       issueDate: null,
       serviceDateFrom: null,
     });
+  });
+
+  it('keeps its date through repeated saves', async () => {
+    let draft = await createDraft(owner, { issueDate: '2027-01-05' });
+    for (let saveCount = 0; saveCount < 3; saveCount++) {
+      draft = await owner.call('updateInvoice', draft);
+    }
+    expect(draft.issueDate).toBe('2027-01-05');
   });
 
   it('saves after its item was deleted', async () => {

@@ -37,11 +37,13 @@ export async function saveInvoiceChanges(
 ): Promise<void> {
   const { db, companyId } = ledger;
   const invoices = changes.map(change => change.invoice);
-  const entries = changes.map(({ invoice, entry, sourceId }) => ({
-    ...entry,
-    sourceId,
-    invoiceId: invoice.id,
-  }));
+  const entries = changes
+    .filter(({ entry }) => entry.postings.length > 0)
+    .map(({ invoice, entry, sourceId }) => ({
+      ...entry,
+      sourceId,
+      invoiceId: invoice.id,
+    }));
   const creditMovements = changes.flatMap(({ invoice, entry, sourceId, creditChange = ZERO }) =>
     isZero(creditChange)
       ? []

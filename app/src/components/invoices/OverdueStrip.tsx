@@ -7,20 +7,18 @@ export function OverdueStrip({ overdueCount }: { overdueCount: number }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canRemind = usePermission('invoices.send');
-  if (overdueCount === 0) return null;
+  if (overdueCount === 0 || !canRemind) return null;
   return (
     <Notice
       tone="danger"
       message={t('invoices.overdueCount', { count: overdueCount })}
       action={
-        canRemind && (
-          <Button
-            label={t('reminders.remind')}
-            variant="destructive"
-            isCompact
-            onPress={() => navigation.navigate('RemindAll')}
-          />
-        )
+        <Button
+          label={t('reminders.remind')}
+          variant="destructive"
+          isCompact
+          onPress={() => navigation.navigate('RemindAll')}
+        />
       }
     />
   );

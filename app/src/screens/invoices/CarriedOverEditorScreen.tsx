@@ -1,7 +1,10 @@
 import type { Contact } from '@treuva/domain/contract/contacts';
 import { carriedOverInvoiceSchema } from '@treuva/domain/contract/invoices';
+import { selectSlipIban } from '@treuva/domain/invoices/carryingOver';
+import { normalizeReference } from '@treuva/domain/swiss/reference';
 import { STANDARD_VAT_RATE } from '@treuva/domain/vatRates';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, EditorScreen, Notice, showSuccessToast } from '../../components/common';
 import { ContactPickerSheet } from '../../components/contacts/ContactPickerSheet';
@@ -47,6 +50,8 @@ export function CarriedOverEditorScreen() {
   const form = useSchemaForm(carriedOverInvoiceSchema, EMPTY_VALUES);
   const { control, formState } = form;
   const allowLeaving = useDiscardGuard(formState.isDirty);
+  const reference = normalizeReference(useWatch({ control, name: 'reference' }));
+  const lacksSlipIban = company && !selectSlipIban(company, reference);
 
   function selectContact({ id, name }: Contact) {
     setContactName(name);
@@ -95,6 +100,7 @@ export function CarriedOverEditorScreen() {
           name="reference"
           label={t('invoices.reference')}
           hint={t('invoices.carryOver.referenceHint')}
+          warning={lacksSlipIban ? t('invoices.carryOver.ibanWarning') : undefined}
           kind="identifier"
         />
       </Card>
