@@ -1,0 +1,27 @@
+import { createOwner } from '../dev/accounts';
+import { createCustomer } from '../dev/sampleRecords';
+import { expectText, fillFields, openTab, selectDate, tapButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+import { tapMenuAction } from './support/invoices';
+
+test('an open invoice from the former books is carried over', async ({ page, server, openApp }) => {
+  const owner = await createOwner(server);
+  await createCustomer(owner);
+  await openApp(owner);
+  await openTab(page, 'Invoices');
+  await tapMenuAction(page, /Carry over an open invoice/);
+
+  await tapButton(page, /^Customer: /);
+  await tapButton(page, /Keller Bau GmbH/);
+  await fillFields(page, {
+    'Invoice number': '2025-117',
+    'Amount incl. VAT': "1'081.00",
+    'Open amount': '581',
+  });
+  await selectDate(page, 'Invoice date', '2025-03-01');
+  await selectDate(page, 'Due date', '2025-03-31');
+  await tapButton(page, 'Save');
+
+  await expectText(page, 'Carried over from the former books');
+  expect((await owner.call('getInvoiceSummary', {})).overdueTotal).toBe('581.00');
+});

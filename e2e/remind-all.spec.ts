@@ -1,0 +1,25 @@
+import { createOwner } from '../dev/accounts';
+import { expectText, tapButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+import { createOverdueInvoice } from './support/invoices';
+
+test('every overdue customer is reminded in two taps from Home', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const owner = await createOwner(server);
+  const withoutEmail = await createOverdueInvoice(owner);
+  await owner.call('updateContact', { id: withoutEmail.contactId, email: null });
+  await createOverdueInvoice(owner);
+  await createOverdueInvoice(owner);
+  await openApp(owner);
+
+  await tapButton(page, /Remind/);
+  await expectText(page, 'No e-mail address');
+  await tapButton(page, 'Send 2 reminders');
+
+  await expectText(page, '2 reminders sent');
+  const { items } = await owner.call('listInvoices', {});
+  expect(items.map(invoice => invoice.reminderLevel)).toEqual([1, 1, 0]);
+});
