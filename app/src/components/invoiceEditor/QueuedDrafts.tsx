@@ -8,8 +8,9 @@ import { QueuedDraftCard } from './QueuedDraftCard';
 /** The current company's drafts that exist only on this phone. Renders nothing if there are none. */
 export function QueuedDrafts() {
   const { t } = useTranslation();
+  // A draft that is being edited is left out, so that typing does not render this list.
   const drafts = useAppSelector(
-    state => selectQueuedDrafts(state).filter(draft => !draft.isOpen),
+    state => selectQueuedDrafts(state).filter(draft => !draft.editedValues),
     shallowEqual,
   );
   if (drafts.length === 0) return null;
