@@ -44,6 +44,7 @@ function createCompany({ user, companies, now }: UserContext, input: Input<'crea
       invitedAt: now,
       acceptedAt: now,
     },
+    invitesByEmail: new Map(),
     contacts: new Map(),
     items: new Map(),
     invoices: new Map(),

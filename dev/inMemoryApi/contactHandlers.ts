@@ -3,6 +3,7 @@ import {
   completeContact,
   listMatchingTypes,
 } from '@treuva/domain/contacts/contactValues';
+import type { Contact, ContactValues } from '@treuva/domain/contract/contacts';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import {
   compareNames,
@@ -11,8 +12,25 @@ import {
   matchesSearch,
   putRecord,
   toPage,
+  type CompanyContext,
   type Handlers,
 } from './records';
+
+export function insertContact(
+  { contacts, company, now }: CompanyContext,
+  values: ContactValues,
+  importSource: string | null,
+): Contact {
+  return putRecord(contacts, {
+    ...values,
+    id: crypto.randomUUID(),
+    companyId: company.id,
+    importSource,
+    archived: false,
+    createdAt: now,
+    updatedAt: now,
+  });
+}
 
 export const contactHandlers: Handlers = {
   listContacts({ contacts }, { q, type, archived = false, ...page }) {
@@ -22,16 +40,7 @@ export const contactHandlers: Handlers = {
     return toPage(matches.sort(compareNames), page);
   },
   getContact: ({ contacts }, { id }) => getRecord(contacts, id),
-  createContact: ({ contacts, company, now }, input) =>
-    putRecord(contacts, {
-      ...completeContact(input),
-      id: crypto.randomUUID(),
-      companyId: company.id,
-      importSource: null,
-      archived: false,
-      createdAt: now,
-      updatedAt: now,
-    }),
+  createContact: (context, input) => insertContact(context, completeContact(input), null),
   updateContact({ contacts, now }, { id, archived, ...changes }) {
     const contact = getRecord(contacts, id);
     return putRecord(contacts, {

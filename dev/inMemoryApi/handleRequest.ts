@@ -7,12 +7,15 @@ import type { RequestOptions } from '../../app/src/api/api';
 import type { LocalFile } from '../../app/src/device/device';
 import { accountHandlers } from './accountHandlers';
 import { contactHandlers } from './contactHandlers';
+import { contactImportHandlers } from './contactImportHandlers';
+import { dashboardHandlers } from './dashboardHandlers';
 import { documentHandlers } from './documentHandlers';
 import { draftHandlers } from './draftHandlers';
 import { invoiceQueryHandlers } from './invoiceQueries';
 import { itemHandlers } from './itemHandlers';
 import { lifecycleHandlers } from './lifecycleHandlers';
 import type { Handlers, UserContext } from './records';
+import { teamHandlers } from './teamHandlers';
 
 export interface InMemoryRequest extends RequestOptions {
   name: EndpointName;
@@ -25,11 +28,14 @@ type AnyHandler = (context: UserContext, input: unknown, file?: LocalFile) => un
 const handlers: Handlers = {
   ...accountHandlers,
   ...contactHandlers,
+  ...contactImportHandlers,
+  ...dashboardHandlers,
   ...documentHandlers,
   ...draftHandlers,
   ...invoiceQueryHandlers,
   ...itemHandlers,
   ...lifecycleHandlers,
+  ...teamHandlers,
 };
 
 function authorizeRequest(context: UserContext, { name, companyId }: InMemoryRequest): UserContext {

@@ -33,6 +33,23 @@ export function findInvoices(
     );
 }
 
+export function getInvoiceSummary(
+  context: CompanyContext,
+  { contactId }: { contactId?: string },
+): InvoiceSummary {
+  const findMatches = (filter?: InvoiceFilter) => findInvoices(context, filter, contactId);
+  const counts = Object.fromEntries(
+    INVOICE_FILTERS.map(filter => [filter, findMatches(filter).length]),
+  );
+  const uncancelledInvoices = findMatches().filter(invoice => invoice.status !== 'cancelled');
+  return {
+    counts: { ...counts, all: findMatches().length } as InvoiceSummary['counts'],
+    paidTotal: sumMoney(uncancelledInvoices.map(invoice => invoice.paidAmount)),
+    openTotal: sumMoney(findMatches('open').map(invoice => invoice.openAmount)),
+    overdueTotal: sumMoney(findMatches('overdue').map(invoice => invoice.openAmount)),
+  };
+}
+
 export const invoiceQueryHandlers: Handlers = {
   getInvoice,
   listInvoices(context, { status, contactId, itemId, q, ...page }) {
@@ -41,17 +58,5 @@ export const invoiceQueryHandlers: Handlers = {
       .filter(({ number, contactName }) => matchesSearch(`${number ?? ''} ${contactName}`, q));
     return toPage(matches.reverse(), page);
   },
-  getInvoiceSummary(context, { contactId }) {
-    const findMatches = (filter?: InvoiceFilter) => findInvoices(context, filter, contactId);
-    const counts = Object.fromEntries(
-      INVOICE_FILTERS.map(filter => [filter, findMatches(filter).length]),
-    );
-    const uncancelledInvoices = findMatches().filter(invoice => invoice.status !== 'cancelled');
-    return {
-      counts: { ...counts, all: findMatches().length } as InvoiceSummary['counts'],
-      paidTotal: sumMoney(uncancelledInvoices.map(invoice => invoice.paidAmount)),
-      openTotal: sumMoney(findMatches('open').map(invoice => invoice.openAmount)),
-      overdueTotal: sumMoney(findMatches('overdue').map(invoice => invoice.openAmount)),
-    };
-  },
+  getInvoiceSummary,
 };

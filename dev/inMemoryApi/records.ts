@@ -6,7 +6,7 @@ import type { FileInfo } from '@treuva/domain/contract/files';
 import type { Invoice } from '@treuva/domain/contract/invoices';
 import type { Item } from '@treuva/domain/contract/items';
 import { DEFAULT_PAGE_SIZE, type Page, type PageInput } from '@treuva/domain/contract/pagination';
-import type { Membership } from '@treuva/domain/contract/team';
+import type { Membership, TeamMember } from '@treuva/domain/contract/team';
 import type { CalendarDate, Timestamp } from '@treuva/domain/dates';
 import type { Document } from '@treuva/domain/documents/document';
 import { createNotFoundError } from '@treuva/domain/errors/apiError';
@@ -18,6 +18,7 @@ export interface CompanyRecords {
   company: Company;
   /** The user's own membership. */
   membership: Membership;
+  invitesByEmail: Map<string, TeamMember>;
   contacts: Map<string, Contact>;
   items: Map<string, Item>;
   invoices: Map<string, Invoice>;
