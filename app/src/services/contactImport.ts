@@ -1,6 +1,6 @@
 import { baseService, defineUpload } from './baseService';
 
-const contactImportService = baseService.injectEndpoints({
+export const contactImportService = baseService.injectEndpoints({
   endpoints: build => ({
     previewContactImport: defineUpload(build, 'previewContactImport', { changesRecords: false }),
     importContacts: defineUpload(build, 'importContacts'),
