@@ -7,7 +7,7 @@ import type { Finding } from './suggestion';
 const NON_NAME_LABEL = createLabelPattern(
   String.raw`rechnung|quittung|beleg|kassenbon|bestätigung|datum|\bseite|willkommen|\bdank|kopie|zahlteil|empfangsschein|\btisch|\bkunde`,
   String.raw`factur|ticket|\breçu|récépissé|\bvente\b|bienvenue|\bmerci|fattura|ricevuta|scontrino|grazie|benvenut`,
-  String.raw`invoice|receipt|\bdate\b|\bpage\b|welcome|thank|\bcopy\b|customer|\border\b|\btel\b|telefon|www|http|\biban\b`,
+  String.raw`invoice|receipt|\bdate\b|\bpage\b|welcome|thank|\bcopy\b|customer|\border\b|\btotal\b|\btel\b|telefon|www|http|\biban\b`,
 );
 const STREET_LABEL = createLabelPattern(
   String.raw`(strasse|str|gasse|weg|platz|allee|street|road)\b|\b(rue|route|avenue|chemin|via|piazza|postfach)\b`,

@@ -1,17 +1,16 @@
-import {
-  Decimal,
-  isGreaterThan,
-  isPositive,
-  subtractMoney,
-  sumMoney,
-  ZERO,
-  type Money,
-} from '../money';
+import { Decimal, isGreaterThan, isPositive, subtractMoney, ZERO, type Money } from '../money';
 import { hasNegativeAmount } from './amounts';
 import { scoreSignals, selectBest, type Candidate } from './candidates';
 import type { LineKind } from './lineKinds';
 import type { ReceiptLine } from './receiptLines';
 import type { Finding } from './suggestion';
+import {
+  findLargest,
+  isCalculatedFrom,
+  listAmounts,
+  listNetPlusTaxAmounts,
+  sumVatTable,
+} from './totalChecks';
 
 export interface TotalFinding extends Finding<Money> {
   /** The currency printed beside the total, if any. */
@@ -19,7 +18,8 @@ export interface TotalFinding extends Finding<Money> {
 }
 
 interface TotalCandidate extends Candidate<Money> {
-  line: ReceiptLine;
+  /** Missing if the value is not printed but calculated. */
+  line?: ReceiptLine;
 }
 
 const SCORE_BY_KIND: Partial<Record<LineKind, number>> = {
@@ -40,6 +40,7 @@ const SIGNAL_WEIGHTS = {
   isFractionOfTotal: -3,
 };
 
+const VAT_TABLE_SCORE = 2.5;
 const MIN_CONFIDENT_SCORE = 5;
 const MIN_CONFIDENT_LEAD = 1;
 /** How many lines above a total can hold its subtotal, VAT, discount or rounding. */
@@ -47,52 +48,21 @@ const CALCULATION_LINE_COUNT = 4;
 /** A ticket prints its price without a label. In a longer text such an amount is not a total. */
 const MAX_TICKET_CHARACTERS = 700;
 
-function findLargest(amounts: Money[]): Money {
-  return amounts.reduce(
-    (largest, amount) => (isGreaterThan(amount, largest) ? amount : largest),
-    ZERO,
-  );
-}
-
-function listAmounts(lines: ReceiptLine[], ...kinds: LineKind[]): Money[] {
-  return lines.filter(line => kinds.includes(line.kind)).flatMap(line => line.amounts);
-}
-
-/** True if `value` is a total or subtotal in `precedingLines`, plus or minus an amount there. */
-function isCalculatedFrom(precedingLines: ReceiptLine[], value: Money): boolean {
-  const amounts = precedingLines.flatMap(line => line.amounts);
-  const deductions = listAmounts(precedingLines, 'adjustment');
-  return listAmounts(precedingLines, 'subtotal', 'amount', 'total', 'grandTotal').some(
-    base =>
-      amounts.includes(subtractMoney(value, base)) ||
-      deductions.includes(subtractMoney(base, value)),
-  );
-}
-
-/** Returns the sums of a net amount and its VAT, from a VAT table's row or from two lines. */
-function listGrossAmounts(lines: ReceiptLine[]): Money[] {
-  const rowSums = lines
-    .filter(({ amounts }) => amounts.length === 3)
-    .map(({ amounts }) => subtractMoney(sumMoney(amounts), findLargest(amounts)));
-  const net = listAmounts(lines, 'subtotal').at(-1);
-  const lineSums = net ? listAmounts(lines, 'tax').map(tax => sumMoney([net, tax])) : [];
-  return [...rowSums, ...lineSums];
-}
-
 function listCandidates(lines: ReceiptLine[], mainCurrency: string | null): TotalCandidate[] {
   const change = listAmounts(lines, 'change').at(-1) ?? ZERO;
   const paidAmounts = listAmounts(lines, 'payment').map(amount => subtractMoney(amount, change));
   const largestTotal = findLargest(listAmounts(lines, 'total', 'grandTotal'));
-  const grossAmounts = listGrossAmounts(lines);
+  const vatTableTotal = sumVatTable(lines);
+  const grossAmounts = [vatTableTotal, ...listNetPlusTaxAmounts(lines)];
   const isTicket = lines.map(line => line.text).join('').length <= MAX_TICKET_CHARACTERS;
 
-  return lines.flatMap((line, index) => {
+  const printedCandidates = lines.flatMap((line, index) => {
     const isTicketPrice = isTicket && line.kind === 'other' && line.currency !== null;
     const value = subtractMoney(findLargest(line.amounts), line.kind === 'payment' ? change : ZERO);
     const isNetPlusTax = grossAmounts.includes(value);
     const kindScore = SCORE_BY_KIND[line.kind] ?? 0;
     const isCandidate = kindScore > 0 || isTicketPrice || isNetPlusTax;
-    if (!isCandidate || !isPositive(value)) return [];
+    if (!isCandidate) return [];
 
     const signalScore = scoreSignals(SIGNAL_WEIGHTS, {
       isPaid: line.kind !== 'payment' && paidAmounts.includes(value),
@@ -105,6 +75,8 @@ function listCandidates(lines: ReceiptLine[], mainCurrency: string | null): Tota
     });
     return [{ value, score: kindScore + signalScore, line }];
   });
+  const candidates = [...printedCandidates, { value: vatTableTotal, score: VAT_TABLE_SCORE }];
+  return candidates.filter(({ value }) => isPositive(value));
 }
 
 /** Scores the labelled amounts of each reading by their label and by what confirms them. */
@@ -127,8 +99,8 @@ export function findTotal(
   );
   return {
     value: best.value,
-    currency: best.line.currency,
+    currency: best.line?.currency ?? null,
     isDoubtful:
-      best.score < MIN_CONFIDENT_SCORE || isContested || hasNegativeAmount(best.line.text),
+      best.score < MIN_CONFIDENT_SCORE || isContested || hasNegativeAmount(best.line?.text ?? ''),
   };
 }

@@ -45,6 +45,7 @@ function takeWhile(lines: ReceiptLine[], predicate: (line: ReceiptLine) => boole
 
 /** OCR can lose a decimal point. `Total 195` is read as 1.95 if that amount is on another line. */
 function restoreDecimalPoint(line: ReceiptLine, lines: ReceiptLine[]): ReceiptLine | null {
+  if (/\d[.,] ?\d/.test(line.text)) return null;
   const digits = line.text.replace(/\D/g, '');
   const amount = lines
     .flatMap(({ amounts }) => amounts)

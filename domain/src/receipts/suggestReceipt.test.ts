@@ -99,6 +99,14 @@ describe('total', () => {
     expect(suggestFromText('HT TVA TTC|100,00 20,00 120,00').total).toBe('120.00');
   });
 
+  test('is the sum of the VAT table, and doubtful, when its own amount is illegible', () => {
+    const text = 'Total 7#.5|MWST Netto Brutto|8.1% 4.05 50.00 54.05|2.6% 0.52 20.00 20.52';
+    expect(suggestFromText(text)).toMatchObject({
+      total: '74.57',
+      doubtfulFields: expect.arrayContaining(['total']),
+    });
+  });
+
   test('is taken from the alternative reading when the first lost the label', () => {
     expect(suggestFromText('Tcfal 31.50', 'Total 31.50').total).toBe('31.50');
   });
