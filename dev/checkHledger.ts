@@ -5,7 +5,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { addDays, toZurichDate } from '@treuva/domain/dates';
+import { addDays, toZurichDate, type DateRange } from '@treuva/domain/dates';
 import { getFiscalYear, getFiscalYearRange } from '@treuva/domain/fiscalYear';
 import { isZero, negateMoney, sumMoney, toMoney, type Money } from '@treuva/domain/money';
 import Papa from 'papaparse';
@@ -37,6 +37,19 @@ async function postEntryWithHledgerSyntax(client: ApiClient): Promise<void> {
   });
 }
 
+async function compareStatements(client: ApiClient, journal: Buffer, { from, to }: DateRange) {
+  const sumBalances = (...query: string[]) =>
+    sumMoney(Object.values(readHledgerBalances(journal, [...query, `--end=${addDays(to, 1)}`])));
+
+  const { result } = await client.call('getIncomeStatement', { from, to });
+  assert.equal(result, negateMoney(sumBalances('type:RX', `--begin=${from}`)));
+
+  const { assets, liabilitiesAndEquity } = await client.call('getBalanceSheet', { to });
+  const expectedTotal = sumBalances('type:A');
+  assert.equal(assets.at(-1)?.amount, expectedTotal);
+  assert.equal(liabilitiesAndEquity.at(-1)?.amount, expectedTotal);
+}
+
 async function compareBooks(server: LocalServer): Promise<void> {
   const { owner } = await seedDemoCompany(server);
   await postEntryWithHledgerSyntax(owner);
@@ -51,19 +64,12 @@ async function compareBooks(server: LocalServer): Promise<void> {
   const { fiscalYearStart } = await owner.call('getCompany');
   const currentYear = getFiscalYear(toZurichDate(server.clock.now()), fiscalYearStart);
   for (const year of [currentYear - 2, currentYear - 1, currentYear]) {
-    const { from, to } = getFiscalYearRange(year, fiscalYearStart);
-    const yearBalances = readHledgerBalances(journal, [
-      'type:RX',
-      `--begin=${from}`,
-      `--end=${addDays(to, 1)}`,
-    ]);
-    const { result } = await owner.call('getIncomeStatement', { from, to });
-    assert.equal(negateMoney(sumMoney(Object.values(yearBalances))), result);
+    await compareStatements(owner, journal, getFiscalYearRange(year, fiscalYearStart));
   }
 
   const { difference, rowCount } = await owner.call('verifyBooks');
   assert.equal(difference, null);
-  console.log(`hledger agrees on ${balances.length} balances and 3 results from ${rowCount} rows.`);
+  console.log(`hledger agrees on ${balances.length} balances and 3 years from ${rowCount} rows.`);
 }
 
 const databaseName = generateDatabaseName('treuva_hledger');

@@ -1,5 +1,6 @@
 import { addMember, createOwner } from '../dev/accounts';
 import { createSentInvoice } from '../dev/sampleRecords';
+import { postManualEntry, readBalances, uploadReceipt } from '../server/test/books';
 import {
   expectText,
   expectToast,
@@ -41,4 +42,30 @@ test('an Operator corrects a posting and a Member sees both entries', async ({
   await tapButton(page, /Correction.*Credit 3400/);
   await expectText(page, 'Original entry');
   await expect(getButton(page, 'Correct entry')).toHaveCount(0);
+});
+
+test('a manual entry gets a voucher and is replaced without its first row', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const owner = await createOwner(server);
+  await uploadReceipt(owner);
+  await postManualEntry(owner, '2026-03-02', '6000/1020 1800', '6500/1000 108.10 8.1');
+
+  await openApp(owner);
+  await openJournal(page);
+  await tapButton(page, /Manual entry/);
+  await tapButton(page, 'Attach voucher');
+  await tapButton(page, /^receipt\.png/);
+  await expect(getButton(page, 'receipt.png')).toBeVisible();
+
+  await tapButton(page, 'Correct entry');
+  await tapButton(page, 'Remove row 1');
+  await fillFields(page, { Reason: 'Rent was posted twice', Amount: '216.20' });
+  await expectText(page, 'CHF 200.00 net');
+  await tapButton(page, 'Post');
+
+  await expectText(page, 'Corrections');
+  expect(await readBalances(owner)).toEqual({ 1000: '-216.20', 1171: '16.20', 6500: '200.00' });
 });

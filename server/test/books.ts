@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import type { ApiClient } from '../../dev/apiClient';
 
 /** Parses `1020/3200 108.10 8.1` into a manual row. Without a rate, the row has no VAT. */
@@ -20,4 +21,11 @@ export async function readBalances(client: ApiClient, range = {}) {
   return Object.fromEntries(
     items.filter(row => row.balance !== '0.00').map(row => [row.account, row.balance]),
   );
+}
+
+export async function uploadReceipt(client: ApiClient) {
+  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } });
+  const file = { fileName: 'receipt.png', bytes: await image.png().toBuffer() };
+  const { fileId } = await client.upload('uploadFile', file);
+  return client.call('createDocument', { fileId });
 }

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates';
-import { ApiError, createValidationError } from '../errors/apiError';
+import { createValidationError } from '../errors/apiError';
 import type { FieldErrorCode, FieldErrors } from '../errors/fieldErrors';
 import { negateMoney, sumMoney, type Money } from '../money';
 import { isVatRateValidOn, isVatRegisteredOn, splitGrossAmount, type VatRate } from '../vatRates';

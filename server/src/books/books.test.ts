@@ -1,9 +1,14 @@
 import { sql } from 'kysely';
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { addMember, createOwner } from '../../../dev/accounts';
 import { createDraft, createSentInvoice } from '../../../dev/sampleRecords';
-import { formatRows, parseRow, postManualEntry, readBalances } from '../../test/books';
+import {
+  formatRows,
+  parseRow,
+  postManualEntry,
+  readBalances,
+  uploadReceipt,
+} from '../../test/books';
 import { startTestServer, TEST_DATE } from '../../test/testServer';
 import { lockLedger, postEntry } from './ledger';
 
@@ -202,11 +207,7 @@ describe('corrections', () => {
 
   it('gives the replacement the voucher of the original', async () => {
     const owner = await createOwner(server);
-    const bytes = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
-      .png()
-      .toBuffer();
-    const { fileId } = await owner.upload('uploadFile', { fileName: 'receipt.png', bytes });
-    const document = await owner.call('createDocument', { fileId });
+    const document = await uploadReceipt(owner);
     const { id } = await postManualEntry(owner, TEST_DATE, '6500/1020 80');
     await owner.call('attachVoucher', { id: document.id, entryId: id });
 

@@ -59,7 +59,7 @@ async function postCorrection(
   await recordActivity(ledger, {
     type: 'posting_corrected',
     invoiceId: invoiceId ?? undefined,
-    subject: String(entryNo),
+    subject: `#${entryNo}`,
     reason,
   });
   return entry;

@@ -40,7 +40,7 @@ export async function createManualEntry(
   ]);
   await recordActivity(ledger, {
     type: 'entry_posted',
-    subject: String(entry.rows[0].entryNo),
+    subject: `#${entry.rows[0].entryNo}`,
     date: content.date,
     amount: sumMoney(entry.rows.map(row => row.amount)),
   });

@@ -41,7 +41,7 @@ export async function setOpeningBalances(
   ]);
   const lastRow = rows.at(-1);
   if (lastRow) {
-    await recordActivity(ledger, { type: 'entry_posted', subject: String(lastRow.entryNo), date });
+    await recordActivity(ledger, { type: 'entry_posted', subject: `#${lastRow.entryNo}`, date });
   }
   return getOpeningBalances(ledger);
 }

@@ -6,7 +6,7 @@ import { getChart } from '../books/chart';
 import type { CompanyContext } from '../context';
 import type { TableColumn } from './table';
 
-const AMOUNT_COLUMN_WIDTH = 16;
+const AMOUNT_COLUMN_WIDTH = 20;
 
 /** Returns the labels and account names of one export in `language`. */
 export async function loadTableTexts(context: CompanyContext, language: Language) {

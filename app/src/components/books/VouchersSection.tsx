@@ -6,7 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAttachVoucherMutation } from '../../services/documents';
-import { Button, ListRow, RowGroup, Section, Text } from '../common';
+import { Button, Card, ListRow, RowGroup, Section, Text } from '../common';
 import { DocumentPickerSheet } from '../documents/DocumentPickerSheet';
 import { FileThumbnail } from '../files/FileThumbnail';
 
@@ -36,7 +36,9 @@ export function VouchersSection({ entry }: { entry: JournalEntry }) {
   return (
     <Section title={t('books.vouchers.title')} action={canAttach && attachButton}>
       {vouchers.length === 0 ? (
-        <Text color="secondary">{t('books.vouchers.none')}</Text>
+        <Card>
+          <Text color="secondary">{t('books.vouchers.none')}</Text>
+        </Card>
       ) : (
         <RowGroup>
           {vouchers.map(({ documentId, fileId, fileName }) => (
