@@ -104,6 +104,24 @@ test('a document linked to its recognised supplier is listed by the contact filt
   await expect(getButton(page, /\.pdf/)).toHaveText([/Quittung/]);
 });
 
+test('a document linked to an invoice is listed on that invoice', async ({ page, openApp }) => {
+  const { number } = await createSentInvoice(owner);
+  await openApp(owner);
+  await openReceipt(page);
+  await tapButton(page, 'Link to an invoice');
+  await tapButton(page, /^Keller Bau GmbH/);
+
+  await tapButton(page, `${number} Invoice`);
+  await expect(getButton(page, /^Quittung\.pdf/)).toBeVisible();
+});
+
+test('the preview opens the pages', async ({ page, openApp }) => {
+  await openApp(owner);
+  await openReceipt(page);
+  await tapButton(page, 'Open preview');
+  await expect(page.frameLocator('iframe').locator('img')).toBeVisible(JOB_TIMEOUT);
+});
+
 test('"Not a receipt" takes a document off the receipts to book', async ({ page, openApp }) => {
   await openApp(owner);
   await openTab(page, 'DocuBox');

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { listMisspellings, matchesPattern, parseQuery } from './query';
+import { listIndexWords } from './searchableText';
 import { createSnippet } from './snippet';
 import { splitWords, tokenizeText } from './tokenize';
 
@@ -44,6 +45,16 @@ describe('tokenizer', () => {
 
   test('a date and a UID keep their dots', () => {
     expect(splitWords('07.01.2027 CHE-123.456.788')).toEqual(['07.01.2027', 'che', '123.456.788']);
+  });
+
+  test('the name, the tags and both readings are indexed', () => {
+    const document = {
+      fileName: 'Scan',
+      tags: ['Spesen'],
+      ocrText: 'Tonor',
+      alternativeText: 'Toner',
+    };
+    expect(listIndexWords(document)).toEqual(['tonor', 'scan', 'spesen', 'toner']);
   });
 
   test('a word holds only letters, digits and dots', () => {
