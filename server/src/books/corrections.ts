@@ -7,6 +7,7 @@ import { ApiError } from '@treuva/domain/errors/apiError';
 import { recordActivity } from '../activity/recordActivity';
 import type { WriteContext } from '../context';
 import { attachVoucher } from '../documents/vouchers';
+import { updateExpenseRow } from '../expenses/expenseRows';
 import { assertAccountsExist } from './chart';
 import { getJournalEntry } from './journalQueries';
 import { lockLedger, type LedgerContext } from './ledger';
@@ -100,8 +101,16 @@ export async function moveEntryAccount(
 ): Promise<JournalEntry> {
   const correction = await prepareCorrection(context, input);
   const { ledger, original, date, reason } = correction;
-  const sourceRows = await findEffectiveRows(ledger, { sourceId: original.rows[0].sourceId });
+  const { sourceType, sourceId } = original.rows[0];
+  const sourceRows = await findEffectiveRows(ledger, { sourceId });
   const { reversedRows, postings } = planAccountMove(correction.reversedRows, sourceRows, input);
   await assertAccountsExist(ledger, [input.toAccount]);
-  return replaceEntry({ ...correction, reversedRows }, { date, note: reason, postings });
+  const entry = await replaceEntry(
+    { ...correction, reversedRows },
+    { date, note: reason, postings },
+  );
+  if (sourceType === 'expense') {
+    await updateExpenseRow(ledger, sourceId, { account: input.toAccount, entryId: entry.id });
+  }
+  return entry;
 }

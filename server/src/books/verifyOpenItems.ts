@@ -4,6 +4,7 @@ import { ZERO, type Money } from '@treuva/domain/money';
 import { toBalanceMap } from '@treuva/domain/reports/balances';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
+import { getExpenseSummary } from '../expenses/summary';
 import { sumCustomerCredit } from '../payments/queries';
 import { getAccountBalances } from './balances';
 
@@ -44,8 +45,7 @@ async function sumOpenInvoices({ db, companyId }: CompanyContext): Promise<Money
 async function sumOpenItems(context: CompanyContext): Promise<Record<string, Money>> {
   return {
     [ACCOUNTS.receivables]: await sumOpenInvoices(context),
-    // The sum of unpaid expenses. No record posts to this account yet.
-    [ACCOUNTS.payables]: ZERO,
+    [ACCOUNTS.payables]: (await getExpenseSummary(context)).unpaidTotal,
     [ACCOUNTS.customerCredit]: await sumCustomerCredit(context),
   };
 }
