@@ -12,7 +12,6 @@ import { positiveMoneySchema, vatRateSchema } from '../schemas/decimals';
 import {
   accountNumberSchema,
   createChoiceSchema,
-  createEndDateSchema,
   dateRangeFields,
   dateSchema,
   emptyInputSchema,
@@ -70,7 +69,7 @@ export const expenseSchema = object({
   /** By default `unpaid` if there is a `dueDate`, otherwise `bank`. */
   paymentMethod: createChoiceSchema(PAYMENT_CHOICES),
   /** By default 30 days after `date`. Ignored unless the expense is unpaid. */
-  dueDate: createEndDateSchema('date').nullable(),
+  dueDate: dateSchema.nullable(),
   reference: createNullableTextSchema(40).transform(transformString(normalizeReference)),
   documentId: uuidSchema.nullable(),
 });

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useAppNavigation } from '../../../navigation/routes';
+import { EditorScreen, Notice, showSuccessToast } from '../../common';
+import { createSubmitAction } from '../../form';
+import { AmountsCard } from './AmountsCard';
+import { AttachReceipt } from './AttachReceipt';
+import { DetailsCard } from './DetailsCard';
+import type { ExpenseFormOutput } from './expenseForm';
+import { PaymentCard } from './PaymentCard';
+import { ReceiptCard } from './ReceiptCard';
+import { SupplierCard } from './SupplierCard';
+import { useExpenseForm, type ExpenseSource } from './useExpenseForm';
+import { useSaveExpense } from './useSaveExpense';
+
+export function ExpenseEditor(source: ExpenseSource) {
+  const { company, expense } = source;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { form, warnings, document, isReadingApplied, isDirty, applyReading, setDocumentId } =
+    useExpenseForm(source);
+  const { action, saveExpense } = useSaveExpense(
+    expense?.status === 'proposed' ? expense.id : undefined,
+  );
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  async function saveAndLeave(values: ExpenseFormOutput) {
+    const savedExpense = await saveExpense(values);
+    if (!savedExpense) return;
+    showSuccessToast(t(`expenses.${action}.done`, { total: savedExpense.total }));
+    allowLeaving();
+    if (expense) navigation.popTo('ExpenseDetail', { expenseId: savedExpense.id });
+    else navigation.goBack();
+  }
+
+  return (
+    <EditorScreen
+      title={t('expenses.expense')}
+      saveLabel={t(`expenses.${action}.action`)}
+      onSave={isOnline ? createSubmitAction(form, saveAndLeave) : undefined}
+    >
+      {!isOnline && <Notice tone="attention" message={t('common.offline.action')} />}
+      {document ? (
+        <ReceiptCard
+          document={document}
+          isApplied={isReadingApplied}
+          onApply={applyReading}
+          onRemove={() => setDocumentId(null)}
+        />
+      ) : (
+        <AttachReceipt onAttach={setDocumentId} />
+      )}
+      <AmountsCard form={form} warnings={warnings} company={company} />
+      <SupplierCard form={form} warnings={warnings} proposesCategory={!expense} />
+      <PaymentCard form={form} warnings={warnings} />
+      <DetailsCard form={form} warnings={warnings} />
+    </EditorScreen>
+  );
+}
