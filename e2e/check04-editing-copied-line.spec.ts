@@ -1,4 +1,4 @@
-import { expectText, expectToast, fillFields, tapButton } from './support/actions';
+import { expectToast, fillFields, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createInvoicingCompany, listInvoices, startInvoice } from './support/invoiceEditor';
 

@@ -98,6 +98,17 @@ describe('syncing', () => {
     expect(getQueue()).toMatchObject([{ failure: { code: 'invalid_input' } }]);
   });
 
+  test('changes typed during a slow save are saved too', async () => {
+    api.injectFault('createInvoice', { type: 'slow', delayMs: 5000 });
+    const localId = await typeDraft({ message: 'first' });
+    void store.dispatch(saveDraft(localId));
+    await advanceTime();
+    store.dispatch(draftActions.editDraft({ localId, changes: { message: 'second' } }));
+    await advanceTime(5000);
+
+    expect(listMessages()).toEqual(['second']);
+  });
+
   test('a rejected draft syncs once it is corrected', async () => {
     const invoiceId = await writeDraft({ message: 'x'.repeat(2001) });
     await writeDraft({ message: 'corrected' }, invoiceId);

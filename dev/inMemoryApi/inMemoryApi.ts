@@ -53,7 +53,7 @@ export function createInMemoryApi(user: User): InMemoryApi {
     faults.delete(request.name);
     try {
       const respond = () => processRequest(request);
-      return (await (fault ? applyFault(fault, respond) : respond())) as Result;
+      return (fault ? await applyFault(fault, respond) : respond()) as Result;
     } catch (error) {
       throw error instanceof ApiError ? new RequestError(error.toBody()) : error;
     }

@@ -27,9 +27,9 @@ function DraftTotal({ company, values }: { company: Company; values: DraftValues
   return <Amount value={useDraftTotals(company, values).totals.total} />;
 }
 
-function SyncChip({ draft }: { draft: LocalDraft }) {
+function SyncChip({ isBlocked }: { isBlocked: boolean }) {
   const { t } = useTranslation();
-  return draft.failure || !draft.values.contact ? (
+  return isBlocked ? (
     <Chip label={t('invoiceEditor.queue.blocked')} tone="danger" icon={CircleAlert} />
   ) : (
     <Chip label={t('invoiceEditor.queue.waiting')} tone="attention" icon={CloudUpload} />
@@ -43,6 +43,7 @@ export function QueuedDraftCard({ draft }: { draft: LocalDraft }) {
   const confirm = useConfirm();
   const { data: company } = useGetCompanyQuery();
   const { localId, invoiceId, values, failure } = draft;
+  const isBlocked = failure !== null || values.contact === null;
 
   async function discardDraft() {
     const isConfirmed = await confirm({
@@ -55,7 +56,7 @@ export function QueuedDraftCard({ draft }: { draft: LocalDraft }) {
   }
 
   return (
-    <Card>
+    <Card $tone={isBlocked ? 'danger' : 'attention'}>
       <Row>
         <Fill>
           <Touchable onPress={() => navigation.navigate('InvoiceEditor', { invoiceId })}>
@@ -65,7 +66,7 @@ export function QueuedDraftCard({ draft }: { draft: LocalDraft }) {
               </Text>
               <Row $wrap>
                 {company && <DraftTotal company={company} values={values} />}
-                <SyncChip draft={draft} />
+                <SyncChip isBlocked={isBlocked} />
               </Row>
               {failure && (
                 <Text variant="caption" color="danger">

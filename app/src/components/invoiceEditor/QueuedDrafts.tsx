@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../store/hooks';
 import { selectQueuedDrafts } from '../../store/slices/drafts';
-import { Section } from '../common';
+import { Divider, Section } from '../common';
 import { QueuedDraftCard } from './QueuedDraftCard';
 
 /** The current company's drafts that exist only on this phone. Renders nothing if there are none. */
@@ -19,6 +19,7 @@ export function QueuedDrafts() {
       {drafts.map(draft => (
         <QueuedDraftCard key={draft.localId} draft={draft} />
       ))}
+      <Divider />
     </Section>
   );
 }

@@ -64,6 +64,8 @@ export function saveDraft(localId: string): AppThunk<LocalDraft | undefined> {
     }
     dispatch(draftActions.commitEdits({ localId }));
     await dispatch(syncDrafts());
-    return selectDraft(getState(), localId);
+    const draft = selectDraft(getState(), localId);
+    // The user may have kept typing while a slow request was in flight.
+    return draft?.editedValues ? dispatch(saveDraft(localId)) : draft;
   };
 }

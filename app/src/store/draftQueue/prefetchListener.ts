@@ -2,8 +2,10 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { MAX_PAGE_SIZE } from '@treuva/domain/contract/pagination';
 import { hasPermission } from '@treuva/domain/roles';
 import { companyService } from '../../services/company';
+import { contactImportService } from '../../services/contactImport';
 import { contactService } from '../../services/contacts';
 import { FRESH_READ } from '../../services/invoiceEditor';
+import { invoiceService } from '../../services/invoices';
 import { itemService } from '../../services/items';
 import { selectIsOnline } from '../slices/connectivity';
 import { selectMembership, updateSession } from '../slices/session';
@@ -25,6 +27,7 @@ const triggersPrefetch = isAnyOf(
   createContact.matchFulfilled,
   updateContact.matchFulfilled,
   deleteContact.matchFulfilled,
+  contactImportService.endpoints.importContacts.matchFulfilled,
   createItem.matchFulfilled,
   updateItem.matchFulfilled,
   deleteItem.matchFulfilled,
@@ -58,6 +61,8 @@ export function addPrefetchListener(startListening: StartListening): void {
         dispatch(companyService.endpoints.getCompany.initiate(undefined, FRESH_READ)),
         fetchPages(options => dispatch(listContacts.initiate(CUSTOMERS_INPUT, options))),
         fetchPages(options => dispatch(listItems.initiate(ITEMS_INPUT, options))),
+        // An offline Save opens the invoice list.
+        dispatch(invoiceService.endpoints.listInvoices.initiate({}, { subscribe: false })),
       ]);
     },
   });
