@@ -15,7 +15,7 @@ export type JournalFilter = Omit<Input<'listJournal'>, keyof PageInput>;
 /** Small enough that processing one batch does not hold up other requests. */
 export const JOURNAL_BATCH_SIZE = 500;
 
-const SORT_KEYS = [
+export const JOURNAL_SORT_KEYS = [
   { column: 'date', property: 'date', schema: dateSchema },
   { column: 'sequence', property: 'sequence', schema: sequenceSchema },
 ] as const;
@@ -34,12 +34,15 @@ const DETAIL_COLUMNS = [
   ) is not null`.as('isReversed'),
 ] as const;
 
+/** The columns of a JournalListRow. The table's alias must be `journal`. */
+export const JOURNAL_LIST_COLUMNS = [...HASHED_FIELDS, 'hash', ...DETAIL_COLUMNS] as const;
+
 function selectJournalRows({ db, companyId }: CompanyContext, filter: JournalFilter) {
   const { from, to, ...columnValues } = filter;
   const table = db.dynamic.table(filter.account ? 'accountRows' : 'journalRows').as('journal');
   let query = db
     .selectFrom(table)
-    .select([...HASHED_FIELDS, 'hash', ...DETAIL_COLUMNS])
+    .select(JOURNAL_LIST_COLUMNS)
     .where(eb => eb.and({ ...columnValues, companyId }));
   if (from) query = query.where('date', '>=', from);
   if (to) query = query.where('date', '<=', to);
@@ -60,7 +63,7 @@ export async function listJournal(
 ): Promise<Page<JournalListRow>> {
   if (filter.invoiceId) await assertInvoiceExists(context, filter.invoiceId);
   const query = selectJournalRows(context, filter);
-  return fetchPage(query, { direction: 'desc', keys: SORT_KEYS }, { limit, cursor });
+  return fetchPage(query, { direction: 'desc', keys: JOURNAL_SORT_KEYS }, { limit, cursor });
 }
 
 /**
@@ -73,7 +76,7 @@ export async function* readJournalBatches(
 ): AsyncGenerator<JournalListRow[]> {
   const head = await getJournalHead(context);
   const query = selectJournalRows(context, filter);
-  const order = { direction: 'asc', keys: SORT_KEYS } as const;
+  const order = { direction: 'asc', keys: JOURNAL_SORT_KEYS } as const;
   let cursor: string | undefined;
   do {
     const page = await fetchPage(query, order, { limit: JOURNAL_BATCH_SIZE, cursor });
