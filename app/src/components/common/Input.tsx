@@ -46,6 +46,8 @@ export function Input(props: TextInputProps & { ref?: Ref<TextInput> }) {
       placeholderTextColor={colors.secondaryText}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       textAlignVertical={props.multiline ? 'top' : 'center'}
+      // A multiline field then grows, and iOS scrolls the form to keep the cursor in view.
+      scrollEnabled={!props.multiline}
       {...props}
     />
   );

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Fill } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -66,13 +67,9 @@ export function ScreenFrame({
         {layout === 'list' ? (
           <Fill>{children}</Fill>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={pullsToRefresh ? refreshControl : undefined}
-            contentContainerStyle={{ flexGrow: 1 }}
-          >
+          <KeyboardAwareScrollView refreshControl={pullsToRefresh ? refreshControl : undefined}>
             <Content>{children}</Content>
-          </ScrollView>
+          </KeyboardAwareScrollView>
         )}
         {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>

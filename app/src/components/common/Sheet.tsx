@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Fill } from './Layout';
 import { Text } from './Text';
 
@@ -66,9 +66,9 @@ export function Sheet({
         {layout === 'list' ? (
           <Fill>{children}</Fill>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <KeyboardAwareScrollView alwaysBounceVertical={false}>
             <Block>{children}</Block>
-          </ScrollView>
+          </KeyboardAwareScrollView>
         )}
         {footer ? <Block>{footer}</Block> : null}
       </Panel>
