@@ -1,0 +1,4 @@
+import { writeFileSync } from 'node:fs';
+import { buildOpenApiJson, OPENAPI_PATH } from './openApiDocument';
+
+writeFileSync(OPENAPI_PATH, buildOpenApiJson());
