@@ -8,7 +8,7 @@ import { usePendingAction } from './usePendingAction';
 /** Returns a RefreshControl that reloads the user's role and every mounted query. */
 export function usePullToRefresh() {
   const dispatch = useAppDispatch();
-  const color = useTheme().tones.brand.icon;
+  const { colors, tones } = useTheme();
   const { runAction, isPending } = usePendingAction(async () => {
     await dispatch(refreshProfile());
     dispatch(invalidateRecords());
@@ -18,8 +18,9 @@ export function usePullToRefresh() {
     <RefreshControl
       refreshing={isPending}
       onRefresh={runAction}
-      tintColor={color}
-      colors={[color]}
+      tintColor={tones.brand.icon}
+      colors={[tones.brand.icon]}
+      progressBackgroundColor={colors.card}
     />
   );
 }

@@ -14,7 +14,8 @@ const DigitBox = styled(InputFrame)`
   flex: 1;
   justify-content: center;
   min-height: 56px;
-  padding: 0px;
+  padding-left: 0px;
+  padding-right: 0px;
 `;
 
 /** One invisible input lies over the boxes, so paste and code autofill work as in any field. */

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { usePendingAction, type Action } from '../../hooks/usePendingAction';
 import type { Theme } from '../../theme/themes';
-import { getTextColor, Text, type TextColor } from './Text';
+import { getTextColor, MAX_FONT_SCALE, Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link' | 'destructiveLink';
@@ -19,6 +19,7 @@ export interface ButtonProps {
   /** Shows progress for work that `onPress` did not start. */
   isBusy?: boolean;
   disabled?: boolean;
+  maxFontScale?: number;
 }
 
 const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
@@ -56,6 +57,7 @@ export function Button({
   isCompact = false,
   isBusy = false,
   disabled,
+  maxFontScale = MAX_FONT_SCALE,
 }: ButtonProps) {
   const { runAction, isPending } = usePendingAction(onPress);
   const showsProgress = isPending || isBusy;
@@ -69,6 +71,7 @@ export function Button({
           variant={isCompact ? 'strong' : 'button'}
           color={LABEL_COLORS[variant]}
           align="center"
+          maxFontSizeMultiplier={maxFontScale}
         >
           {label}
         </Text>

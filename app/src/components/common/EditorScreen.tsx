@@ -15,6 +15,9 @@ interface EditorScreenProps extends Omit<ScreenFrameProps, 'header'> {
   saveLabel?: string;
 }
 
+/** Beyond this, the two buttons leave the title no room on a 360-point screen. */
+const MAX_BAR_FONT_SCALE = 1.15;
+
 const Bar = styled.View`
   flex-direction: row;
   align-items: center;
@@ -32,16 +35,24 @@ export function EditorScreen({ title, onSave, saveLabel, ...frameProps }: Editor
         label={t('common.cancel')}
         variant="link"
         isCompact
+        maxFontScale={MAX_BAR_FONT_SCALE}
         onPress={() => navigation.goBack()}
       />
       <Fill>
-        <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </Text>
       </Fill>
       <Button
         label={saveLabel ?? t('common.save')}
         isCompact
+        maxFontScale={MAX_BAR_FONT_SCALE}
         disabled={!onSave}
         onPress={() => onSave?.()}
       />

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
+import { useImmediateText } from '../../hooks/useImmediateText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { IconButton } from './IconButton';
 import { Input, InputFrame } from './Input';
@@ -26,6 +27,7 @@ export function SearchBar({ label, value, onChange, worksOffline = false }: Sear
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isEnabled = useIsOnline() || worksOffline;
+  const [text, changeText] = useImmediateText(value, onChange);
   return (
     <Frame>
       <Search size={18} color={colors.secondaryText} />
@@ -33,20 +35,20 @@ export function SearchBar({ label, value, onChange, worksOffline = false }: Sear
         role="searchbox"
         aria-label={label}
         placeholder={isEnabled ? label : t('common.offline.search')}
-        value={isEnabled ? value : ''}
-        onChangeText={onChange}
+        value={isEnabled ? text : ''}
+        onChangeText={changeText}
         readOnly={!isEnabled}
         maxLength={MAX_SEARCH_LENGTH}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {isEnabled && value !== '' && (
+      {isEnabled && text !== '' && (
         <IconButton
           icon={X}
           label={t('common.clearSearch')}
           color="secondary"
-          onPress={() => onChange('')}
+          onPress={() => changeText('')}
         />
       )}
     </Frame>
