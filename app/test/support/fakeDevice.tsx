@@ -28,6 +28,7 @@ export function createFakeDevice() {
     },
     fileTransfer: { upload: rejectTransfer, download: rejectTransfer },
     shareFile: async () => undefined,
+    deleteTemporaryFiles: async () => undefined,
     subscribeToNetwork(listener) {
       networkListeners.add(listener);
       listener(isConnected);
