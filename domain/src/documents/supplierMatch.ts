@@ -5,7 +5,15 @@ import { splitWords } from '../search/tokenize';
 type Candidate = Pick<Contact, 'id' | 'name' | 'uid' | 'iban'>;
 type Supplier = Pick<ReceiptValues, 'supplier' | 'supplierUid' | 'iban'>;
 
-const LEGAL_FORM_WORDS = new Set(['ag', 'gmbh', 'sa', 'sarl', 'sagl', 'ltd', 'genossenschaft']);
+export const LEGAL_FORM_WORDS = new Set([
+  'ag',
+  'gmbh',
+  'sa',
+  'sarl',
+  'sagl',
+  'ltd',
+  'genossenschaft',
+]);
 
 /** Joined without spaces, because OCR drops them. */
 function normalizeName(name: string): string {

@@ -1,1 +1,3 @@
-export const bankTasks = {};
+import { readCamtFile } from './camt/readCamtFile';
+
+export const bankTasks = { readCamtFile };

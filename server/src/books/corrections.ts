@@ -5,6 +5,7 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import type { CalendarDate } from '@treuva/domain/dates';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { recordActivity } from '../activity/recordActivity';
+import { releaseBankLines } from '../bank/releaseLines';
 import type { WriteContext } from '../context';
 import { attachVoucher } from '../documents/vouchers';
 import { updateExpenseRow } from '../expenses/expenseRows';
@@ -57,6 +58,7 @@ async function postCorrection(
     ledger,
     contents.map(content => ({ ...source, ...content })),
   );
+  await releaseBankLines(ledger, sourceId);
   await recordActivity(ledger, {
     type: 'posting_corrected',
     invoiceId: invoiceId ?? undefined,

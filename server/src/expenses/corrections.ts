@@ -6,6 +6,7 @@ import { isBooked, type Expense } from '@treuva/domain/expenses/expense';
 import { planPaymentUndo } from '@treuva/domain/expenses/postings';
 import { getDefaultDueDate } from '@treuva/domain/expenses/values';
 import { recordActivity } from '../activity/recordActivity';
+import { releaseBankLines } from '../bank/releaseLines';
 import { lockLedger, postEntries, postEntry } from '../books/ledger';
 import { findEffectiveRows } from '../books/reversals';
 import type { WriteContext } from '../context';
@@ -31,6 +32,7 @@ export async function undoExpensePayment(
     amount: total,
     reason,
   });
+  await releaseBankLines(ledger, id);
   return updateExpenseRow(ledger, id, {
     status: 'unpaid',
     paymentMethod: 'unpaid',
@@ -62,5 +64,6 @@ export async function reverseExpense(
     amount: total,
     reason,
   });
+  await releaseBankLines(ledger, id);
   return updateExpenseRow(ledger, id, { status: 'reversed', reversalReason: reason });
 }

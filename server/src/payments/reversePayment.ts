@@ -2,6 +2,7 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import type { Invoice } from '@treuva/domain/contract/invoices';
 import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import { planPaymentReversal } from '@treuva/domain/payments/payments';
+import { releaseBankLines } from '../bank/releaseLines';
 import { lockLedger } from '../books/ledger';
 import { findEffectiveRows } from '../books/reversals';
 import type { WriteContext } from '../context';
@@ -30,5 +31,6 @@ export async function reversePayment(
     .set({ reversedAt: now, reversalReason: reason })
     .where(eb => eb.and({ companyId, id: paymentId }))
     .execute();
+  await releaseBankLines(ledger, paymentId);
   return getInvoice(ledger, { id });
 }
