@@ -33,8 +33,10 @@ export class ConfigError extends Error {}
 
 /** Throws a ConfigError that lists every invalid variable. */
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  // An empty variable counts as unset. An empty HOST would otherwise listen on every interface.
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   try {
-    return configSchema.validateSync({ ...environment }, { abortEarly: false, stripUnknown: true });
+    return configSchema.validateSync(variables, { abortEarly: false, stripUnknown: true });
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
     throw new ConfigError(`Invalid settings: ${error.errors.join('; ')}.`);

@@ -13,6 +13,7 @@ import { expenseFeature } from './expenses/feature';
 import { fileFeature } from './files/feature';
 import { invoiceFeature } from './invoices/feature';
 import { itemFeature } from './items/feature';
+import { maintenanceFeature } from './maintenance/feature';
 import { noteFeature } from './notes/feature';
 import { paymentFeature } from './payments/feature';
 import { registerFeature } from './register/feature';
@@ -44,6 +45,7 @@ export const features: Feature[] = [
   fileFeature,
   invoiceFeature,
   itemFeature,
+  maintenanceFeature,
   noteFeature,
   paymentFeature,
   registerFeature,

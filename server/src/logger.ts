@@ -1,8 +1,9 @@
 import { pino, type Logger } from 'pino';
 
 /** Leaves out other properties: PostgreSQL errors carry row values in `detail` and `where`. */
-function serializeError(error: Error & { code?: string }) {
-  return { type: error.name, code: error.code, message: error.message, stack: error.stack };
+function serializeError({ name, code, message, stack, cause }: NodeJS.ErrnoException): object {
+  const serializedCause = cause instanceof Error ? serializeError(cause) : undefined;
+  return { type: name, code, message, stack, cause: serializedCause };
 }
 
 export function createLogger(level: string, destination?: pino.DestinationStream): Logger {

@@ -1,62 +1,72 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
+import type { Logger } from 'pino';
+import { warmUpComputePool } from './compute/computePool';
 import { ConfigError, readConfig, type Config } from './config';
 import { migrateDatabase } from './db/migrate';
 import { createDiskFileStore } from './files/fileStore';
 import { startApi } from './http/api';
 import { startWorker } from './jobs/worker';
+import { exitOnUncaughtException, waitForStopRequest } from './lifecycle/shutdown';
+import { runStartupChecks } from './lifecycle/startupChecks';
+import { lowerProcessPriority, superviseWorkerProcess } from './lifecycle/workerProcess';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import { createUidRegister } from './register/uidRegister';
-import { closeServices, createServices } from './services';
+import { closeServices, createServices, type Services } from './services';
 
-interface Stoppable {
-  stop(): Promise<void>;
+type Stop = () => Promise<unknown>;
+
+async function startApiRole(config: Config, services: Services): Promise<Stop> {
+  const workerProcess =
+    config.PROCESS_ROLE === 'all'
+      ? superviseWorkerProcess(import.meta.filename, services.logger)
+      : undefined;
+  await warmUpComputePool(services.compute);
+  const { HOST: host, PORT: port, TRUSTED_PROXY_COUNT: trustedProxyCount } = config;
+  const api = await startApi(services, { host, port, trustedProxyCount });
+  return () => Promise.all([api.stop(), workerProcess?.stop()]);
 }
 
-/** Jobs run in their own process so that they never delay a request. */
-function forkWorker(): Stoppable {
-  const child = fork(fileURLToPath(import.meta.url), {
-    env: { ...process.env, PROCESS_ROLE: 'worker' },
-  });
-  const exited = once(child, 'exit');
-  return {
-    async stop() {
-      child.kill();
-      await exited;
-    },
-  };
+async function startWorkerRole(config: Config, services: Services): Promise<Stop> {
+  lowerProcessPriority();
+  await warmUpComputePool(services.compute);
+  const worker = await startWorker(services, config.DATABASE_URL);
+  return () => worker.stop();
 }
 
-async function startServer(config: Config): Promise<void> {
+async function startServer(config: Config, logger: Logger): Promise<Stop> {
+  await runStartupChecks(config);
+  await migrateDatabase(config.DATABASE_URL, logger);
   const services = createServices(config.DATABASE_URL, {
     clock: { now: () => new Date() },
-    logger: createLogger(config.LOG_LEVEL),
+    logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     register: createUidRegister(config.REGISTER_URL),
     fileStore: createDiskFileStore(config.FILES_DIR),
   });
-  await migrateDatabase(config.DATABASE_URL, services.logger);
+  const startRole = config.PROCESS_ROLE === 'worker' ? startWorkerRole : startApiRole;
+  const stopRole = await startRole(config, services);
+  return async () => {
+    await stopRole();
+    await closeServices(services);
+  };
+}
 
-  const components: Stoppable[] = [];
-  if (config.PROCESS_ROLE === 'worker') {
-    components.push(await startWorker(services, config.DATABASE_URL));
-  } else {
-    const { HOST: host, PORT: port, TRUSTED_PROXY_COUNT: trustedProxyCount } = config;
-    components.push(await startApi(services, { host, port, trustedProxyCount }));
-  }
-  if (config.PROCESS_ROLE === 'all') components.push(forkWorker());
+async function runServer(config: Config): Promise<void> {
+  const logger = createLogger(config.LOG_LEVEL);
+  exitOnUncaughtException(logger);
+  const stopRequested = waitForStopRequest(logger);
 
-  await Promise.race(['SIGTERM', 'SIGINT', 'disconnect'].map(event => once(process, event)));
-  await Promise.all(components.map(component => component.stop()));
-  await closeServices(services);
+  // Start-up can be abandoned: nothing is served yet, and a migration in progress rolls back.
+  const stopServer = await Promise.race([startServer(config, logger), stopRequested]);
+  await stopRequested;
+  await stopServer?.();
 }
 
 try {
-  await startServer(readConfig(process.env));
+  await runServer(readConfig(process.env));
   process.exit(0);
 } catch (error) {
-  console.error(error instanceof ConfigError ? error.message : error);
+  if (!(error instanceof ConfigError)) throw error;
+  console.error(error.message);
   process.exit(1);
 }

@@ -1,15 +1,23 @@
 import { availableParallelism } from 'node:os';
 import type { computeTasks } from './computeProcess';
 import { createProcessPool, resolveSiblingModule, type ProcessPool } from './processPool';
+import { WARM_UP_LETTER } from './warmUpLetter';
 
 export type ComputePool = ProcessPool<typeof computeTasks>;
 
 const TASK_TIMEOUT_MS = 60_000;
+const PROCESS_COUNT = Math.min(4, Math.max(2, Math.floor(availableParallelism() / 2)));
 
 export function createComputePool(): ComputePool {
   return createProcessPool({
     scriptPath: resolveSiblingModule(import.meta.url, 'computeProcess'),
-    maxProcesses: Math.min(4, Math.max(2, Math.floor(availableParallelism() / 2))),
+    maxProcesses: PROCESS_COUNT,
     timeoutMs: TASK_TIMEOUT_MS,
   });
+}
+
+/** Starts every process and renders one PDF in each, so that no request or mail waits for that. */
+export async function warmUpComputePool(pool: ComputePool): Promise<void> {
+  const renderLetter = () => pool.run('renderLetter', { letter: WARM_UP_LETTER, logo: null });
+  await Promise.all(Array.from({ length: PROCESS_COUNT }, renderLetter));
 }

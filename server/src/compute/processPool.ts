@@ -36,6 +36,14 @@ function restoreError(error: unknown): unknown {
   return new ApiError(code, params, fields);
 }
 
+/** Matches a process that died while idle, or of a signal sent to the whole process group. */
+function wasInterrupted(error: unknown): boolean {
+  return (
+    error instanceof workerpool.TerminateError &&
+    /^Worker is terminated|signalCode: `SIG(TERM|INT)`/.test(error.message)
+  );
+}
+
 /** Processes start on first use and are replaced after a crash. */
 export function createProcessPool<Tasks extends TaskMap>(
   options: ProcessPoolOptions,
@@ -51,10 +59,14 @@ export function createProcessPool<Tasks extends TaskMap>(
   });
   return {
     async run(name, input) {
-      try {
-        return (await pool.exec(name, [input]).timeout(options.timeoutMs)) as never;
-      } catch (error) {
-        throw restoreError(error);
+      // workerpool discards one dead process per failed call, and all of them can be dead.
+      for (let retryCount = 0; ; retryCount++) {
+        try {
+          return (await pool.exec(name, [input]).timeout(options.timeoutMs)) as never;
+        } catch (error) {
+          const isRetried = wasInterrupted(error) && retryCount < options.maxProcesses;
+          if (!isRetried) throw restoreError(error);
+        }
       }
     },
     async close() {

@@ -36,7 +36,7 @@ async function recordOutcome(
     .execute();
 }
 
-function recordFailure(context: AttemptContext, failure: DeliveryFailure): Promise<void> {
+function recordFailedAttempt(context: AttemptContext, failure: DeliveryFailure): Promise<void> {
   const isFinal = failure.isPermanent || context.isLastAttempt;
   return recordOutcome(context, isFinal ? 'failed' : 'queued', failure);
 }
@@ -56,7 +56,7 @@ async function sendMail(context: AttemptContext, document: DeliveryDocument, pdf
     await mailer.send({ ...composeMail(document, pdf), to: delivery.recipient, replyTo });
   } catch (error) {
     const failure = classifySmtpError(error);
-    await recordFailure(context, failure);
+    await recordFailedAttempt(context, failure);
     if (!failure.isPermanent) throw error;
     return logger.warn({ error, deliveryId: delivery.id }, 'mail permanently rejected');
   }
@@ -73,9 +73,19 @@ export const deliverDocumentJob: Job<DeliveryPayload> = {
     const context = { ...jobContext, ...payload };
     const document = await loadDeliveryDocument(context, payload.deliveryId);
     const pdf = await getOrCreatePdf(context, document).catch(async (error: unknown) => {
-      await recordFailure(context, PDF_FAILURE);
+      await recordFailedAttempt(context, PDF_FAILURE);
       throw error;
     });
     await sendMail(context, document, pdf);
+  },
+  async recordFailure(context, { companyId, deliveryId, resendCount }) {
+    await buildDeliveryUpdate({ ...context, companyId }, deliveryId)
+      .set(eb => ({
+        status: 'failed',
+        failureReason: eb.fn.coalesce('failureReason', eb.val('server_unreachable' as const)),
+        statusChangedAt: context.now,
+      }))
+      .where(eb => eb.and({ status: 'queued', resendCount }))
+      .execute();
   },
 };

@@ -1,19 +1,13 @@
 import type { CompanyContext } from '../context';
-import { readFileBytes } from '../files/storedFiles';
+import { getStoredFile, readFileBytes } from '../files/storedFiles';
 
 const MAX_CACHED_LOGOS = 200;
 
 /** Oldest first. A stored file never changes, so an entry cannot become stale. */
 const scaledLogos = new Map<string, Promise<Buffer | null>>();
 
-/** Returns null if the file was deleted after a snapshot recorded its id. */
 async function scaleStoredLogo(context: CompanyContext, fileId: string): Promise<Buffer | null> {
-  const file = await context.db
-    .selectFrom('files')
-    .select('mimeType')
-    .where(eb => eb.and({ companyId: context.companyId, id: fileId }))
-    .executeTakeFirst();
-  if (!file) return null;
+  const file = await getStoredFile(context, fileId);
   const bytes = await readFileBytes(context, fileId);
   return context.services.compute.run('scaleLogo', { bytes, mimeType: file.mimeType });
 }

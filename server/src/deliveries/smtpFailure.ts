@@ -20,16 +20,25 @@ const REASONS_BY_COMMAND: Record<string, DeliveryFailureReason> = {
   DATA: 'message_rejected',
 };
 
+/** Postfix and Exim reject a sender, or a missing login, only in their response to RCPT TO. */
+const DELAYED_SENDER_REJECTION =
+  /^530|sender (address rejected|verify failed)|relay(ing| access)? (denied|not permitted)/i;
+
 export function classifySmtpError(error: unknown): DeliveryFailure {
   const { command = '', response = '', responseCode } = error as SmtpError;
   if (!responseCode) return { reason: 'server_unreachable', detail: null, isPermanent: false };
 
-  const reason = REASONS_BY_COMMAND[command] ?? 'sender_rejected';
-  // A response to any other command concerns the server's own SMTP account, not the company.
-  const detail =
-    reason === 'sender_rejected'
-      ? null
-      : response.replace(/\p{Cc}+/gu, ' ').slice(0, MAX_DETAIL_LENGTH);
-  const isPermanent = responseCode >= 500;
-  return { reason: isPermanent ? reason : 'temporarily_rejected', detail, isPermanent };
+  const isRejection = responseCode >= 500;
+  const reason = REASONS_BY_COMMAND[command];
+  // This concerns the server's own SMTP account: the mail can leave once the operator repairs it.
+  if (!reason || DELAYED_SENDER_REJECTION.test(response)) {
+    const senderReason = isRejection ? 'sender_rejected' : 'temporarily_rejected';
+    return { reason: senderReason, detail: null, isPermanent: false };
+  }
+  const detail = response.replace(/\p{Cc}+/gu, ' ').slice(0, MAX_DETAIL_LENGTH);
+  return {
+    reason: isRejection ? reason : 'temporarily_rejected',
+    detail,
+    isPermanent: isRejection,
+  };
 }

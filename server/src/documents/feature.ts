@@ -9,7 +9,7 @@ import { downloadDocument } from './downloadDocument';
 import { createDocument, retryDocumentReading, updateDocument } from './editDocuments';
 import { listDocuments } from './listDocuments';
 import { getDocument } from './queries';
-import { failAbandonedReadingsJob, readDocumentJob } from './readingJob';
+import { readDocumentJob } from './readingJob';
 import { getDocumentSummary } from './summary';
 import { attachVoucherToEntry, detachVoucher, dismissDocumentBooking } from './vouchers';
 
@@ -36,5 +36,5 @@ export const documentFeature: Feature = {
       deleteFolder,
     }),
   ],
-  jobs: [readDocumentJob, failAbandonedReadingsJob],
+  jobs: [readDocumentJob],
 };

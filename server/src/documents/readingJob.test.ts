@@ -5,7 +5,8 @@ import { renderReceiptImage, renderReceiptPdf, renderScannedPdf } from '../../..
 import { STATIONERY_RECEIPT, uploadDocument } from '../../../dev/sampleDocuments';
 import { startTestServer } from '../../test/testServer';
 import { createBaseContext } from '../context';
-import { failAbandonedReadingsJob, readDocumentJob } from './readingJob';
+import { discardExhaustedJobs } from '../jobs/exhaustedJobs';
+import { readDocumentJob } from './readingJob';
 
 const OCR_TIMEOUT_MS = 120_000;
 
@@ -195,7 +196,7 @@ test('each company has a queue of its own', async () => {
 
 test('a queued reading does not count as abandoned', async () => {
   const document = await createPendingDocument();
-  await failAbandonedReadingsJob.run(createBaseContext(server.services));
+  await discardExhaustedJobs(createBaseContext(server.services), [readDocumentJob]);
   expect(await getDocument(document)).toMatchObject({ ocrStatus: 'pending' });
 });
 
@@ -204,7 +205,7 @@ test('a reading whose job has no attempts left is marked as failed', async () =>
   await sql`
     select graphile_worker.permanently_fail_jobs(array(select id from graphile_worker.jobs))
   `.execute(server.db);
-  await failAbandonedReadingsJob.run(createBaseContext(server.services));
+  await discardExhaustedJobs(createBaseContext(server.services), [readDocumentJob]);
   expect(await getDocument(document)).toMatchObject({
     ocrStatus: 'failed',
     ocrError: { code: 'reading_failed' },

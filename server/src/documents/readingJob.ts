@@ -1,7 +1,6 @@
 import { matchSupplier } from '@treuva/domain/documents/supplierMatch';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { suggestReceipt } from '@treuva/domain/receipts/suggestReceipt';
-import { sql } from 'kysely';
 import { getCompany } from '../company/queries';
 import { runInTransaction, type CompanyContext } from '../context';
 import { readFileBytes } from '../files/storedFiles';
@@ -83,27 +82,8 @@ export const readDocumentJob: Job<{ companyId: string; documentId: string }> = {
       if (!isCausedByFile) throw failure.cause ?? error;
     }
   },
-};
-
-/** Covers a worker killed during the last attempt, which cannot store the failure itself. */
-export const failAbandonedReadingsJob: Job = {
-  name: 'fail_abandoned_readings',
-  lane: 'default',
-  maxAttempts: 1,
-  schedule: '* * * * *',
-  async run({ db }) {
-    const hasNoLiveJob = sql<boolean>`not exists (
-      select from graphile_worker.jobs
-      where queue_name = ${QUEUE_NAME_PREFIX} || documents.company_id
-        and (attempts < max_attempts or locked_at is not null)
-    )`;
-    await db
-      .updateTable('documents')
-      .set({ ocrStatus: 'failed', ocrError: new ApiError('reading_failed').toBody() })
-      .where('ocrStatus', '=', 'pending')
-      .where(hasNoLiveJob)
-      .execute();
-  },
+  recordFailure: (context, { companyId, documentId }) =>
+    storeFailure({ ...context, companyId }, documentId, new ApiError('reading_failed')),
 };
 
 export function enqueueReading({ db, companyId }: CompanyContext, documentId: string) {

@@ -11,8 +11,13 @@ export interface NewFile {
 
 export type FileReference = Pick<StoredFile, 'companyId' | 'id'>;
 
+/** The common prefix of the company's files. */
+export function getOriginalsKey(companyId: string): string {
+  return `${companyId}/originals`;
+}
+
 export function getFileKey(file: FileReference): string {
-  return `${file.companyId}/originals/${file.id}`;
+  return `${getOriginalsKey(file.companyId)}/${file.id}`;
 }
 
 /** The common prefix of the file's cached previews. */

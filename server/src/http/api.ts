@@ -26,6 +26,9 @@ export interface RunningApi {
   stop(): Promise<void>;
 }
 
+/** Longer than a reverse proxy's idle timeout, so that it never reuses a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+
 /** Logs no headers, query or body, since they hold tokens, search terms and business data. */
 function createRequestLogger(logger: Logger) {
   return pinoHttp({
@@ -70,6 +73,13 @@ function createApp(services: Services, trustedProxyCount: number): Express {
 
 export async function startApi(services: Services, options: ApiOptions): Promise<RunningApi> {
   const server = createServer(createApp(services, options.trustedProxyCount ?? 0));
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  // close() ends only the connections that are idle at that moment.
+  server.on('request', (_request, response) => {
+    response.once('close', () => {
+      if (!server.listening) server.closeIdleConnections();
+    });
+  });
   await once(server.listen(options.port, options.host), 'listening');
   const url = `http://${options.host}:${(server.address() as AddressInfo).port}`;
   services.logger.info({ url }, 'listening');

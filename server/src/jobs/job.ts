@@ -20,6 +20,8 @@ export interface Job<Payload = unknown> {
   /** A cron expression in UTC. */
   schedule?: string;
   run(context: JobContext, payload: Payload): Promise<void>;
+  /** Called once no attempt is left, also if the worker was killed during the last one. */
+  recordFailure?(context: BaseContext, payload: Payload): Promise<void>;
 }
 
 export interface EnqueueOptions {

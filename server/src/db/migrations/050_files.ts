@@ -12,7 +12,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null,
       primary key (id, company_id)
     );
-    create index on files (sha256, company_id);
+    create index on files (company_id, sha256);
 
     alter table companies add foreign key (logo_file_id, id) references files;
   `.execute(db);

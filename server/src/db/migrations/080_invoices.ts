@@ -29,6 +29,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       reference text,
       snapshot jsonb,
       customer_name text generated always as (snapshot -> 'customer' ->> 'name') stored,
+      logo_file_id uuid generated always as ((snapshot -> 'supplier' ->> 'logoFileId')::uuid) stored,
       search_text text,
       pdf_file_id uuid,
       ready_to_send boolean not null default false,
@@ -51,6 +52,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         else total + fee_total - paid_amount - written_off_amount
       end),
       foreign key (contact_id, company_id) references contacts,
+      foreign key (logo_file_id, company_id) references files,
       foreign key (pdf_file_id, company_id) references files
     );
     create index on invoices (company_id, sort_date, sort_sequence);
@@ -65,6 +67,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       where open_amount > 0;
     create index on invoices (company_id, sort_date, sort_sequence)
       where open_amount > 0 and paid_amount > 0;
+    create index on invoices (logo_file_id) where logo_file_id is not null;
     create index on invoices (pdf_file_id) where pdf_file_id is not null;
     -- Every search scans the pending list, so it is kept short.
     create index on invoices using gin (company_id, search_text gin_trgm_ops)
