@@ -43,6 +43,7 @@ export async function listRecentSuppliers(
   context: CompanyContext,
   { q = '', contactId }: Input<'listRecentSuppliers'>,
 ): Promise<Page<RecentSupplier>> {
+  if (contactId) await getContact(context, { id: contactId });
   const key = normalizeSearchText(q);
   const expenses = await selectExpenseRows(context)
     .select(['supplierKey', 'supplier', 'contactId', 'account'])
