@@ -19,10 +19,14 @@ const OCR_TIMEOUT_MS = 90_000;
 
 test.slow();
 
-async function scanFile(page, source, file) {
+async function startScan(page, source, file) {
   await tapButton(page, 'Create');
   await tapButton(page, 'Scan a receipt');
   await chooseFiles(page, source, file);
+}
+
+async function scanFile(page, source, file) {
+  await startScan(page, source, file);
   await expect(getField(page, 'Amount')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
 }
 
@@ -94,4 +98,26 @@ test('an unreadable receipt is entered by hand and stays the voucher', async ({
   await expectToast(page, 'booked');
   const { items } = await owner.call('listExpenses');
   expect(items).toMatchObject([{ total: '12.50', documentId: expect.any(String) }]);
+});
+
+test('a slow reading does not overwrite what was typed meanwhile', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { promise: readingReleased, resolve: releaseReading } = Promise.withResolvers();
+  await page.route(/\/documents\/[\da-f-]{36}$/, async route => {
+    await readingReleased;
+    await route.continue();
+  });
+  const buffer = await renderReceiptPdf(STATIONERY_RECEIPT);
+  await openApp(await createOwner(server));
+  await startScan(page, /file/i, { name: 'receipt.pdf', mimeType: 'application/pdf', buffer });
+  await expectText(page, 'Reading the receipt');
+  await tapButton(page, 'Enter by hand');
+  await fillFields(page, { Amount: '12.50' });
+
+  releaseReading();
+  await expect(getButton(page, 'Use the values read')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
+  await expect(getField(page, 'Amount')).toHaveValue('12.50');
 });

@@ -3,7 +3,7 @@ import type { ErrorDefinitions } from './definitions';
 export const expenseErrors = {
   duplicate_expense: [
     409,
-    'Expense {{expenseId}} of {{date}} has the same supplier and total. Set acceptDuplicate to save anyway.',
+    'Expense {{expenseId}} from {{supplier}} on {{date}} has the same total. Set acceptDuplicate to save anyway.',
   ],
   document_already_booked: [
     409,

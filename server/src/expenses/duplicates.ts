@@ -40,7 +40,7 @@ async function findDocumentUseDate(
 async function findSimilarExpense(context: CompanyContext, expense: Expense) {
   const { from, to } = getDuplicateWindow(expense.date);
   const candidates = await selectExpenseRows(context)
-    .select(['id', 'date', 'supplier', 'contactId', 'total'])
+    .select(['id', 'date', 'supplier', 'contactId'])
     .where(eb => eb.between('date', from, to))
     .where('total', '=', expense.total)
     .where('status', '!=', 'reversed')
@@ -56,7 +56,7 @@ export async function assertNoDuplicate(context: CompanyContext, expense: Expens
 
   const similarExpense = await findSimilarExpense(context, expense);
   if (similarExpense) {
-    const { id: expenseId, date, supplier, total } = similarExpense;
-    throw new ApiError('duplicate_expense', { expenseId, date, supplier, total });
+    const { id: expenseId, date, supplier } = similarExpense;
+    throw new ApiError('duplicate_expense', { expenseId, date, supplier });
   }
 }

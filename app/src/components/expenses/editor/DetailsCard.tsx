@@ -19,6 +19,7 @@ export function DetailsCard({ form: { control }, warnings }: FieldGroupProps) {
         name="currency"
         label={t('expenses.editor.currency')}
         options={[...currencies].map(value => ({ value, label: value }))}
+        hint={currency === HOME_CURRENCY ? undefined : t('expenses.editor.currencyHint')}
         warning={warnings.currency}
       />
     </Card>

@@ -16,7 +16,7 @@ interface SupplierCardProps extends FieldGroupProps {
 }
 
 export function SupplierCard({ form, warnings, proposesCategory }: SupplierCardProps) {
-  const { control } = form;
+  const { control, getValues } = form;
   const { t } = useTranslation();
   const today = useToday();
   const account = useWatch({ control, name: 'account' });
@@ -27,8 +27,12 @@ export function SupplierCard({ form, warnings, proposesCategory }: SupplierCardP
     if (proposesCategory && !dirtyFields.account) form.resetField('account', { defaultValue });
   });
   useEffect(() => {
-    if (lastAccount) proposeAccount(lastAccount);
-  }, [lastAccount]);
+    if (!lastAccount) return;
+    const previousAccount = getValues('account');
+    proposeAccount(lastAccount);
+    // A half-typed name can match another supplier, whose category must not stay.
+    return () => proposeAccount(previousAccount);
+  }, [lastAccount, getValues]);
 
   function getCategoryHint() {
     if (isFixedAssetAccount(account)) return t('expenses.editor.assetHint');
