@@ -2,14 +2,14 @@ import type { User } from '@treuva/domain/contract/auth';
 import { toZurichDate, type CalendarDate, type Timestamp } from '@treuva/domain/dates';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { hasPermission, type Permission, type Role } from '@treuva/domain/roles';
-import type { Db, DbTransaction } from './db/database';
+import type { DatabaseHandles, Db, DbTransaction } from './db/database';
 import type { Services } from './services';
 
 /** What every request handler and job receives. */
 export interface BaseContext {
   db: Db;
   /** Excludes the connection pool, so code inside a transaction cannot query outside it. */
-  services: Omit<Services, 'db'>;
+  services: Omit<Services, keyof DatabaseHandles>;
   now: Timestamp;
   /** The date of `now` in Europe/Zurich. */
   today: CalendarDate;
@@ -39,7 +39,7 @@ export type Transactional<Context> = Context & { db: DbTransaction };
 /** A member's write. The router commits it on return and rolls it back on an exception. */
 export type WriteContext = Transactional<MemberContext>;
 
-export function createBaseContext({ db, ...services }: Services): BaseContext {
+export function createBaseContext({ db, preparedDb, ...services }: Services): BaseContext {
   const now = services.clock.now();
   return { db, services, now: now.toISOString(), today: toZurichDate(now) };
 }

@@ -1,7 +1,7 @@
 import type { Clock } from '@treuva/domain/dates';
 import type { Logger } from 'pino';
 import { createComputePool, type ComputePool } from './compute/computePool';
-import { connectDatabase, type Db } from './db/database';
+import { createDatabaseHandles, type DatabaseHandles } from './db/database';
 import type { FileStore } from './files/fileStore';
 import { createRateLimiter, type RateLimiter, type RateLimits } from './http/rateLimiter';
 import type { Mailer } from './mail/mailer';
@@ -17,8 +17,7 @@ export interface Adapters {
   fileStore: FileStore;
 }
 
-export interface Services extends Adapters {
-  db: Db;
+export interface Services extends Adapters, DatabaseHandles {
   rateLimiter: RateLimiter;
   /** Child processes for CPU-heavy work that a request or a mail waits for. */
   compute: ComputePool;
@@ -32,7 +31,7 @@ export function createServices(
 ): Services {
   return {
     ...adapters,
-    db: connectDatabase(databaseUrl, adapters.logger),
+    ...createDatabaseHandles(databaseUrl, adapters.logger),
     rateLimiter: createRateLimiter(databaseUrl, adapters.logger, rateLimits),
     compute: createComputePool(),
     ocr: createOcrPool(),

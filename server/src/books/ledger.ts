@@ -5,7 +5,7 @@ import type { CalendarDate } from '@treuva/domain/dates';
 import { sql } from 'kysely';
 import { lockCompany } from '../company/queries';
 import type { CompanyContext, WriteContext } from '../context';
-import { insertRows } from '../db/insertRows';
+import { buildBulkInsert } from '../db/insertRows';
 import { EMPTY_JOURNAL_HEAD, hashJournalRow } from './hashChain';
 import type { JournalHead } from './tables';
 
@@ -67,10 +67,14 @@ function buildChainedRows(ledger: LedgerContext, head: JournalHead, entries: New
   return rows;
 }
 
-/** Moves the head to `last` and adds the rows after `previous` to the monthly balances. */
-async function advanceJournalHead(ledger: LedgerContext, previous: JournalHead, last: JournalHead) {
+/** Inserts `rows`, moves the head to the last of them and adds them to the monthly balances. */
+async function appendRows(ledger: LedgerContext, rows: JournalRow[]): Promise<void> {
+  const last = rows.at(-1);
+  if (!last) return;
   await sql`
-    with new_head as (
+    with new_rows as (
+      ${buildBulkInsert('journalRows', rows)} returning *
+    ), new_head as (
       insert into journal_heads (company_id, sequence, entry_no, hash)
       values (${ledger.companyId}, ${last.sequence}, ${last.entryNo}, ${last.hash})
       on conflict (company_id) do update
@@ -79,11 +83,9 @@ async function advanceJournalHead(ledger: LedgerContext, previous: JournalHead, 
     insert into account_months (company_id, account, month, is_opening, debit, credit)
     select company_id, side.account, to_char(date, 'YYYY-MM'), source_type = 'opening',
       sum(side.debit), sum(side.credit)
-    from journal_rows,
+    from new_rows,
       lateral (values (debit_account, amount, 0), (credit_account, 0, amount))
         as side (account, debit, credit)
-    where company_id = ${ledger.companyId}
-      and sequence > ${previous.sequence} and sequence <= ${last.sequence}
     group by 1, 2, 3, 4
     on conflict (company_id, month, account, is_opening) do update
     set debit = account_months.debit + excluded.debit,
@@ -101,11 +103,7 @@ export async function postEntries(
   const head = await getJournalHead(ledger);
   const nonEmptyEntries = entries.filter(entry => entry.postings.length > 0);
   const rows = buildChainedRows(ledger, head, nonEmptyEntries);
-  const lastRow = rows.at(-1);
-  if (!lastRow) return [];
-
-  await insertRows(ledger.db, 'journalRows', rows);
-  await advanceJournalHead(ledger, head, lastRow);
+  await appendRows(ledger, rows);
   return rows;
 }
 

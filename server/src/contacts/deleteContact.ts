@@ -1,10 +1,8 @@
 import type { Input } from '@treuva/domain/contract/endpoints';
 import { ApiError } from '@treuva/domain/errors/apiError';
-import pg from 'pg';
+import { isDatabaseError } from '../db/errors';
 import type { WriteContext } from '../context';
 import { lockContact } from './queries';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 async function assertNoInvoices({ db, companyId }: WriteContext, contactId: string): Promise<void> {
   const invoices = db
@@ -33,7 +31,7 @@ export async function deleteContact(
       .where('id', '=', id)
       .execute();
   } catch (error) {
-    if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {
+    if (isDatabaseError(error, 'foreignKeyViolation')) {
       throw new ApiError('contact_in_use', { recordType: String(error.table) });
     }
     throw error;

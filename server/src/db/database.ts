@@ -1,12 +1,21 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type Transaction,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createPreparingPool } from './preparedStatements';
 import type { Database } from './schema';
 
 export type Db = Kysely<Database>;
 export type DbTransaction = Transaction<Database>;
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+/** Kept open while idle, because a new connection starts without cached plans. */
+const MIN_CONNECTIONS = 2;
 const MAX_CONNECTIONS = 10;
 
 /** Makes rows match the wire format. By default pg reads a `date` as local midnight. */
@@ -34,13 +43,30 @@ export function createPool(databaseUrl: string, logger: Logger, options: pg.Pool
   return pool;
 }
 
-export function connectDatabase(databaseUrl: string, logger: Logger): Db {
-  const pool = createPool(databaseUrl, logger, {
-    max: MAX_CONNECTIONS,
-    types: createTypeParsers(),
-  });
+function createKysely(pool: PostgresPool): Db {
   return new Kysely<Database>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+/** Two handles on one connection pool, which `db.destroy()` ends. */
+export interface DatabaseHandles {
+  /** Plans each statement anew, which lists and reports need: their best plan depends on the company. */
+  db: Db;
+  /** Reuses plans. It suits writes and the session lookup, which address rows by key. */
+  preparedDb: Db;
+}
+
+export function createDatabaseHandles(databaseUrl: string, logger: Logger): DatabaseHandles {
+  const pool = createPool(databaseUrl, logger, {
+    min: MIN_CONNECTIONS,
+    max: MAX_CONNECTIONS,
+    types: createTypeParsers(),
+  });
+  return { db: createKysely(pool), preparedDb: createKysely(createPreparingPool(pool)) };
+}
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Db {
+  return createDatabaseHandles(databaseUrl, logger).db;
 }

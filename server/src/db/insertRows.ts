@@ -7,25 +7,31 @@ function toColumnName(property: string): string {
 }
 
 /**
- * Inserts any number of rows with one JSON parameter, which avoids PostgreSQL's limit of 65,535
- * parameters. Every row must have the properties of the first.
+ * Builds an INSERT with one JSON parameter, which avoids PostgreSQL's limit of 65,535 parameters.
+ * `rows` must not be empty, and every row must have the properties of the first.
  */
-export async function insertRows<Table extends keyof Database>(
-  db: Db,
+export function buildBulkInsert<Table extends keyof Database>(
   table: Table,
   rows: readonly Insertable<Database[Table]>[],
-): Promise<void> {
-  const [firstRow] = rows;
-  if (!firstRow) return;
-  const properties = Object.keys(firstRow) as (keyof typeof firstRow & string)[];
+) {
+  const properties = Object.keys(rows[0] ?? {}) as (keyof (typeof rows)[number] & string)[];
   const columns = properties.map(property => ({ property, name: toColumnName(property) }));
   const records = rows.map(row =>
     Object.fromEntries(columns.map(({ property, name }) => [name, row[property]])),
   );
   const columnList = sql.join(columns.map(({ name }) => sql.id(name)));
-  await sql`
+  return sql`
     insert into ${sql.table(table)} (${columnList})
     select ${columnList}
     from jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
-  `.execute(db);
+  `;
+}
+
+/** Inserts any number of rows in one statement. */
+export async function insertRows<Table extends keyof Database>(
+  db: Db,
+  table: Table,
+  rows: readonly Insertable<Database[Table]>[],
+): Promise<void> {
+  if (rows.length > 0) await buildBulkInsert(table, rows).execute(db);
 }

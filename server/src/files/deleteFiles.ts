@@ -1,10 +1,8 @@
 import { sql } from 'kysely';
-import pg from 'pg';
+import { isDatabaseError } from '../db/errors';
 import type { CompanyContext, Transactional } from '../context';
 import { enqueueJob, type Job } from '../jobs/job';
 import { getFileKey, getPreviewsKey, type FileReference } from './storedFiles';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 export const removeFileBytesJob: Job<FileReference> = {
   name: 'remove_file_bytes',
@@ -28,7 +26,7 @@ export async function deleteFileIfUnused(
   try {
     await db.deleteFrom('files').where('companyId', '=', companyId).where('id', '=', id).execute();
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError) || error.code !== FOREIGN_KEY_VIOLATION) throw error;
+    if (!isDatabaseError(error, 'foreignKeyViolation')) throw error;
     await sql`rollback to savepoint delete_file`.execute(db);
     return;
   }

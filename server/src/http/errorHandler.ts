@@ -1,20 +1,17 @@
 import { ApiError } from '@treuva/domain/errors/apiError';
 import type { ErrorRequestHandler, Request } from 'express';
-import pg from 'pg';
-
-const FOREIGN_KEY_VIOLATION = '23503';
-const DEADLOCK_DETECTED = '40P01';
+import { isDatabaseError } from '../db/errors';
 
 function toApiError(error: unknown, request: Request): ApiError {
   if (error instanceof ApiError) return error;
   // Express throws this for a malformed percent-escape in the path.
   if (error instanceof URIError) return new ApiError('malformed_request');
   // Foreign keys include the company, so another company's id in a body fails like an unknown one.
-  if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {
+  if (isDatabaseError(error, 'foreignKeyViolation')) {
     return new ApiError(request.method === 'DELETE' ? 'concurrent_change' : 'not_found');
   }
   // Possible when a record is deleted while another request starts to reference it.
-  if (error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED) {
+  if (isDatabaseError(error, 'deadlock')) {
     request.log.warn({ error }, 'transaction rolled back');
     return new ApiError('concurrent_change');
   }

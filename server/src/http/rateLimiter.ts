@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import { ApiError } from '@treuva/domain/errors/apiError';
+import type pg from 'pg';
 import type { Logger } from 'pino';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { createPool } from '../db/database';
 
 export const DEFAULT_RATE_LIMITS = {
@@ -23,6 +24,19 @@ export interface RateLimiter {
   close(): Promise<void>;
 }
 
+function createLimiter(pool: pg.Pool, name: string, limit: RateLimits[keyof RateLimits]) {
+  const options = { keyPrefix: name, points: limit.count, duration: limit.windowSeconds };
+  // This limit shields one process from a flood. Sharing it would add a write to every request.
+  if (name === 'requestsPerUser') return new RateLimiterMemory(options);
+  return new RateLimiterPostgres({
+    ...options,
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+  });
+}
+
 export function createRateLimiter(
   databaseUrl: string,
   logger: Logger,
@@ -33,15 +47,7 @@ export function createRateLimiter(
   const limiters = new Map(
     Object.entries({ ...DEFAULT_RATE_LIMITS, ...overrides }).map(([name, limit]) => [
       name,
-      new RateLimiterPostgres({
-        storeClient: pool,
-        storeType: 'pool',
-        tableName: 'rate_limits',
-        tableCreated: true,
-        keyPrefix: name,
-        points: limit.count,
-        duration: limit.windowSeconds,
-      }),
+      createLimiter(pool, name, limit),
     ]),
   );
   return {

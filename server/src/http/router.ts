@@ -14,7 +14,7 @@ import type { FileResponse, Route, UploadedFile } from './route';
 /** Authorizes first, so the body of a forbidden request is never parsed. */
 async function runRoute(services: Services, route: Route, request: Request, response: Response) {
   const { endpoint, handle } = route;
-  const baseContext = createBaseContext(services);
+  const baseContext = { ...createBaseContext(services), db: services.preparedDb };
 
   if (endpoint.access === 'public') {
     const ip = request.ip ?? 'unknown';
@@ -32,7 +32,7 @@ async function runRoute(services: Services, route: Route, request: Request, resp
     await readJsonBody(request, response);
   }
   const input = parseRequestInput(request, endpoint);
-  if (endpoint.method === 'GET') return handle(context, input);
+  if (endpoint.method === 'GET') return handle({ ...context, db: services.db }, input);
 
   return runInTransaction(context, writeContext => {
     const runHandler = () => handle(writeContext, input, file);

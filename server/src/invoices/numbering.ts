@@ -2,7 +2,7 @@ import type { Company } from '@treuva/domain/contract/company';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { createQrReference } from '@treuva/domain/swiss/reference';
 import { sql } from 'kysely';
-import pg from 'pg';
+import { isDatabaseError } from '../db/errors';
 import type { LedgerContext } from '../books/ledger';
 import type { CompanyContext } from '../context';
 
@@ -11,7 +11,7 @@ export function rethrowAsNumberConflict(
   error: unknown,
   { number, reference }: { number: string; reference?: string | null },
 ): never {
-  const constraint = error instanceof pg.DatabaseError ? error.constraint : undefined;
+  const constraint = isDatabaseError(error, 'uniqueViolation') ? error.constraint : undefined;
   if (constraint === 'invoices_number_key') {
     throw new ApiError('invoice_number_taken', { number }, { number: 'already_used' });
   }

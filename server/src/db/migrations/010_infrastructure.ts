@@ -12,7 +12,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       raise exception '% is append-only', tg_table_name;
     end $$;
 
-    -- Unlogged: written on every request, and losing the counters in a crash is harmless.
+    -- Unlogged, because losing the counters in a crash is harmless.
     create unlogged table rate_limits (
       key varchar(255) primary key,
       points integer not null default 0,
