@@ -4,7 +4,7 @@ import type { CompanyRegister } from '../server/src/register/companyRegister';
 /** Searching for this name simulates an outage. */
 export const OUTAGE_QUERY = 'outage';
 
-const RECORDS: RegisterRecord[] = [
+export const REGISTER_RECORDS: RegisterRecord[] = [
   {
     uid: 'CHE-123.456.789',
     legalName: 'Muster AG',
@@ -50,12 +50,12 @@ const RECORDS: RegisterRecord[] = [
 ];
 
 export const fakeRegister: CompanyRegister = {
-  findByUid: uid => Promise.resolve(RECORDS.filter(record => record.uid === uid)),
+  findByUid: uid => Promise.resolve(REGISTER_RECORDS.filter(record => record.uid === uid)),
   searchByName(name) {
     const query = name.toLowerCase();
     if (query === OUTAGE_QUERY) return Promise.reject(new Error('Simulated register outage'));
     return Promise.resolve(
-      RECORDS.filter(record => record.legalName.toLowerCase().includes(query)),
+      REGISTER_RECORDS.filter(record => record.legalName.toLowerCase().includes(query)),
     );
   },
 };
