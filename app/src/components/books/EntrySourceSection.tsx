@@ -37,7 +37,7 @@ export function EntrySourceSection({ row }: { row: JournalListRow }) {
     sourceType === 'bank' && {
       label: getEntryLabel(sourceType, language),
       icon: Landmark,
-      onPress: () => navigation.push('Bank'),
+      onPress: () => navigation.push('BankLine', { lineId: sourceId }),
     },
     sourceType === 'vat' && {
       label: getEntryLabel(sourceType, language),

@@ -5,21 +5,24 @@ import { useListInvoicesInfiniteQuery } from '../../../services/invoices';
 import { Amount, ListRow, NoResults, PagedList, SearchBar, Sheet } from '../../common';
 
 interface InvoicePickerSheetProps {
+  title?: string;
+  /** Lists only open invoices, with their open amounts. */
+  status?: 'open';
   /** Called after `onClose`. */
   onSelect: (invoice: InvoiceHeader) => void;
   onClose: () => void;
 }
 
-export function InvoicePickerSheet({ onSelect, onClose }: InvoicePickerSheetProps) {
+export function InvoicePickerSheet({ title, status, onSelect, onClose }: InvoicePickerSheetProps) {
   const { t } = useTranslation();
   const { text, setText, q } = useSearchText();
-  const query = useListInvoicesInfiniteQuery({ q });
+  const query = useListInvoicesInfiniteQuery({ q, status });
 
   const renderInvoice = (invoice: InvoiceHeader) => (
     <ListRow
       title={invoice.contactName}
       subtitle={invoice.number ?? t('documents.links.draft')}
-      trailing={<Amount value={invoice.total} />}
+      trailing={<Amount value={status === 'open' ? invoice.openAmount : invoice.total} />}
       onPress={() => {
         onClose();
         onSelect(invoice);
@@ -28,7 +31,7 @@ export function InvoicePickerSheet({ onSelect, onClose }: InvoicePickerSheetProp
   );
   return (
     <Sheet
-      title={t('documents.links.invoice.add')}
+      title={title ?? t('documents.links.invoice.add')}
       layout="list"
       toolbar={<SearchBar label={t('common.search')} value={text} onChange={setText} />}
       onClose={onClose}

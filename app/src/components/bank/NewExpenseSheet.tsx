@@ -1,0 +1,52 @@
+import { bankExpenseSchema } from '@treuva/domain/contract/bank';
+import { DEFAULT_EXPENSE_ACCOUNT } from '@treuva/domain/expenses/categories';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { InferType } from 'yup';
+import { useBookBankLineAsExpenseMutation } from '../../services/bank';
+import { CategoryField } from '../expenses/CategoryField';
+import { useConfirmedSave } from '../expenses/useConfirmedSave';
+import { FormSheet, TextField, useSchemaForm } from '../form';
+import { useCanCarryVat } from './useCanCarryVat';
+import type { ResolutionSheetProps } from './useLineResolution';
+import { VatRateField } from './VatRateField';
+
+export function NewExpenseSheet({ line, onResolve, onClose }: ResolutionSheetProps) {
+  const { t } = useTranslation();
+  const [bookLine] = useBookBankLineAsExpenseMutation();
+  const saveWithConfirmation = useConfirmedSave();
+  const form = useSchemaForm(bankExpenseSchema, {
+    supplier: line.counterparty ?? '',
+    account: DEFAULT_EXPENSE_ACCOUNT,
+    // A statement does not show VAT, so none is claimed unless the user chooses a rate.
+    vatRate: null,
+    description: '',
+  });
+  const { control } = form;
+  const canCarryVat = useCanCarryVat(line, useWatch({ control, name: 'account' }));
+
+  async function submitExpense(values: InferType<typeof bankExpenseSchema>) {
+    const input = { ...values, id: line.id, vatRate: canCarryVat ? values.vatRate : null };
+    const bookedLine = await saveWithConfirmation(({ acceptDuplicate }) =>
+      bookLine({ ...input, acceptDuplicate }).unwrap(),
+    );
+    if (!bookedLine) return;
+    onClose();
+    onResolve(bookedLine);
+  }
+
+  return (
+    <FormSheet
+      title={t('bank.actions.expense')}
+      form={form}
+      submitLabel={t('bank.form.submit', { amount: line.amount })}
+      onSubmit={submitExpense}
+      onClose={onClose}
+    >
+      <TextField control={control} name="supplier" label={t('bank.form.supplier')} />
+      <CategoryField control={control} name="account" />
+      {canCarryVat && <VatRateField control={control} name="vatRate" />}
+      <TextField control={control} name="description" label={t('bank.form.text')} />
+    </FormSheet>
+  );
+}

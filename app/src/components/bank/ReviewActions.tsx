@@ -1,0 +1,71 @@
+import type { BankLine } from '@treuva/domain/bank/line';
+import { HOME_CURRENCY } from '@treuva/domain/receipts/currencies';
+import Archive from 'lucide-react-native/icons/archive';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import FileText from 'lucide-react-native/icons/file-text';
+import Receipt from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkRow } from '../books/LinkRow';
+import { RowGroup, Section } from '../common';
+import { InvoicePickerSheet } from '../documents/detail/InvoicePickerSheet';
+import { useOnlineActionProps } from '../documents/useOnlineActionProps';
+import { AccountPostingSheet } from './AccountPostingSheet';
+import { NewExpenseSheet } from './NewExpenseSheet';
+import { SuggestionsSection } from './SuggestionsSection';
+import { useLineResolution } from './useLineResolution';
+
+const SHEET_ICONS = { assign: FileText, expense: Receipt, account: BookOpen };
+type SheetName = keyof typeof SHEET_ICONS;
+
+const SHEETS_BY_DIRECTION = {
+  credit: ['assign', 'account'],
+  debit: ['expense', 'account'],
+} as const;
+
+export function ReviewActions({ line }: { line: BankLine }) {
+  const { t } = useTranslation();
+  const onlineProps = useOnlineActionProps();
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const { acceptSuggestion, assignToInvoice, setAside, finishReview } = useLineResolution(line);
+  const isBookable = line.currency === HOME_CURRENCY;
+  const sheetNames = isBookable ? SHEETS_BY_DIRECTION[line.direction] : [];
+  const closeSheet = () => setOpenSheet(null);
+  const sheetProps = { line, onResolve: finishReview, onClose: closeSheet };
+
+  return (
+    <>
+      {isBookable && <SuggestionsSection lineId={line.id} onAccept={acceptSuggestion} />}
+      <Section title={t('bank.actions.title')}>
+        <RowGroup>
+          {sheetNames.map(name => (
+            <LinkRow
+              key={name}
+              label={t(`bank.actions.${name}`)}
+              icon={SHEET_ICONS[name]}
+              onPress={() => setOpenSheet(name)}
+              {...onlineProps}
+            />
+          ))}
+          <LinkRow
+            label={t('bank.actions.setAside')}
+            description={t('bank.actions.setAsideHint')}
+            icon={Archive}
+            onPress={setAside}
+            {...onlineProps}
+          />
+        </RowGroup>
+      </Section>
+      {openSheet === 'assign' && (
+        <InvoicePickerSheet
+          title={t('bank.actions.assign')}
+          status="open"
+          onSelect={invoice => void assignToInvoice(invoice)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'expense' && <NewExpenseSheet {...sheetProps} />}
+      {openSheet === 'account' && <AccountPostingSheet {...sheetProps} />}
+    </>
+  );
+}

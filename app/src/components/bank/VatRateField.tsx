@@ -1,0 +1,18 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SelectField, VAT_RATE_OPTIONS, type ControlledFieldProps } from '../form';
+
+export function VatRateField<Values extends FieldValues, Output>(
+  props: Pick<ControlledFieldProps<Values, Output>, 'control' | 'name'>,
+) {
+  const { t } = useTranslation();
+  const options = [...VAT_RATE_OPTIONS, { value: null, label: t('books.manual.noVat') }];
+  return (
+    <SelectField
+      {...props}
+      label={t('common.vatRate')}
+      hint={t('books.manual.vatHint')}
+      options={options}
+    />
+  );
+}

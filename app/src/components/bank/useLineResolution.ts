@@ -1,0 +1,67 @@
+import type { BankLine } from '@treuva/domain/bank/line';
+import type { Suggestion } from '@treuva/domain/bank/suggestions';
+import type { InvoiceHeader } from '@treuva/domain/contract/invoices';
+import { isPositive } from '@treuva/domain/money';
+import { calculateExcess } from '@treuva/domain/payments/payments';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/routes';
+import {
+  useAssignBankLineMutation,
+  useMatchBankLineMutation,
+  usePayExpenseWithBankLineMutation,
+  useSetBankLineAsideMutation,
+} from '../../services/bank';
+import { showSuccessToast, useConfirm } from '../common';
+
+export interface ResolutionSheetProps {
+  line: BankLine;
+  /** Called after `onClose`. */
+  onResolve: (line: BankLine) => void;
+  onClose: () => void;
+}
+
+type PayableInvoice = Pick<InvoiceHeader, 'id' | 'contactName' | 'openAmount'>;
+
+export function useLineResolution({ id, amount }: BankLine) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const [assignLine] = useAssignBankLineMutation();
+  const [matchLine] = useMatchBankLineMutation();
+  const [payExpense] = usePayExpenseWithBankLineMutation();
+  const [setLineAside] = useSetBankLineAsideMutation();
+
+  function finishReview({ status }: BankLine) {
+    showSuccessToast(t(`bank.toasts.${status}`));
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function awaitResolution(request: Promise<{ data?: BankLine }>) {
+    const { data: resolvedLine } = await request;
+    if (resolvedLine) finishReview(resolvedLine);
+  }
+
+  async function assignToInvoice(invoice: PayableInvoice) {
+    const excess = calculateExcess(invoice, amount);
+    const acceptOverpayment = isPositive(excess);
+    if (acceptOverpayment) {
+      const isConfirmed = await confirm({
+        title: t('payments.overpayment.title'),
+        message: t('payments.overpayment.message', { excess, name: invoice.contactName }),
+        confirmLabel: t('payments.overpayment.confirm'),
+      });
+      if (!isConfirmed) return;
+    }
+    await awaitResolution(assignLine({ id, invoiceId: invoice.id, acceptOverpayment }));
+  }
+
+  function acceptSuggestion({ type, id: targetId, name, amount: openAmount }: Suggestion) {
+    if (type === 'entry') return awaitResolution(matchLine({ id, entryId: targetId }));
+    if (type === 'expense') return awaitResolution(payExpense({ id, expenseId: targetId }));
+    return assignToInvoice({ id: targetId, contactName: name ?? '', openAmount });
+  }
+
+  const setAside = () => awaitResolution(setLineAside({ id }));
+
+  return { acceptSuggestion, assignToInvoice, setAside, finishReview };
+}

@@ -1,0 +1,71 @@
+import { addMember, createOwner } from '../dev/accounts';
+import { createSentInvoice } from '../dev/sampleRecords';
+import {
+  expectText,
+  fillFields,
+  selectOption,
+  tapButton,
+  tapFilter,
+  tapOption,
+} from './support/actions';
+import { createStatement, openBank } from './support/bank';
+import { test } from './support/fixtures';
+
+test('the Operator reviews a statement until bank and books agree', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const owner = await createOwner(server);
+  await createSentInvoice(owner);
+  const statement = createStatement([
+    { amount: '291.85', counterparty: 'KELLER BAU' },
+    { amount: '108.10', direction: 'debit', counterparty: 'Papeterie Müller' },
+    { amount: '5.00', direction: 'debit', text: 'Account fee' },
+  ]);
+  await owner.upload('importBankStatement', statement);
+  await openApp(await addMember(server, owner.companyId, 'operator'));
+  await openBank(page);
+
+  await tapButton(page, /KELLER BAU/);
+  await tapButton(page, 'Record as payment');
+
+  await tapButton(page, /Papeterie Müller/);
+  await tapButton(page, 'Book as a new expense');
+  await selectOption(page, 'VAT rate', '8.1%');
+  await tapButton(page, 'Book CHF 108.10');
+
+  await tapButton(page, /Account fee/);
+  await tapButton(page, 'Book to an account');
+  await tapButton(page, /^Account: /);
+  await page.getByPlaceholder('Search').fill('6940');
+  await tapOption(page, /^6940/);
+  await selectOption(page, 'VAT rate', 'No VAT');
+  await tapButton(page, 'Book CHF 5.00');
+
+  await expectText(page, 'Nothing to review');
+  await expectText(page, 'Bank and books agree');
+});
+
+test('a payment moves to another invoice through review', async ({ page, server, openApp }) => {
+  const owner = await createOwner(server);
+  const { reference } = await createSentInvoice(owner);
+  const otherInvoice = await createSentInvoice(owner);
+  await owner.upload('importBankStatement', createStatement([{ amount: '291.85', reference }]));
+  await openApp(owner);
+  await openBank(page);
+  await tapFilter(page, 'Booked');
+  await tapButton(page, /291\.85/);
+
+  await tapButton(page, 'Return to review');
+  await fillFields(page, { Reason: 'Paid with an old slip' });
+  await tapButton(page, 'Reverse posting');
+  await tapButton(page, 'Assign to an invoice');
+  await tapButton(page, new RegExp(otherInvoice.number));
+
+  await expectText(page, 'Bank and books agree');
+  await tapButton(page, /291\.85/);
+  await tapButton(page, 'Show invoice');
+  await expectText(page, otherInvoice.number);
+  await expectText(page, 'This invoice is settled and locked.');
+});
