@@ -6,6 +6,7 @@ import { createSentInvoice } from '../sampleRecords';
 import { scheduleBookkeeping } from './bookkeeping';
 import { createDemoTeam, inviteDemoUser, type DemoTeam } from './demoTeam';
 import { LOGO_SVG, SECOND_COMPANY, TEAM } from './masterData';
+import { schedulePurchases } from './purchases';
 import { scheduleSales } from './sales';
 import { createTimeline } from './timeline';
 
@@ -43,6 +44,7 @@ export async function seedDemoCompany(server: LocalServer): Promise<DemoTeam> {
   const team = await createDemoTeam(server);
   await uploadLogo(team.owner);
   await scheduleSales(team, timeline);
+  await schedulePurchases(team, timeline);
   scheduleBookkeeping(team, timeline);
   timeline.schedule(addDays(today, -40), () => createSecondCompany(server));
   await timeline.run();

@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import type { Figures, MonthFigures } from '../dashboard/figures';
 import type { Forecast, ForecastBasis } from '../dashboard/forecast';
-import type { DateRange, Month } from '../dates';
+import type { CalendarDate, DateRange, Month } from '../dates';
 import type { Money } from '../money';
 import { createIntegerSchema, emptyInputSchema } from '../schemas/primitives';
 import { declareJson, type Endpoints } from './endpoint';
@@ -43,6 +43,9 @@ export interface Todos extends CompanyOverview {
   overdueCount: number;
   readyToSendCount: number;
   failedDeliveryCount: number;
+  bankReviewCount: number;
+  /** The oldest ended VAT period that is not marked as filed. */
+  dueVatReturn: (DateRange & { dueDate: CalendarDate }) | null;
 }
 
 export const SETUP_STEPS = ['iban', 'logo', 'contact', 'item', 'team'] as const;

@@ -1,20 +1,39 @@
 import type { CompanyOverview, Todos } from '@treuva/domain/contract/dashboard';
 import type { Page } from '@treuva/domain/contract/pagination';
+import { countBankLinesToReview } from '../bank/summary';
 import type { CompanyContext, UserContext } from '../context';
 import { countDocumentsAwaitingBooking } from '../documents/summary';
+import { countProposedExpenses } from '../expenses/summary';
 import { getInvoiceSummary } from '../invoices/summary';
 import { countOpenQuestions } from '../notes/queries';
+import { findDueVatReturn } from '../vat/deadlines';
 
 export async function getTodos(context: CompanyContext): Promise<Todos> {
-  const { counts, overdueTotal } = await getInvoiceSummary(context, {});
+  const [
+    { counts, overdueTotal },
+    documentCount,
+    proposalCount,
+    openQuestionCount,
+    bankReviewCount,
+    dueVatReturn,
+  ] = await Promise.all([
+    getInvoiceSummary(context, {}),
+    countDocumentsAwaitingBooking(context),
+    countProposedExpenses(context),
+    countOpenQuestions(context),
+    countBankLinesToReview(context),
+    findDueVatReturn(context),
+  ]);
   return {
     companyId: context.companyId,
     overdueTotal,
     overdueCount: counts.overdue,
     readyToSendCount: counts.ready_to_send,
     failedDeliveryCount: counts.delivery_failed,
-    receiptsToBookCount: await countDocumentsAwaitingBooking(context),
-    openQuestionCount: await countOpenQuestions(context),
+    receiptsToBookCount: documentCount + proposalCount,
+    openQuestionCount,
+    bankReviewCount,
+    dueVatReturn,
   };
 }
 

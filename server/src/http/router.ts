@@ -14,7 +14,10 @@ import type { FileResponse, Route, UploadedFile } from './route';
 /** Authorizes first, so the body of a forbidden request is never parsed. */
 async function runRoute(services: Services, route: Route, request: Request, response: Response) {
   const { endpoint, handle } = route;
-  const baseContext = { ...createBaseContext(services), db: services.preparedDb };
+  const baseContext = {
+    ...createBaseContext({ ...services, logger: request.log }),
+    db: services.preparedDb,
+  };
 
   if (endpoint.access === 'public') {
     const ip = request.ip ?? 'unknown';

@@ -34,6 +34,7 @@ export function useTodoItems(): TodoItem[] | undefined {
     permission: Permission,
     action: 'remind' | 'send' | 'book' | 'answer' | 'review',
   ) => t(`home.todos.actions.${hasPermission(role, permission) ? action : 'view'}`);
+  const { dueVatReturn } = todos;
 
   const items: (TodoItem | false)[] = [
     todos.failedDeliveryCount > 0 && {
@@ -60,6 +61,14 @@ export function useTodoItems(): TodoItem[] | undefined {
       actionLabel: getActionLabel('notes.write', 'answer'),
       onPress: () => navigate('Notes'),
     },
+    dueVatReturn !== null && {
+      icon: Percent,
+      tone: 'attention',
+      title: t('home.todos.vatReturn'),
+      subtitle: t('home.dueOn', { date: dueVatReturn.dueDate }),
+      actionLabel: getActionLabel('periods.lock', 'review'),
+      onPress: () => navigate('Vat', { from: dueVatReturn.from, to: dueVatReturn.to }),
+    },
     todos.readyToSendCount > 0 && {
       icon: Send,
       tone: 'brand',
@@ -73,6 +82,13 @@ export function useTodoItems(): TodoItem[] | undefined {
       title: t('home.todos.receiptsToBook', { count: todos.receiptsToBookCount }),
       actionLabel: getActionLabel('books.write', 'book'),
       onPress: () => navigate('Expenses', { status: 'proposed' }),
+    },
+    todos.bankReviewCount > 0 && {
+      icon: Landmark,
+      tone: 'brand',
+      title: t('home.todos.bankLines', { count: todos.bankReviewCount }),
+      actionLabel: getActionLabel('bank.write', 'review'),
+      onPress: () => navigate('Bank'),
     },
   ];
   return items.filter(item => item !== false);
