@@ -13,6 +13,7 @@ export const bookErrors = {
     'toAccount must be of the same type, revenue or expense, as fromAccount.',
   ],
   verification_running: [409, 'The books of this company are already being verified.'],
+  export_running: [409, 'An export of this company is already running.'],
   export_too_large: [
     413,
     'The export has more than {{maxRows}} rows. Shorten the period or use CSV.',

@@ -1,7 +1,8 @@
 import { companyExportEndpoints } from '@treuva/domain/contract/companyExport';
 import type { Feature } from '../features';
 import { bindRoutes } from '../http/route';
+import { exportCompany } from './exportCompany';
 
 export const companyExportFeature: Feature = {
-  routes: bindRoutes(companyExportEndpoints, {}),
+  routes: bindRoutes(companyExportEndpoints, { exportCompany }),
 };

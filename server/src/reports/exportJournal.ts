@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { describeEntry, formatEntryText } from '@treuva/domain/books/descriptions';
 import type { JournalListRow } from '@treuva/domain/contract/books';
 import type { Input } from '@treuva/domain/contract/endpoints';
@@ -33,14 +34,17 @@ const LEADING_CSV_FIELDS = [
 /** Includes every hashed field, so that the chain can be recomputed from the file. */
 const CSV_FIELDS = [...new Set([...LEADING_CSV_FIELDS, ...HASHED_FIELDS, 'hash'] as const)];
 
-async function* readDescribedRows(
+export function streamJournalCsv(
   context: CompanyContext,
   range: Partial<DateRange>,
   language: Language,
-) {
-  for await (const rows of readJournalBatches(context, range)) {
-    yield rows.map(row => ({ ...row, description: formatEntryText(row, language) }));
+): Readable {
+  async function* readDescribedRows() {
+    for await (const rows of readJournalBatches(context, range)) {
+      yield rows.map(row => ({ ...row, description: formatEntryText(row, language) }));
+    }
   }
+  return streamCsv(CSV_FIELDS, readDescribedRows());
 }
 
 function toTableRow(row: JournalListRow, { language, getAccountLabel }: TableTexts): TableRow {
@@ -96,7 +100,7 @@ export async function exportJournal(
       return {
         fileName: `${baseName}.csv`,
         mimeType: CSV_MIME_TYPE,
-        body: streamCsv(CSV_FIELDS, readDescribedRows(context, range, language)),
+        body: streamJournalCsv(context, range, language),
       };
     case 'hledger':
       return {

@@ -1,0 +1,59 @@
+import { ApiError } from '@treuva/domain/errors/apiError';
+import { sql } from 'kysely';
+import { recordActivity } from '../activity/recordActivity';
+import { getCompany } from '../company/queries';
+import {
+  runInSnapshot,
+  runInTransaction,
+  type CompanyContext,
+  type MemberContext,
+} from '../context';
+import type { FileResponse } from '../http/route';
+import { generateFileEntries } from './fileEntries';
+import { generateRecordEntries } from './recordEntries';
+import { splitIntoParts } from './splitIntoParts';
+import { createZipWriter } from './zipWriter';
+
+/** Each export holds a connection until its download ends, so this is well below the pool's size. */
+export const MAX_CONCURRENT_EXPORTS = 2;
+const RETRY_AFTER_SECONDS = 60;
+const FILES_PER_PART = 10_000;
+
+async function tryAdvisoryLock({ db }: CompanyContext, key: string): Promise<boolean> {
+  const { rows } = await sql<{ isAcquired: boolean }>`
+    select pg_try_advisory_xact_lock(hashtext('company_export'), hashtext(${key})) as is_acquired
+  `.execute(db);
+  return rows.some(row => row.isAcquired);
+}
+
+/** The locks are released with the transaction, however the export ends. */
+async function acquireExportSlot(snapshot: CompanyContext): Promise<void> {
+  if (!(await tryAdvisoryLock(snapshot, snapshot.companyId))) throw new ApiError('export_running');
+  for (let slot = 0; slot < MAX_CONCURRENT_EXPORTS; slot++) {
+    if (await tryAdvisoryLock(snapshot, `slot ${slot}`)) return;
+  }
+  throw new ApiError('too_many_requests', { retryAfterSeconds: RETRY_AFTER_SECONDS });
+}
+
+async function* generateEntries(snapshot: MemberContext, context: MemberContext) {
+  yield* generateRecordEntries(snapshot);
+  yield* splitIntoParts(
+    generateFileEntries(snapshot, context),
+    FILES_PER_PART,
+    new Date(context.now),
+  );
+}
+
+/** Resolves as soon as the download can start. The snapshot stays open while the body streams. */
+export function exportCompany(context: MemberContext): Promise<FileResponse> {
+  return new Promise((resolve, reject) => {
+    runInSnapshot(context, async snapshot => {
+      await acquireExportSlot(snapshot);
+      await runInTransaction(context, write => recordActivity(write, { type: 'company_exported' }));
+      const fileName = `${(await getCompany(snapshot)).legalName} ${context.today}.zip`;
+      const writer = createZipWriter(new Date(context.now), 'SHA256SUMS');
+      resolve({ fileName, mimeType: 'application/zip', body: writer.output });
+      await writer.writeEntries(generateEntries(snapshot, context));
+    }).catch(reject);
+  });
+}
