@@ -1,0 +1,32 @@
+import type { VatReturn } from '@treuva/domain/contract/vat';
+import { useTranslation } from 'react-i18next';
+import { useFileVatReturnMutation } from '../../services/vat';
+import { Button, showSuccessToast, useConfirm } from '../common';
+
+interface MarkFiledButtonProps {
+  vatReturn: VatReturn;
+  disabled: boolean;
+}
+
+export function MarkFiledButton({ vatReturn, disabled }: MarkFiledButtonProps) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const [fileVatReturn] = useFileVatReturnMutation();
+  const { from, to, payableTax, status } = vatReturn;
+  const kind = status === 'changed' ? 'correction' : 'first';
+
+  async function confirmFiling() {
+    const isConfirmed = await confirm({
+      title: t('vat.filing.confirmTitle'),
+      message: t(`vat.filing.${kind}.message`, { to }),
+      confirmLabel: t('vat.filing.confirm'),
+    });
+    if (!isConfirmed) return;
+    const { data } = await fileVatReturn({ from, to, payableTax });
+    if (data) showSuccessToast(t('vat.filing.done'));
+  }
+
+  return (
+    <Button label={t(`vat.filing.${kind}.action`)} disabled={disabled} onPress={confirmFiling} />
+  );
+}

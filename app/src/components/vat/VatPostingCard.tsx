@@ -1,0 +1,44 @@
+import type { VatPosting } from '@treuva/domain/contract/vat';
+import { formatPercentage } from '@treuva/domain/money';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../hooks/usePermission';
+import { useAppNavigation } from '../../navigation/routes';
+import { useSetZeroRateReasonMutation } from '../../services/vat';
+import { EntryHeading } from '../books/EntryCard';
+import { Amount, Card, Column, Fill, Row, Text, Touchable } from '../common';
+import { ReasonButton } from './ReasonButton';
+
+export function VatPostingCard({ posting }: { posting: VatPosting }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canAssign = usePermission('books.write');
+  const [setReason] = useSetZeroRateReasonMutation();
+  const { entryId, vatRate, zeroRateReason, figureAmount } = posting;
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.push('JournalEntry', { entryId })}>
+        <Row>
+          <Fill>
+            <EntryHeading rows={[posting]} />
+          </Fill>
+          <Column $gap={2} $align="flex-end">
+            <Amount value={figureAmount} showsCurrency={false} />
+            {vatRate && (
+              <Text variant="caption" color="secondary">
+                {formatPercentage(vatRate)}
+              </Text>
+            )}
+          </Column>
+        </Row>
+      </Touchable>
+      {vatRate === '0' && canAssign && (
+        <ReasonButton
+          label={zeroRateReason ? t('vat.reasons.change') : t('vat.reasons.choose')}
+          variant="secondary"
+          selectedReason={zeroRateReason ?? undefined}
+          onSelect={reason => setReason({ entryId, reason })}
+        />
+      )}
+    </Card>
+  );
+}

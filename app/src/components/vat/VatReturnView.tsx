@@ -1,0 +1,25 @@
+import type { DateRange } from '@treuva/domain/dates';
+import { useGetVatReturnQuery } from '../../services/vat';
+import { Column, QueryView } from '../common';
+import { FilingHistory } from './FilingHistory';
+import { FilingSection } from './FilingSection';
+import { FormSections } from './FormSections';
+import { ResultCard } from './ResultCard';
+import { VatNotices } from './VatNotices';
+
+export function VatReturnView({ period }: { period: DateRange }) {
+  const query = useGetVatReturnQuery(period);
+  return (
+    <QueryView query={query}>
+      {vatReturn => (
+        <Column>
+          <ResultCard vatReturn={vatReturn} />
+          <VatNotices vatReturn={vatReturn} />
+          <FormSections vatReturn={vatReturn} />
+          <FilingSection vatReturn={vatReturn} />
+          <FilingHistory filings={vatReturn.filings} />
+        </Column>
+      )}
+    </QueryView>
+  );
+}

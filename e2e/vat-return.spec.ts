@@ -1,0 +1,79 @@
+import { readFile } from 'node:fs/promises';
+import { toZurichDate } from '@treuva/domain/dates';
+import { getPreviousVatPeriod, getVatPeriod } from '@treuva/domain/vat/periods';
+import { addMember, createOwner } from '../dev/accounts';
+import { sendInvoiceWithRates } from '../dev/sampleVatInvoice';
+import {
+  expectText,
+  expectToast,
+  getButton,
+  openTab,
+  tapButton,
+  tapOption,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const endedQuarter = getPreviousVatPeriod(getVatPeriod('quarter', toZurichDate(new Date())));
+
+async function openVatReturn(page) {
+  await openTab(page, 'More');
+  await tapButton(page, 'VAT');
+}
+
+test('an Owner assigns an export, downloads the file and marks the return as filed', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const owner = await createOwner(server);
+  await sendInvoiceWithRates(owner, endedQuarter.to, ['270', '8.1'], ['3000', '0']);
+  await openApp(owner);
+  await openVatReturn(page);
+  await expectText(page, 'CHF 21.87');
+  await expect(getButton(page, 'Mark as filed')).toBeDisabled();
+
+  await tapButton(page, 'Assign');
+  await tapButton(page, 'Choose a reason');
+  await tapOption(page, /^220 Exports/);
+  await tapButton(page, 'Back to the return');
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tapButton(page, /^File for the tax portal/),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    '<suppliesToForeignCountries>3000.00<',
+  );
+
+  await tapButton(page, 'Mark as filed');
+  await tapButton(page, 'Settle and lock');
+  await expectToast(page, 'Marked as filed');
+  await expectText(page, 'Filed so far');
+  expect(await owner.call('getCompany')).toMatchObject({ lockDate: endedQuarter.to });
+});
+
+test('a Viewer opens the postings behind a figure but cannot file', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const owner = await createOwner(server);
+  await sendInvoiceWithRates(owner, endedQuarter.to, ['270', '8.1']);
+  await openApp(await addMember(server, owner.companyId, 'viewer'));
+  await openVatReturn(page);
+  await expectText(page, 'Effective method, agreed consideration');
+  await expect(getButton(page, 'Mark as filed')).toBeHidden();
+
+  await tapButton(page, /^303 Standard rate/);
+  await expectText(page, 'Invoice RE-00001');
+});
+
+test('a company on net tax rates is told that no return is prepared', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await openApp(await createOwner(server, { vatMethod: 'net_tax_rate' }));
+  await openVatReturn(page);
+  await expectText(page, 'Your company uses net tax rates.');
+});
