@@ -1,0 +1,14 @@
+import { MAX_PAGE_SIZE, type Page } from '@treuva/domain/contract/pagination';
+
+export async function readAllPages<Item>(
+  readPage: (page: { limit: number; cursor?: string }) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await readPage({ limit: MAX_PAGE_SIZE, cursor });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
