@@ -8,16 +8,23 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollViewProps,
+  type ViewStyle,
 } from 'react-native';
 import { getRevealOffset } from './keyboardScroll';
 
-type KeyboardAwareScrollViewProps = Pick<
+interface KeyboardAwareScrollViewProps extends Pick<
   ScrollViewProps,
   'children' | 'refreshControl' | 'alwaysBounceVertical'
->;
+> {
+  contentStyle: ViewStyle;
+}
 
 /** Scrolls to the focused field. A KeyboardAvoidingView around it only makes it shorter. */
-export function KeyboardAwareScrollView({ children, ...props }: KeyboardAwareScrollViewProps) {
+export function KeyboardAwareScrollView({
+  contentStyle,
+  children,
+  ...props
+}: KeyboardAwareScrollViewProps) {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
@@ -57,7 +64,7 @@ export function KeyboardAwareScrollView({ children, ...props }: KeyboardAwareScr
       onScroll={handleScroll}
       {...props}
     >
-      <View ref={content} style={{ flexGrow: 1 }}>
+      <View ref={content} style={contentStyle}>
         {children}
       </View>
     </ScrollView>

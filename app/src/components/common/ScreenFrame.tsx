@@ -25,12 +25,6 @@ const Toolbar = styled.View`
   padding: 0px ${({ theme }) => theme.screenMargin}px 6px;
 `;
 
-const Content = styled.View`
-  flex-grow: 1;
-  gap: ${({ theme }) => theme.cardGap}px;
-  padding: 4px ${({ theme }) => theme.screenMargin}px 40px;
-`;
-
 const Footer = styled.View`
   gap: 8px;
   padding: 12px ${({ theme }) => theme.screenMargin}px;
@@ -48,7 +42,7 @@ export function ScreenFrame({
   pullsToRefresh = false,
   children,
 }: ScreenFrameProps) {
-  const { colors } = useTheme();
+  const { colors, cardGap, screenMargin } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -56,6 +50,13 @@ export function ScreenFrame({
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
+  };
+  const contentStyle = {
+    flexGrow: 1,
+    gap: cardGap,
+    paddingTop: 4,
+    paddingHorizontal: screenMargin,
+    paddingBottom: 40,
   };
 
   return (
@@ -67,8 +68,11 @@ export function ScreenFrame({
         {layout === 'list' ? (
           <Fill>{children}</Fill>
         ) : (
-          <KeyboardAwareScrollView refreshControl={pullsToRefresh ? refreshControl : undefined}>
-            <Content>{children}</Content>
+          <KeyboardAwareScrollView
+            contentStyle={contentStyle}
+            refreshControl={pullsToRefresh ? refreshControl : undefined}
+          >
+            {children}
           </KeyboardAwareScrollView>
         )}
         {footer ? <Footer>{footer}</Footer> : null}

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Dialog } from './Dialog';
@@ -37,10 +38,7 @@ const Header = styled.View`
   padding: 10px 6px 6px 16px;
 `;
 
-const Block = styled.View`
-  gap: 12px;
-  padding: 0px 16px 12px;
-`;
+const BLOCK_STYLE = { gap: 12, paddingHorizontal: 16, paddingBottom: 12 };
 
 /** A bottom sheet that is open while it is mounted. Close it before navigating. */
 export function Sheet({
@@ -62,15 +60,15 @@ export function Sheet({
           </Text>
           <IconButton icon={X} label={t('common.close')} color="secondary" onPress={onClose} />
         </Header>
-        {toolbar ? <Block>{toolbar}</Block> : null}
+        {toolbar ? <View style={BLOCK_STYLE}>{toolbar}</View> : null}
         {layout === 'list' ? (
           <Fill>{children}</Fill>
         ) : (
-          <KeyboardAwareScrollView alwaysBounceVertical={false}>
-            <Block>{children}</Block>
+          <KeyboardAwareScrollView contentStyle={BLOCK_STYLE} alwaysBounceVertical={false}>
+            {children}
           </KeyboardAwareScrollView>
         )}
-        {footer ? <Block>{footer}</Block> : null}
+        {footer ? <View style={BLOCK_STYLE}>{footer}</View> : null}
       </Panel>
     </Dialog>
   );

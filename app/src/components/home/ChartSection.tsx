@@ -68,7 +68,7 @@ export function ChartSection({ dashboard }: { dashboard: Dashboard }) {
           </Column>
         )}
         {forecast && (
-          <>
+          <Column>
             <Divider />
             <Column $gap={4}>
               <DetailRow label={t('home.forecast.dueThisMonth')}>
@@ -97,7 +97,7 @@ export function ChartSection({ dashboard }: { dashboard: Dashboard }) {
                 }
               />
             )}
-          </>
+          </Column>
         )}
       </Card>
     </Section>

@@ -1,7 +1,7 @@
 import { isPositive } from '@treuva/domain/money';
 import { useGetInvoiceSummaryQuery } from '../../services/invoices';
 import { useGetCreditQuery } from '../../services/payments';
-import { Divider, QueryFallback } from '../common';
+import { Column, Divider, QueryFallback } from '../common';
 import { CreditRow } from '../payments/CreditRow';
 import { SummaryCard } from './SummaryCard';
 
@@ -13,10 +13,10 @@ export function ContactBalanceCard({ contactId }: { contactId: string }) {
   return (
     <SummaryCard summary={summary}>
       {credit && isPositive(credit.balance) && (
-        <>
+        <Column>
           <Divider />
           <CreditRow contactId={contactId} balance={credit.balance} />
-        </>
+        </Column>
       )}
     </SummaryCard>
   );
