@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDays, addMonths, formatTimestamp, isCalendarDate, toZurichDate } from './dates';
 import { getFiscalYear, getFiscalYearRange, subtractYear } from './fiscalYear';
@@ -8,6 +9,28 @@ it('takes the date in Europe/Zurich near midnight', () => {
 
 it('formats a timestamp in Swiss summer time', () => {
   expect(formatTimestamp('2027-06-30T22:05:00Z')).toBe('01.07.2027, 00:05');
+});
+
+it('agrees with the time zone database around every clock change from 1996 to 2060', () => {
+  const referenceFormat = new Intl.DateTimeFormat('de-CH', {
+    timeZone: 'Europe/Zurich',
+    dateStyle: 'medium',
+    timeStyle: 'short',
+  });
+  const timestampArbitrary = fc
+    .tuple(
+      fc.integer({ min: 1996, max: 2060 }),
+      fc.constantFrom('03', '10'),
+      fc.integer({ min: 24, max: 31 }),
+      fc.constantFrom('00:59', '01:00', '22:30'),
+    )
+    .map(([year, month, day, time]) => `${year}-${month}-${day}T${time}:00Z`);
+  fc.assert(
+    fc.property(timestampArbitrary, timestamp => {
+      expect(formatTimestamp(timestamp)).toBe(referenceFormat.format(new Date(timestamp)));
+    }),
+    { seed: 1, numRuns: 3000 },
+  );
 });
 
 it('adds days across a daylight-saving change', () => {

@@ -17,26 +17,22 @@ export interface Clock {
   now(): Date;
 }
 
+const MS_PER_HOUR = 3_600_000;
 const MS_PER_DAY = 86_400_000;
 
-const zurichFormat = new Intl.DateTimeFormat('en-GB', {
-  timeZone: 'Europe/Zurich',
-  year: 'numeric',
-  month: '2-digit',
-  day: '2-digit',
-  hour: '2-digit',
-  minute: '2-digit',
-  hourCycle: 'h23',
-});
+/** Swiss clocks change on the last Sunday of the month, at 01:00 UTC. */
+function getClockChange(year: number, monthNumber: 3 | 10): Date {
+  const lastDay = new Date(Date.UTC(year, monthNumber, 0, 1));
+  return new Date(lastDay.getTime() - lastDay.getUTCDay() * MS_PER_DAY);
+}
 
+/** Applies the rule in force since 1996, because Hermes' Intl.DateTimeFormat is unreliable on iOS. */
 function splitZurichTime(instant: Date): { date: CalendarDate; time: string } {
-  const parts = zurichFormat.formatToParts(instant);
-  const joinParts = (types: string[], separator: string) =>
-    types.map(type => parts.find(part => part.type === type)?.value).join(separator);
-  return {
-    date: joinParts(['year', 'month', 'day'], '-') as CalendarDate,
-    time: joinParts(['hour', 'minute'], ':'),
-  };
+  const year = instant.getUTCFullYear();
+  const isSummerTime = instant >= getClockChange(year, 3) && instant < getClockChange(year, 10);
+  const offsetMs = (isSummerTime ? 2 : 1) * MS_PER_HOUR;
+  const localTime = new Date(instant.getTime() + offsetMs).toISOString();
+  return { date: localTime.slice(0, 10) as CalendarDate, time: localTime.slice(11, 16) };
 }
 
 export function toZurichDate(instant: Date): CalendarDate {
