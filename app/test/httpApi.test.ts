@@ -103,3 +103,9 @@ test.each([200, 502])(
     await expectFailure(api.call('getCompany', {}), 'network_error');
   },
 );
+
+test('a file above the size limit is rejected on the device', async () => {
+  const upload = api.upload('uploadFile', {}, { ...FILE, sizeBytes: 25 * 1024 * 1024 + 1 });
+
+  await expectFailure(upload, 'file_too_large');
+});

@@ -84,6 +84,13 @@ test('signing out clears the cache, and a late response does not refill it', asy
   expect(device.listStoredKeys('cache/')).toEqual([]);
 });
 
+test('signing out deletes picked and downloaded files', async () => {
+  device.temporaryFiles.add('Rechnung.pdf');
+  await store.dispatch(signOut());
+
+  expect([...device.temporaryFiles]).toEqual([]);
+});
+
 test('removal from a company clears its cache on the next request', async () => {
   api.companies.delete(company.id);
   await readContacts();

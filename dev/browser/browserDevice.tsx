@@ -8,7 +8,7 @@ import type {
   HtmlViewProps,
   KeyValueStorage,
 } from '../../app/src/device/device';
-import { filePicker, fileTransfer, shareFile } from './browserFiles';
+import { deleteTemporaryFiles, filePicker, fileTransfer, shareFile } from './browserFiles';
 
 const SECRET_KEY = 'secret';
 
@@ -70,6 +70,7 @@ export const browserDevice: Device = {
   filePicker,
   fileTransfer,
   shareFile,
+  deleteTemporaryFiles,
   subscribeToNetwork,
   getLanguageTags: () => navigator.languages,
   createUuid: () => crypto.randomUUID(),

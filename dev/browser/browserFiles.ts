@@ -12,8 +12,17 @@ const ACCEPTED_TYPES = {
   any: '',
 };
 
+const objectUrls: string[] = [];
+
 function toLocalFile(blob: Blob, name: string): LocalFile {
-  return { uri: URL.createObjectURL(blob), name, mimeType: blob.type, sizeBytes: blob.size };
+  const uri = URL.createObjectURL(blob);
+  objectUrls.push(uri);
+  return { uri, name, mimeType: blob.type, sizeBytes: blob.size };
+}
+
+export function deleteTemporaryFiles(): Promise<void> {
+  objectUrls.splice(0).forEach(url => URL.revokeObjectURL(url));
+  return Promise.resolve();
 }
 
 function openFileDialog(

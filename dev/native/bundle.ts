@@ -40,6 +40,7 @@ function buildBundle(platform: Platform): void {
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': sourceMapPath,
+    'assets-dest': path.join(OUTPUT_DIRECTORY, platform),
   });
   assertNoDevSources(sourceMapPath);
   execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);

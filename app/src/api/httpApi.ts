@@ -1,8 +1,9 @@
-import type { Endpoint } from '@treuva/domain/contract/endpoint';
+import { BYTES_PER_MEGABYTE, type Endpoint } from '@treuva/domain/contract/endpoint';
 import { endpoints } from '@treuva/domain/contract/endpoints';
 import { buildRequest, toTextFields, type HttpRequest } from '@treuva/domain/contract/request';
+import { ApiError } from '@treuva/domain/errors/apiError';
 import axios from 'axios';
-import type { Device, TransferRequest, TransferResponse } from '../device/device';
+import type { Device, LocalFile, TransferRequest, TransferResponse } from '../device/device';
 import type { Api, RequestOptions } from './api';
 import { isFailure, RequestError } from './requestError';
 import { normalizeServerUrl } from './serverUrl';
@@ -37,6 +38,13 @@ async function readResponse(pendingResponse: Promise<TransferResponse>): Promise
   );
 }
 
+/** Checked before sending, because on iOS an upload reads the whole file into memory. */
+function assertFileSize({ sizeBytes }: LocalFile, maxMegabytes: number): void {
+  if ((sizeBytes ?? 0) > maxMegabytes * BYTES_PER_MEGABYTE) {
+    throw new RequestError(new ApiError('file_too_large', { maxMegabytes }).toBody());
+  }
+}
+
 export function createHttpApi({ device, defaultServerUrl, allowsHttp }: HttpApiOptions): Api {
   let serverUrl = defaultServerUrl;
   const tokenManager = createTokenManager({
@@ -61,7 +69,12 @@ export function createHttpApi({ device, defaultServerUrl, allowsHttp }: HttpApiO
         }),
       );
       return readResponse(
-        transport({ ...request, url: serverUrl + request.url, headers }),
+        transport({
+          ...request,
+          url: serverUrl + request.url,
+          headers,
+          timeoutMs: endpoint.timeoutMs,
+        }),
       ) as Promise<Result>;
     };
     return endpoint.access === 'public' ? send() : tokenManager.sendWithToken(send);
@@ -82,9 +95,10 @@ export function createHttpApi({ device, defaultServerUrl, allowsHttp }: HttpApiO
         }),
       );
     },
-    upload(name, input, file, { onProgress, ...options } = {}) {
-      return sendRequest(endpoints[name], input, options, ({ url, headers, body = {} }) =>
-        device.fileTransfer.upload({ url, headers, file, fields: toTextFields(body), onProgress }),
+    async upload(name, input, file, { onProgress, ...options } = {}) {
+      assertFileSize(file, endpoints[name].upload.maxMegabytes);
+      return sendRequest(endpoints[name], input, options, ({ body = {}, ...request }) =>
+        device.fileTransfer.upload({ ...request, file, fields: toTextFields(body), onProgress }),
       );
     },
     download(name, input, options = {}) {

@@ -37,6 +37,8 @@ export interface FilePicker {
 export interface TransferRequest {
   url: string;
   headers: Record<string, string>;
+  /** How long the transfer may make no progress. The device has a default. */
+  timeoutMs?: number;
 }
 
 export interface UploadRequest extends TransferRequest {
@@ -81,6 +83,8 @@ export interface Device {
   fileTransfer: FileTransfer;
   /** Opens the share sheet. Cancelling it is not an error. */
   shareFile(file: LocalFile): Promise<void>;
+  /** Deletes the app's copy of every picked or downloaded file. */
+  deleteTemporaryFiles(): Promise<void>;
   /** Calls `listener` with the current state and on each change. Returns the unsubscriber. */
   subscribeToNetwork(listener: (isConnected: boolean) => void): () => void;
   /** BCP 47 tags, most preferred first. */

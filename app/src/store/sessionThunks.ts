@@ -95,13 +95,14 @@ export function completeSignIn(tokens: Tokens): AppThunk {
   };
 }
 
-/** Forgets the tokens and every cached record. Unsynced drafts stay for the next sign-in. */
+/** Forgets the tokens and every cached record and file. Unsynced drafts stay for the next sign-in. */
 export function endSession(): AppThunk {
   return async (dispatch, _getState, { api, device, offlineCache }) => {
     await dispatch(changeSession({ profile: null, preferredCompanyId: null }));
     await api.setTokens(null);
     await offlineCache.waitForWrites();
     await removeScopedKeys(device.storage, key => key.area === 'cache');
+    await device.deleteTemporaryFiles();
   };
 }
 

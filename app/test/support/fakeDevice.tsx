@@ -5,6 +5,7 @@ import type { Device } from '../../src/device/device';
 export function createFakeDevice() {
   const storedValues = new Map();
   const networkListeners = new Set();
+  const temporaryFiles = new Set();
   let secret = null;
   let isConnected = true;
 
@@ -29,6 +30,7 @@ export function createFakeDevice() {
     fileTransfer: { upload: rejectTransfer, download: rejectTransfer },
     shareFile: async () => undefined,
     deleteTemporaryFiles: async () => undefined,
+    deleteTemporaryFiles: async () => temporaryFiles.clear(),
     subscribeToNetwork(listener) {
       networkListeners.add(listener);
       listener(isConnected);
@@ -47,5 +49,5 @@ export function createFakeDevice() {
 
   const listStoredKeys = prefix => [...storedValues.keys()].filter(key => key.startsWith(prefix));
 
-  return { ...device, setConnected, listStoredKeys };
+  return { ...device, temporaryFiles, setConnected, listStoredKeys };
 }
