@@ -54,6 +54,7 @@ export function classifyRow(row: VatRow): PostedAmounts {
     case 'input_vat':
       return { '400': sumDebits(row, inputVatMaterials), '405': sumDebits(row, inputVatOther) };
     case 'manual':
+    case 'opening':
       return { excluded: negateMoney(sumDebits(row, vatOwed, inputVatMaterials, inputVatOther)) };
     default:
       return {};

@@ -24,7 +24,7 @@ export const FIGURE_BY_RATE = {
 
 /**
  * The figures that journal rows count in directly. `unassigned` is turnover at 0% without a reason.
- * `excluded` is what manual rows without a rate credited to the VAT accounts.
+ * `excluded` is what opening balances and manual rows without a rate credited to the VAT accounts.
  */
 const BASE_FIGURES = [
   ...(['200', '235', '399', '400', '405', 'unassigned', 'excluded'] as const),

@@ -12,14 +12,12 @@ import { isVatRegisteredOn } from '@treuva/domain/vatRates';
 import { getCompany } from '../company/queries';
 import type { CompanyContext } from '../context';
 
-function findLastFiledPeriod({ db, companyId }: CompanyContext): Promise<DateRange | undefined> {
+function selectFiledPeriod({ db, companyId }: CompanyContext) {
   return db
     .selectFrom('vatFilings')
     .select(['periodFrom as from', 'periodTo as to'])
     .where('companyId', '=', companyId)
-    .orderBy('periodTo', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1);
 }
 
 async function hasPostingsUntil({ db, companyId }: CompanyContext, { to }: DateRange) {
@@ -35,7 +33,9 @@ async function hasPostingsUntil({ db, companyId }: CompanyContext, { to }: DateR
 
 /** Before the first filing, this is the last ended quarter if the books reach back to it. */
 async function findNextPeriod(context: CompanyContext, company: Company): Promise<DateRange> {
-  const lastFiledPeriod = await findLastFiledPeriod(context);
+  const lastFiledPeriod = await selectFiledPeriod(context)
+    .orderBy('periodTo', 'desc')
+    .executeTakeFirst();
   if (lastFiledPeriod) return getNextVatPeriod(lastFiledPeriod);
 
   const { today } = context;
@@ -47,8 +47,16 @@ async function findNextPeriod(context: CompanyContext, company: Company): Promis
     : getVatPeriod('quarter', getLaterDate(today, company.vatRegisteredFrom ?? today));
 }
 
+function findReopenedPeriod(context: CompanyContext, { lockDate }: Company) {
+  const query = selectFiledPeriod(context).orderBy('periodTo');
+  return (lockDate ? query.where('periodTo', '>', lockDate) : query).executeTakeFirst();
+}
+
+/** A filed period that was reopened comes first, since it may need a correction. */
 export async function getNextVatDeadline(context: CompanyContext): Promise<VatDeadline> {
-  return getVatDeadline(await findNextPeriod(context, await getCompany(context)));
+  const company = await getCompany(context);
+  const reopenedPeriod = await findReopenedPeriod(context, company);
+  return getVatDeadline(reopenedPeriod ?? (await findNextPeriod(context, company)));
 }
 
 /** Returns the ended period that is next to file. It reads no journal rows. */

@@ -179,6 +179,13 @@ describe('figures', () => {
     });
   });
 
+  it('reports VAT from the former books as excluded', async () => {
+    const owner = await createOwner(server);
+    const balances = [{ account: '2200', balance: '-810.00' }];
+    await owner.call('setOpeningBalances', { date: '2026-11-01', balances });
+    expect(await readFigures(owner, Q4)).toMatchObject({ 399: '0.00', excluded: '810.00' });
+  });
+
   it('takes back the input tax of a reversed expense', async () => {
     const owner = await createOwner(server);
     const { id } = await bookExpense(owner, '2026-10-10', '4000', '108.10', '8.1');
@@ -325,6 +332,10 @@ describe('a correction after reopening', () => {
       payableTax: '13.77',
       filings: [{ amounts: { payableTax: '21.87' } }],
     });
+  });
+
+  it('is the next period to file', async () => {
+    expect(await (await createChangedQuarter()).call('getNextVatDeadline')).toMatchObject(Q4);
   });
 
   it('is marked as a correction in the file', async () => {
