@@ -1,4 +1,4 @@
-import { createRequire } from 'node:module';
+import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
@@ -25,9 +25,7 @@ export interface ReceiptImageOptions extends ReceiptOptions {
 
 const STORED_ROTATION_BY_ORIENTATION = { 1: 0, 3: 180, 6: 270, 8: 90 };
 
-const FONT_PATH = createRequire(import.meta.url).resolve(
-  '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-);
+const FONT_PATH = path.join(import.meta.dirname, '../app/src/assets/fonts/Inter-Regular.ttf');
 
 // In PDF points. The minimum height gives the 3:4 aspect ratio of a phone photo.
 const PAGE_WIDTH = 300;
