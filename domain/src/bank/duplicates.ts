@@ -1,7 +1,7 @@
 import { countDaysBetween } from '../dates';
 import { groupBy } from './groupBy';
-import type { KnownEntry } from './identity';
-import type { BankEntry, EntryDetail, MessageType } from './statement';
+import { getDetailedKey, type KnownEntry } from './identity';
+import type { BankEntry, EntryDetail, MessageType, Statement } from './statement';
 
 /** Covers the gap between a booking date and a value date over a long weekend. */
 export const DUPLICATE_WINDOW_DAYS = 5;
@@ -50,14 +50,30 @@ export function createDuplicateDetector(
   }
 
   function hasSimilarPayment(payment: Payment): boolean {
+    const bankReference = getBankReference(payment);
     return (paymentsByKey.get(getPaymentKey(payment)) ?? []).some(known => {
-      const dayCount = countDaysBetween(known.entry.bookingDate, payment.entry.bookingDate);
-      if (Math.abs(dayCount) > DUPLICATE_WINDOW_DAYS) return false;
       // Two bank references tell payments apart only within one message type.
-      const [first, second] = [payment, known].map(getBankReference);
-      return isFromOtherMessageType(known.entry) || !first || !second || first === second;
+      const knownReference = getBankReference(known);
+      const hasOtherReference = bankReference && knownReference && bankReference !== knownReference;
+      if (hasOtherReference && !isFromOtherMessageType(known.entry)) return false;
+      const dayCount = countDaysBetween(known.entry.bookingDate, payment.entry.bookingDate);
+      return Math.abs(dayCount) <= DUPLICATE_WINDOW_DAYS;
     });
   }
 
   return payment => hasSimilarPayment(payment) || hasSimilarTotal(payment);
+}
+
+/** Returns the entries that an earlier statement of the same file has under one bank reference. */
+export function findOverlappingEntries(statements: readonly Statement[]): Set<BankEntry> {
+  const earlierKeys = new Set<string>();
+  const overlappingEntries = new Set<BankEntry>();
+  for (const { entries } of statements) {
+    for (const entry of entries) {
+      if (entry.bankReference && earlierKeys.has(getDetailedKey(entry)))
+        overlappingEntries.add(entry);
+    }
+    for (const entry of entries) earlierKeys.add(getDetailedKey(entry));
+  }
+  return overlappingEntries;
 }

@@ -19,7 +19,7 @@ function getEntryKey(entry: BankEntry): string {
   return [bankReference, bookingDate, direction, currency, amount].join('|');
 }
 
-function getDetailedKey(entry: BankEntry): string {
+export function getDetailedKey(entry: BankEntry): string {
   const details = entry.details.map(({ amount, reference, bankReference, counterparty }) =>
     [amount, reference, bankReference, counterparty].join('|'),
   );

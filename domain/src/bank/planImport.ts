@@ -1,6 +1,6 @@
-import { createDuplicateDetector } from './duplicates';
+import { createDuplicateDetector, findOverlappingEntries } from './duplicates';
 import { hasMoreDetails, pairKnownEntries, type KnownEntry } from './identity';
-import type { BankEntry, MessageType } from './statement';
+import type { MessageType, Statement } from './statement';
 
 export interface EntryPlan {
   /** `detailed` is a known entry to which the file adds details. */
@@ -13,17 +13,19 @@ export interface EntryPlan {
 
 interface ImportSource {
   messageType: MessageType;
-  entries: readonly BankEntry[];
+  statements: readonly Statement[];
   knownEntries: readonly KnownEntry[];
   createId: () => string;
 }
 
 export function planImport({
   messageType,
-  entries,
+  statements,
   knownEntries,
   createId,
 }: ImportSource): EntryPlan[] {
+  const entries = statements.flatMap(statement => statement.entries);
+  const overlappingEntries = findOverlappingEntries(statements);
   const pairs = pairKnownEntries(entries, knownEntries, messageType);
   const pairedEntries = new Set(pairs.values());
   const otherEntries = knownEntries.filter(known => !pairedEntries.has(known));
@@ -32,7 +34,7 @@ export function planImport({
   return entries.map(entry => {
     const duplicatePositions = new Set(
       entry.details.flatMap((detail, position) =>
-        isPossibleDuplicate({ entry, detail }) ? position : [],
+        overlappingEntries.has(entry) || isPossibleDuplicate({ entry, detail }) ? position : [],
       ),
     );
     const known = pairs.get(entry);

@@ -107,6 +107,13 @@ describe('the same money', () => {
     expect(await importEntries(owner, [entry, entry])).toMatchObject({ matched: 1, duplicates: 1 });
   });
 
+  it('posts once from a file that repeats a statement', async () => {
+    const file = createCamtFile([{ amount: '50.00', reference }], { date: STATEMENT_DATE });
+    const bytes = Buffer.from(file.bytes.toString().replace(/<Stmt>.*<\/Stmt>/, '$&$&'));
+    await owner.upload('importBankStatement', { ...file, bytes });
+    expect(await listPaidAmounts()).toEqual(['50.00']);
+  });
+
   it('posts once from concurrent imports', async () => {
     const entry = { amount: '50.00', reference, bankReference: 'B1' };
     await Promise.all(

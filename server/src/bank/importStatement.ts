@@ -73,7 +73,7 @@ export async function importBankStatement(
   const knownEntries = await findKnownEntries(ledger, entries);
   const plans = planImport({
     messageType,
-    entries,
+    statements,
     knownEntries,
     createId: () => crypto.randomUUID(),
   });
