@@ -113,14 +113,18 @@ function buildEntry(entry: CamtEntry, options: CamtOptions): string {
   );
 }
 
-function buildBalances(entries: readonly CamtEntry[], options: CamtOptions): string {
-  const turnover = sumMoney(
+export function sumBookedEntries(entries: readonly CamtEntry[]): Money {
+  return sumMoney(
     entries
       .filter(entry => !entry.isPending)
       .map(entry =>
         getSignedAmount({ amount: sumPayments(entry), direction: entry.direction ?? 'credit' }),
       ),
   );
+}
+
+function buildBalances(entries: readonly CamtEntry[], options: CamtOptions): string {
+  const turnover = sumBookedEntries(entries);
   const { date, closingBalance = turnover } = options;
   const buildBalance = (typeCode: string, balance: Money) =>
     buildElement(
