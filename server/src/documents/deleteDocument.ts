@@ -1,5 +1,6 @@
 import type { Input } from '@treuva/domain/contract/endpoints';
 import { assertRetentionEnded } from '@treuva/domain/documents/retention';
+import { sql } from 'kysely';
 import { recordActivity } from '../activity/recordActivity';
 import type { WriteContext } from '../context';
 import { deleteFileIfUnused } from '../files/deleteFiles';
@@ -14,6 +15,21 @@ async function listNoteFileIds({ db, companyId }: WriteContext, documentId: stri
     .where('targetId', '=', documentId)
     .execute();
   return notes.flatMap(({ fileId }) => fileId ?? []);
+}
+
+/** The responses kept for repeated requests hold the text of the document and of its notes. */
+async function deleteStoredResponses({ db, companyId }: WriteContext, documentId: string) {
+  const memberIds = db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('companyId', '=', companyId);
+  await db
+    .deleteFrom('idempotencyKeys')
+    .where('userId', 'in', memberIds)
+    // The substring test spares most rows the slower JSON parsing.
+    .where(sql`response::text`, 'like', `%${documentId}%`)
+    .where(sql<boolean>`${documentId} in (response ->> 'id', response ->> 'targetId')`)
+    .execute();
 }
 
 /** The deletion cascades to the document's notes and search entry. */
@@ -32,6 +48,7 @@ export async function deleteDocument(
     .where('id', '=', id)
     .execute();
   for (const fileId of fileIds) await deleteFileIfUnused(context, fileId);
+  await deleteStoredResponses(context, document.id);
   await recordActivity(context, { type: 'document_deleted', subject: document.fileName });
   await removeFromDictionary(context, document);
 }

@@ -215,6 +215,21 @@ describe('deletion', () => {
     expect(await selectCompanyRows('searchWords')).toEqual([]);
   });
 
+  test('no response stored for an idempotency key keeps its text or notes', async () => {
+    const { id } = await createReceipt();
+    const note = { targetType: 'document', targetId: id, text: 'Kopie' };
+    await owner.call('updateDocument', { id, fileName: 'Beleg' }, { idempotencyKey: 'rename' });
+    await owner.call('createNote', note, { idempotencyKey: 'note' });
+    await owner.call('createContact', { name: 'Keller' }, { idempotencyKey: 'unrelated' });
+    await deleteDocument({ id });
+    const keys = await server.db
+      .selectFrom('idempotencyKeys')
+      .select('response')
+      .where('userId', '=', owner.user.id)
+      .execute();
+    expect(keys).toMatchObject([{ response: { name: 'Keller' } }]);
+  });
+
   test('words that another document contains stay in the dictionary', async () => {
     await createReceipt();
     await deleteDocument(await createReceipt());

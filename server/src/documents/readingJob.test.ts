@@ -6,11 +6,12 @@ import { STATIONERY_RECEIPT, uploadDocument } from '../../../dev/sampleDocuments
 import { startTestServer } from '../../test/testServer';
 import { createBaseContext } from '../context';
 import { discardExhaustedJobs } from '../jobs/exhaustedJobs';
+import { createLogger } from '../logger';
 import { readDocumentJob } from './readingJob';
 
 const OCR_TIMEOUT_MS = 120_000;
 
-const server = await startTestServer();
+const server = await startTestServer({ logger: createLogger('silent') });
 const receiptPdf = await renderReceiptPdf(STATIONERY_RECEIPT);
 
 let owner;
