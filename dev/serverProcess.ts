@@ -1,25 +1,19 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess, type IOType } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { waitUntil } from './waitUntil';
 
 export interface ServerProcess {
   url: string;
   pid: number;
   /** Sends SIGTERM and waits for the exit. */
-  stop(): Promise<void>;
-  /** Sends SIGKILL to the process and its children, and waits for the exit. */
-  kill(): Promise<void>;
+  stop: () => Promise<void>;
 }
 
-const SERVER_DIRECTORY = path.join(import.meta.dirname, '../server');
-const START_TIMEOUT_MS = 90_000;
+type Settings = Record<string, string>;
 
-const NODE_ARGUMENTS = {
-  build: [path.join(SERVER_DIRECTORY, 'dist/main.js')],
-  source: ['--import', 'tsx', path.join(SERVER_DIRECTORY, 'src/main.ts')],
-};
+const ENTRY_PATH = path.join(import.meta.dirname, '../server/dist/main.js');
 
 async function findFreePort(): Promise<string> {
   const server = createServer().listen(0, '127.0.0.1');
@@ -36,46 +30,43 @@ function isHealthy(url: string): Promise<boolean> {
   );
 }
 
-/** Runs the production entry point on loopback. Waits for /health unless it is only a worker. */
-export async function startServerProcess(
-  entry: keyof typeof NODE_ARGUMENTS,
-  settings: Record<string, string>,
-): Promise<ServerProcess> {
-  const port = settings.PORT ?? (await findFreePort());
-  const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, NODE_ARGUMENTS[entry], {
+/** Runs the production build on loopback, as the leader of a new process group. */
+export function spawnServer(
+  settings: Settings & { PORT: string },
+  output: { stdout: IOType; stderr: IOType },
+): ChildProcess {
+  return spawn(process.execPath, [ENTRY_PATH], {
     env: {
       ...process.env,
       MAIL_FROM: 'no-reply@treuva.test',
       // An unrouted path of the server itself, so that no lookup can reach the real register.
-      REGISTER_URL: `${url}/unavailable-register`,
+      REGISTER_URL: `http://127.0.0.1:${settings.PORT}/unavailable-register`,
       ...settings,
       HOST: '127.0.0.1',
-      PORT: port,
     },
     // The server stops when this IPC channel closes, so it cannot outlive the caller.
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    stdio: ['ignore', output.stdout, output.stderr, 'ipc'],
     detached: true,
   });
-  const exited = once(child, 'exit');
-  const pid = child.pid!;
+}
 
-  const deadline = Date.now() + START_TIMEOUT_MS;
-  while (settings.PROCESS_ROLE !== 'worker' && !(await isHealthy(url))) {
+/** Runs the production build and waits for /health. */
+export async function startServerProcess(settings: Settings): Promise<ServerProcess> {
+  const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const child = spawnServer({ ...settings, PORT: port }, { stdout: 'ignore', stderr: 'inherit' });
+  const exited = once(child, 'exit');
+
+  await waitUntil(`${url} is healthy`, () => {
     if (child.exitCode !== null) throw new Error(`The server exited with code ${child.exitCode}`);
-    if (Date.now() > deadline) throw new Error(`${url} not healthy after ${START_TIMEOUT_MS} ms`);
-    await sleep(100);
-  }
+    return isHealthy(url);
+  });
 
   return {
     url,
-    pid,
+    pid: child.pid!,
     async stop() {
       child.kill();
-      await exited;
-    },
-    async kill() {
-      process.kill(-pid, 'SIGKILL');
       await exited;
     },
   };

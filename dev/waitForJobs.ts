@@ -1,8 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Db } from '../server/src/db/database';
-
-const POLL_INTERVAL_MS = 25;
+import { waitUntil } from './waitUntil';
 
 async function hasPendingJobs(db: Db): Promise<boolean> {
   const { rows } = await sql`
@@ -14,10 +12,6 @@ async function hasPendingJobs(db: Db): Promise<boolean> {
 }
 
 /** Resolves once no job is running or due. A job that waits for its retry does not count. */
-export async function waitForJobs({ db }: { db: Db }, timeoutMs = 120_000): Promise<void> {
-  const deadline = Date.now() + timeoutMs;
-  while (await hasPendingJobs(db)) {
-    if (Date.now() > deadline) throw new Error(`Jobs still pending after ${timeoutMs} ms`);
-    await sleep(POLL_INTERVAL_MS);
-  }
+export async function waitForJobs({ db }: { db: Db }, timeoutMs?: number): Promise<void> {
+  await waitUntil('no job is pending', async () => !(await hasPendingJobs(db)), timeoutMs);
 }

@@ -18,3 +18,10 @@ export async function sumJournalRows(server, client) {
 export function expectRejection(request, code, properties = {}) {
   return expect(request).rejects.toMatchObject({ code, ...properties });
 }
+
+/** Expects the counters in the invoice numbers to be 1 to `invoices.length`, each once. */
+export function expectGaplessNumbers(invoices) {
+  const counters = invoices.map(({ number }) => Number(/\d+$/.exec(number)[0]));
+  const expectedCounters = invoices.map((_, index) => index + 1);
+  expect(counters.toSorted((first, second) => first - second)).toEqual(expectedCounters);
+}

@@ -40,7 +40,7 @@ function restoreError(error: unknown): unknown {
 function wasInterrupted(error: unknown): boolean {
   return (
     error instanceof workerpool.TerminateError &&
-    /^Worker is terminated|signalCode: `SIG(TERM|INT)`/.test(error.message)
+    /^Worker is terminated|^Workerpool Worker error|signalCode: `SIG(TERM|INT)`/.test(error.message)
   );
 }
 

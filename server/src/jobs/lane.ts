@@ -17,10 +17,12 @@ export interface RunningLane {
 const RESULT_BATCHING = { completeJobBatchDelay: 0, failJobBatchDelay: 0 };
 
 function createTask(services: Services, job: Job): Task {
+  // A scheduled job scans whole tables, so it gains nothing from a reused plan.
+  const db = job.schedule ? services.db : services.preparedDb;
   return (payload, { job: { id, attempts, max_attempts } }) => {
     const logger = services.logger.child({ job: { id, name: job.name } });
     const context = createBaseContext({ ...services, logger });
-    return job.run({ ...context, isLastAttempt: attempts >= max_attempts }, payload);
+    return job.run({ ...context, db, isLastAttempt: attempts >= max_attempts }, payload);
   };
 }
 

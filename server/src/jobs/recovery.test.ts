@@ -5,10 +5,11 @@ import { createSentInvoice } from '../../../dev/sampleRecords';
 import { startTestServer } from '../../test/testServer';
 import { createBaseContext } from '../context';
 import { deliverDocumentJob } from '../deliveries/deliverDocument';
+import { createLogger } from '../logger';
 import { discardExhaustedJobs } from './exhaustedJobs';
 import { recordHeartbeat, releaseAbandonedJobs } from './heartbeat';
 
-const server = await startTestServer();
+const server = await startTestServer({ logger: createLogger('silent') });
 const owner = await createOwner(server);
 
 let invoice;

@@ -1,0 +1,29 @@
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { afterAll, expect, test } from 'vitest';
+import { createProcessPool } from './processPool';
+
+const EXIT_DELAY_MS = 200;
+
+const scriptPath = path.join(import.meta.dirname, '../../test/fixtures/pidProcess.ts');
+const pool = createProcessPool({ scriptPath, maxProcesses: 1, timeoutMs: 60_000 });
+afterAll(() => pool.close());
+
+function blockEventLoop() {
+  Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, EXIT_DELAY_MS);
+}
+
+test.each([
+  ['is about to exit', () => undefined],
+  ['has exited unnoticed', blockEventLoop],
+  ['is known to have exited', () => sleep(EXIT_DELAY_MS)],
+])('a task moves to a new process if the signalled one %s', async (_state, waitForState) => {
+  const pid = await pool.run('getPid');
+  process.kill(pid, 'SIGTERM');
+  await waitForState();
+  expect(await pool.run('getPid')).not.toBe(pid);
+});
+
+test('a task that crashes its process fails', async () => {
+  await expect(pool.run('crash')).rejects.toThrow('SIGKILL');
+});
