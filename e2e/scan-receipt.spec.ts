@@ -105,7 +105,10 @@ test('a slow reading does not overwrite what was typed meanwhile', async ({
   server,
   openApp,
 }) => {
-  const { promise: readingReleased, resolve: releaseReading } = Promise.withResolvers();
+  let releaseReading;
+  const readingReleased = new Promise(resolve => {
+    releaseReading = resolve;
+  });
   await page.route(/\/documents\/[\da-f-]{36}$/, async route => {
     await readingReleased;
     await route.continue();
