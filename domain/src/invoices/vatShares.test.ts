@@ -38,3 +38,21 @@ it("splits an invoice's total into exactly the VAT that it charged", () => {
   });
   fc.assert(property, { seed: 2 });
 });
+
+it.each([
+  { deposit: '1000.00', amount: '20.00', expectedVat: '-1.50' },
+  { deposit: '1080.00', amount: '20.00', expectedVat: '-1.50' },
+  { deposit: '1000.00', amount: '81.00', expectedVat: '-6.07' },
+])(
+  'gives a deducted deposit of $deposit no share of $amount',
+  ({ deposit, amount, expectedVat }) => {
+    const totals = calculateTotals(
+      [
+        { quantity: '1', unitPrice: '1000.00', discountPct: '0', vatRate: '8.1' },
+        { quantity: '-1', unitPrice: deposit, discountPct: '0', vatRate: '0' },
+      ],
+      true,
+    );
+    expect(calculateChargeBalances(totals, amount)['2200']).toBe(expectedVat);
+  },
+);

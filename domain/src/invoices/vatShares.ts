@@ -3,6 +3,8 @@ import { normalizePostings, type Posting, type PostingKind } from '../books/post
 import {
   Decimal,
   isGreaterThan,
+  isNegative,
+  isPositive,
   subtractMoney,
   sumMoney,
   toMoney,
@@ -38,11 +40,14 @@ function allocateByGross(amount: Money, groups: readonly VatGroup[]) {
 
 function splitOverVatRates(amount: Money, invoice: VatBasis): VatShare[] {
   if (invoice.vatByRate.length === 0) return [{ rate: null, net: amount, vat: ZERO }];
+  const hasDeduction = invoice.vatByRate.some(group => isNegative(group.net));
   // The invoice's VAT was rounded to 0.05, so splitting its total to 0.01 would miss that VAT.
-  if (amount === invoice.total) {
+  if (amount === invoice.total && !hasDeduction) {
     return [...invoice.vatByRate, { rate: null, net: invoice.roundingDifference, vat: ZERO }];
   }
-  return allocateByGross(amount, invoice.vatByRate).map(({ rate, gross }) => ({
+  // A negative share for a deducted voucher or deposit would push the other shares above `amount`.
+  const chargedGroups = invoice.vatByRate.filter(group => isPositive(group.net));
+  return allocateByGross(amount, chargedGroups).map(({ rate, gross }) => ({
     rate,
     ...splitGrossAmount(gross, rate),
   }));
