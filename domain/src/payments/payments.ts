@@ -1,4 +1,5 @@
 import { ACCOUNTS } from '../books/accounts';
+import { getCorrectionDate } from '../books/corrections';
 import { createReversalPostings } from '../books/journal';
 import { calculateBalances, normalizePostings, type Posting } from '../books/postings';
 import type { Payment } from '../contract/payments';
@@ -41,6 +42,7 @@ interface ReversalRequest {
   reason: string;
   rows: readonly EffectiveRow[];
   creditBalance: Money;
+  lockDate: CalendarDate | null;
 }
 
 export function assertNotInFuture(date: CalendarDate, today: CalendarDate): void {
@@ -113,7 +115,7 @@ export function planPaymentReversal(
   request: ReversalRequest,
   today: CalendarDate,
 ): InvoiceChange {
-  const { payment, reason, creditBalance } = request;
+  const { payment, reason, creditBalance, lockDate } = request;
   if (payment.reversedAt) throw new ApiError('payment_already_reversed');
   const postings = createPaymentReversalPostings(invoice, request);
   const withdrawnCredit = calculateBalances(postings)[ACCOUNTS.customerCredit] ?? ZERO;
@@ -123,9 +125,10 @@ export function planPaymentReversal(
 
   const paidAmount = subtractMoney(invoice.paidAmount, payment.appliedAmount);
   const sourceType = payment.method === 'credit' ? 'credit' : 'payment';
+  const date = getCorrectionDate(payment.date, lockDate, today);
   return {
     invoice: changeInvoice(invoice, { paidAmount }, today),
-    entry: { date: today, sourceType, note: reason, postings },
+    entry: { date, sourceType, note: reason, postings },
     creditChange: negateMoney(withdrawnCredit),
     activity: { type: 'payment_reversed', amount: payment.amount, reason },
   };

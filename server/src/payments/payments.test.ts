@@ -120,6 +120,21 @@ describe('a reversal', () => {
     await expectRejection(reverseLastPayment(invoice), 'payment_already_reversed');
   });
 
+  it("takes the payment's date, so re-entering the payment does not double it at the year end", async () => {
+    await reverseLastPayment(await payInvoice('100.00', { date: '2026-12-20' }));
+    await payInvoice('100.00', { date: '2026-12-20' });
+    const { items } = await owner.call('getBalances', { to: '2026-12-31' });
+    expect(items.find(({ account }) => account === '1020').balance).toBe('100.00');
+  });
+
+  it("is dated today if the payment's date is locked", async () => {
+    const invoice = await payInvoice('100.00', { date: '2026-12-20' });
+    await owner.call('lockPeriod', { lockDate: '2026-12-31' });
+    await reverseLastPayment(invoice);
+    const { items } = await owner.call('listJournal', { account: '1020' });
+    expect(items.map(({ date }) => date)).toEqual([TEST_DATE, '2026-12-20']);
+  });
+
   it('leaves a cancelled invoice cancelled and takes the credit back', async () => {
     await payInvoice('100.00');
     const invoice = await reverseLastPayment(await owner.call('cancelInvoice', { id }));

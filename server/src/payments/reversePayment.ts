@@ -16,7 +16,7 @@ export async function reversePayment(
   { id, paymentId, reason }: Input<'reversePayment'>,
 ): Promise<Invoice> {
   const ledger = await lockLedger(context);
-  const { db, companyId, now, today } = ledger;
+  const { db, company, companyId, now, today } = ledger;
   const invoice = await lockInvoice(ledger, id);
   const payments = await listPayments(ledger, id);
   const payment = payments.find(candidate => candidate.id === paymentId);
@@ -24,7 +24,8 @@ export async function reversePayment(
 
   const rows = await findEffectiveRows(ledger, { invoiceId: id });
   const creditBalance = await sumCustomerCredit(ledger, invoice.contactId);
-  const change = planPaymentReversal(invoice, { payment, reason, rows, creditBalance }, today);
+  const request = { payment, reason, rows, creditBalance, lockDate: company.lockDate };
+  const change = planPaymentReversal(invoice, request, today);
   await saveInvoiceChanges(ledger, [{ ...change, sourceId: paymentId }]);
   await db
     .updateTable('payments')
