@@ -1,10 +1,12 @@
 import { expect } from 'vitest';
 import type { ApiClient } from '../../../dev/apiClient';
+import { readAllPages } from '../../../dev/readAllPages';
 import { formatCentimes, parseCentimes, sumCentimes } from './model/centimes';
 import { describeInvoice, getOpenAmount, getStatus } from './model/invoices';
 import { addEntry, sumPeriod, type Ledger } from './model/ledger';
 import type { BankLine, Model } from './model/model';
-import { readAllPages } from './readAllPages';
+
+const MAX_VAT_ROUNDING_PER_INVOICE = 3;
 
 function toModelAccount(account: string): string {
   return account.startsWith('3') ? 'revenue' : account;
@@ -86,9 +88,25 @@ async function assertDashboardMatches(client: ApiClient, model: Model) {
   });
 }
 
+async function assertVatReturnMatches(client: ApiClient, model: Model) {
+  const year = model.today.slice(0, 4);
+  const period = { from: `${year}-01-01`, to: `${year}-12-31` };
+  const { figures, roundingGap } = await client.call('getVatReturn', period);
+  const { 1170: materialsVat = 0, 1171: otherVat = 0, 2200: salesVat = 0 } = sumPeriod(model, year);
+  expect(figures).toMatchObject({
+    399: formatCentimes(parseCentimes(roundingGap) - salesVat),
+    400: formatCentimes(materialsVat),
+    405: formatCentimes(otherVat),
+  });
+  // Figure 399 comes from the turnover, so turnover under a wrong rate would widen the gap.
+  const maxGap = MAX_VAT_ROUNDING_PER_INVOICE * (model.issuedCount + 1);
+  expect(Math.abs(parseCentimes(roundingGap))).toBeLessThanOrEqual(maxGap);
+}
+
 export async function assertCompanyMatches(client: ApiClient, model: Model) {
   await assertRecordsMatch(client, model);
   await assertOpenItemsMatch(client, model);
   await assertDashboardMatches(client, model);
+  await assertVatReturnMatches(client, model);
   expect((await client.call('verifyBooks')).difference).toBeNull();
 }

@@ -19,6 +19,8 @@ type AdjustmentName =
 /** An action that takes only an invoice's id and posts today. */
 interface Adjustment {
   getErrors(invoice: Invoice, today: string): ReturnType<Command['getErrors']>;
+  /** True by default. An action that posts nothing ignores the lock date. */
+  hasPosting?(invoice: Invoice): boolean;
   applyTo(model: Model, invoice: Invoice): void;
 }
 
@@ -34,7 +36,7 @@ function defineAdjustment(name: AdjustmentName, adjustment: Adjustment) {
       input: { id },
       getErrors: model => ({
         ...adjustment.getErrors(model.invoices[id], today),
-        period_locked: isLocked(model),
+        period_locked: isLocked(model) && (adjustment.hasPosting?.(model.invoices[id]) ?? true),
       }),
       applyTo(model) {
         adjustment.applyTo(model, model.invoices[id]);
@@ -55,6 +57,7 @@ export const drawReminder = defineAdjustment('sendReminder', {
     reminder_limit: invoice.reminderDates.length === 3,
     reminder_too_soon: invoice.reminderDates.some(date => shiftDate(date, 10) > today),
   }),
+  hasPosting: invoice => invoice.reminderDates.length > 0,
   applyTo(model, invoice) {
     invoice.reminderDates.push(model.today);
     if (invoice.reminderDates.length === 1) return;
@@ -107,6 +110,7 @@ export const drawCancellation = defineAdjustment('cancelInvoice', {
   getErrors: (invoice, today) => ({
     invoice_locked: ['paid', 'cancelled'].includes(getStatus(invoice, today)),
   }),
+  hasPosting: invoice => invoice.state === 'issued',
   applyTo(model, invoice) {
     if (invoice.state === 'issued') postCancellation(model, invoice);
     invoice.state = 'cancelled';

@@ -1,9 +1,9 @@
 import assert from 'node:assert';
+import { readAllPages } from '../../../../dev/readAllPages';
 import { undoExpensePayment } from '../model/expenses';
 import { isLocked, reverseEntry } from '../model/ledger';
 import { releaseBankLine, type BankLine, type Model } from '../model/model';
 import { getPaymentReversalErrors, reversePayment } from '../model/payments';
-import { readAllPages } from '../readAllPages';
 import { REASON, type DrawnCommand, type Simulation } from './command';
 import { drawRecord } from './draws';
 

@@ -1,12 +1,13 @@
 import type { Centimes } from './centimes';
 import { getOpenAmount } from './invoices';
-import { isLocked, negateBalances, postEntry, type Balances } from './ledger';
+import { isLocked, postEntry, reverseEntry, type Balances } from './ledger';
 import { findBankLine, releaseBankLine, type Model } from './model';
 
 export interface Payment {
   id: string;
   invoiceId: string;
   origin: 'typed' | 'imported' | 'credit';
+  date: string;
   amount: Centimes;
   appliedAmount: Centimes;
   isReversed: boolean;
@@ -18,19 +19,19 @@ function toBalances({ origin, amount }: Payment, appliedAmount: Centimes): Balan
 }
 
 /** Cancelling an invoice turns all of its payments into credit. */
-function getReversalBalances(model: Model, payment: Payment): Balances {
+function getBalancesInEffect(model: Model, payment: Payment): Balances {
   const isCancelled = model.invoices[payment.invoiceId].state === 'cancelled';
-  return negateBalances(toBalances(payment, isCancelled ? 0 : payment.appliedAmount));
+  return toBalances(payment, isCancelled ? 0 : payment.appliedAmount);
 }
 
 export function addPayment(
   model: Model,
-  values: Omit<Payment, 'appliedAmount' | 'isReversed'>,
+  values: Omit<Payment, 'date' | 'appliedAmount' | 'isReversed'>,
   date: string,
 ) {
   const invoice = model.invoices[values.invoiceId];
   const appliedAmount = Math.min(values.amount, getOpenAmount(invoice));
-  const payment = { ...values, appliedAmount, isReversed: false };
+  const payment = { ...values, date, appliedAmount, isReversed: false };
   const { balances } = postEntry(model, toBalances(payment, appliedAmount), date);
   model.payments[payment.id] = payment;
   model.customers[invoice.customerId].credit -= balances[2030];
@@ -42,14 +43,15 @@ export function getPaymentReversalErrors(model: Model, payment: Payment) {
   return {
     payment_already_reversed: payment.isReversed,
     invoice_locked: state === 'cancelled' && payment.origin === 'credit',
-    credit_spent: getReversalBalances(model, payment)[2030] > model.customers[customerId].credit,
+    credit_spent: -getBalancesInEffect(model, payment)[2030] > model.customers[customerId].credit,
     period_locked: isLocked(model),
   };
 }
 
 export function reversePayment(model: Model, payment: Payment) {
   const invoice = model.invoices[payment.invoiceId];
-  const reversal = postEntry(model, getReversalBalances(model, payment));
+  const balances = getBalancesInEffect(model, payment);
+  const reversal = reverseEntry(model, { date: payment.date, balances });
   model.customers[invoice.customerId].credit -= reversal.balances[2030];
   invoice.paidAmount -= payment.appliedAmount;
   payment.isReversed = true;
