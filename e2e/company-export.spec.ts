@@ -20,6 +20,6 @@ test('an Owner exports all data as one ZIP file', async ({ page, server, openApp
   const archive = unzipSync(await readFile(await download.path()));
   expect(download.suggestedFilename()).toBe(`Muster AG ${issueDate}.zip`);
   expect(new TextDecoder().decode(archive['records/contacts.csv'])).toContain('Keller Bau GmbH');
-  const pdf = archive[`invoices/${issueDate.slice(0, 4)}/RE-00001.pdf`];
+  const pdf = archive[`invoices/${issueDate.slice(0, 7)}/RE-00001.pdf`];
   expect(await extractText(pdf)).toContain('291.85');
 });

@@ -9,6 +9,7 @@ import { LOGO_SVG, SECOND_COMPANY, TEAM } from './masterData';
 import { schedulePurchases } from './purchases';
 import { scheduleSales } from './sales';
 import { createTimeline } from './timeline';
+import { scheduleVatReturns } from './vatReturns';
 
 const MONTH_COUNT = 18;
 
@@ -46,6 +47,7 @@ export async function seedDemoCompany(server: LocalServer): Promise<DemoTeam> {
   await scheduleSales(team, timeline);
   await schedulePurchases(team, timeline);
   scheduleBookkeeping(team, timeline);
+  scheduleVatReturns(team, timeline);
   timeline.schedule(addDays(today, -40), () => createSecondCompany(server));
   await timeline.run();
   return team;

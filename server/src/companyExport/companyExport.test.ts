@@ -103,11 +103,11 @@ describe('files', () => {
     await createDraft(owner);
     const archive = await downloadArchive(owner);
     expect(listPaths(archive, 'invoices/')).toEqual([
-      'invoices/2026/RE-00001.pdf',
-      'invoices/2026/RE-00001 reminder 1.pdf',
+      'invoices/2026-10/RE-00001.pdf',
+      'invoices/2026-10/RE-00001 reminder 1.pdf',
     ]);
     const pdf = await owner.download('downloadInvoicePdf', { id });
-    expect(pdf.equals(archive['invoices/2026/RE-00001.pdf'])).toBe(true);
+    expect(pdf.equals(archive['invoices/2026-10/RE-00001.pdf'])).toBe(true);
   });
 
   it('puts documents in their folders under unique names', async () => {

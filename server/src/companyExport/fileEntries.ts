@@ -1,5 +1,5 @@
 import type { FolderNode } from '@treuva/domain/contract/folders';
-import { getYear } from '@treuva/domain/dates';
+import { toMonth } from '@treuva/domain/dates';
 import type { CompanyContext } from '../context';
 import { getDeliveryPdf } from '../deliveries/downloads';
 import { getFileKey } from '../files/storedFiles';
@@ -13,8 +13,8 @@ type FileSource = { path: string } & ({ fileId: string } | { deliveryId: string 
 
 const DOCUMENTS_DIRECTORY = 'documents';
 
+/** Reads in date order, so that only one month's names are in memory. */
 async function* listCustomerDocuments(snapshot: CompanyContext): AsyncGenerator<FileSource> {
-  const allocatePath = createPathAllocator();
   const query = snapshot.db
     .selectFrom('deliveries')
     .innerJoin('invoices', 'invoices.id', 'deliveries.invoiceId')
@@ -22,11 +22,17 @@ async function* listCustomerDocuments(snapshot: CompanyContext): AsyncGenerator<
     .select(['number', 'sortDate'])
     .where('deliveries.companyId', '=', snapshot.companyId)
     .where('invoices.companyId', '=', snapshot.companyId)
+    .orderBy('sortDate')
     .orderBy('deliveries.sequence');
+  let allocatePath = createPathAllocator();
+  let previousDirectory: string | undefined;
   for await (const rows of readBatches(snapshot, query)) {
     for (const { id, pdfFileId, kind, reminderLevel, number, sortDate } of rows) {
       const stem = [number, kind !== 'invoice' && kind, reminderLevel].filter(Boolean).join(' ');
-      const path = allocatePath(`invoices/${getYear(sortDate)}`, `${stem}.pdf`);
+      const directory = `invoices/${toMonth(sortDate)}`;
+      if (directory !== previousDirectory) allocatePath = createPathAllocator();
+      previousDirectory = directory;
+      const path = allocatePath(directory, `${stem}.pdf`);
       yield pdfFileId ? { path, fileId: pdfFileId } : { path, deliveryId: id };
     }
   }
