@@ -27,3 +27,10 @@ test.each([
 test('a task that crashes its process fails', async () => {
   await expect(pool.run('crash')).rejects.toThrow('SIGKILL');
 });
+
+test('the pool closes although a process died while idle', async () => {
+  const ownPool = createProcessPool({ scriptPath, maxProcesses: 1, timeoutMs: 60_000 });
+  process.kill(await ownPool.run('getPid'), 'SIGTERM');
+  await sleep(EXIT_DELAY_MS);
+  await expect(ownPool.close()).resolves.toBeUndefined();
+});

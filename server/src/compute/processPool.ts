@@ -23,6 +23,9 @@ export interface ProcessPoolOptions {
   environment?: Record<string, string>;
 }
 
+/** Longer than the second after which workerpool kills a process that does not exit. */
+const CLOSE_TIMEOUT_MS = 1_500;
+
 /** Returns the path of a module beside `moduleUrl`: `.ts` in the source tree, `.js` in the build. */
 export function resolveSiblingModule(moduleUrl: string, baseName: string): string {
   const { dir, ext } = path.parse(fileURLToPath(moduleUrl));
@@ -70,7 +73,12 @@ export function createProcessPool<Tasks extends TaskMap>(
       }
     },
     async close() {
-      await pool.terminate(true);
+      // Without a timeout, workerpool waits forever for a process that died while idle.
+      try {
+        await pool.terminate(true, CLOSE_TIMEOUT_MS);
+      } catch (error) {
+        if (!(error instanceof workerpool.Promise.TimeoutError)) throw error;
+      }
     },
   };
 }
