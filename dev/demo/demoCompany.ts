@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { createOwner, type MemberClient } from '../accounts';
 import type { LocalServer } from '../localServer';
 import { createSentInvoice } from '../sampleRecords';
+import { importDemoStatement } from './bankStatement';
 import { scheduleBookkeeping } from './bookkeeping';
 import { createDemoTeam, inviteDemoUser, type DemoTeam } from './demoTeam';
 import { LOGO_SVG, SECOND_COMPANY, TEAM } from './masterData';
@@ -50,5 +51,6 @@ export async function seedDemoCompany(server: LocalServer): Promise<DemoTeam> {
   scheduleVatReturns(team, timeline);
   timeline.schedule(addDays(today, -40), () => createSecondCompany(server));
   await timeline.run();
+  await importDemoStatement(team, today);
   return team;
 }
