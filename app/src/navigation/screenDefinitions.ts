@@ -7,5 +7,5 @@ export interface ScreenDefinition<Params> {
 }
 
 export type ScreenDefinitions<Routes> = {
-  [Name in keyof Routes]?: ScreenDefinition<Routes[Name]>;
+  [Name in keyof Routes]: ScreenDefinition<Routes[Name]>;
 };

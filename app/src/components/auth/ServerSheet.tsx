@@ -21,6 +21,7 @@ export function ServerSheet({ onClose }: { onClose: () => void }) {
       title={t('auth.server.change')}
       form={form}
       submitLabel={t('common.save')}
+      worksOffline
       onSubmit={saveServerUrl}
       onClose={onClose}
     >

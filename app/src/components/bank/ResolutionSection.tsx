@@ -8,14 +8,12 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useReopenBankLineMutation } from '../../services/bank';
 import { LinkRow } from '../books/LinkRow';
 import { Notice, RowGroup, showSuccessToast } from '../common';
-import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 import { ReopenSheet } from './ReopenSheet';
 
 /** For a line that is booked or set aside. */
 export function ResolutionSection({ line, canReopen }: { line: BankLine; canReopen: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const onlineProps = useOnlineActionProps();
   const sheet = useDisclosure();
   const [reopenLine] = useReopenBankLineMutation();
   const { id, invoiceId, entryId } = line;
@@ -51,7 +49,7 @@ export function ResolutionSection({ line, canReopen }: { line: BankLine; canReop
             label={t('bank.reopen.action')}
             icon={Undo}
             onPress={hasOwnPosting(line) ? sheet.open : () => returnToReview()}
-            {...onlineProps}
+            requiresServer
           />
         )}
       </RowGroup>

@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../books/LinkRow';
 import { RowGroup, Section } from '../common';
 import { InvoicePickerSheet } from '../documents/detail/InvoicePickerSheet';
-import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 import { AccountPostingSheet } from './AccountPostingSheet';
 import { NewExpenseSheet } from './NewExpenseSheet';
 import { SuggestionsSection } from './SuggestionsSection';
@@ -25,7 +24,6 @@ const SHEETS_BY_DIRECTION = {
 
 export function ReviewActions({ line }: { line: BankLine }) {
   const { t } = useTranslation();
-  const onlineProps = useOnlineActionProps();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const { acceptSuggestion, assignToInvoice, setAside, finishReview } = useLineResolution(line);
   const isBookable = line.currency === HOME_CURRENCY;
@@ -44,7 +42,7 @@ export function ReviewActions({ line }: { line: BankLine }) {
               label={t(`bank.actions.${name}`)}
               icon={SHEET_ICONS[name]}
               onPress={() => setOpenSheet(name)}
-              {...onlineProps}
+              requiresServer
             />
           ))}
           <LinkRow
@@ -52,7 +50,7 @@ export function ReviewActions({ line }: { line: BankLine }) {
             description={t('bank.actions.setAsideHint')}
             icon={Archive}
             onPress={setAside}
-            {...onlineProps}
+            requiresServer
           />
         </RowGroup>
       </Section>

@@ -3,7 +3,6 @@ import { getEntryLabel } from '@treuva/domain/books/descriptions';
 import { formatDate } from '@treuva/domain/dates';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLanguage } from '../../i18n/i18n';
 import { useListBankSuggestionsQuery } from '../../services/bank';
 import { Amount, Button, Card, Chip, Column, QueryView, Row, Section, Text } from '../common';
@@ -19,7 +18,6 @@ interface SuggestionCardProps {
 function SuggestionCard({ suggestion, isBest, onAccept }: SuggestionCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isOnline = useIsOnline();
   const { type, sourceType, name, invoiceNumber, date, amount, matchedBy } = suggestion;
   const source = [getEntryLabel(sourceType, language), invoiceNumber].filter(Boolean).join(' ');
   return (
@@ -46,7 +44,7 @@ function SuggestionCard({ suggestion, isBest, onAccept }: SuggestionCardProps) {
       <Button
         label={t(`bank.suggestions.accept.${type}`)}
         variant={isBest ? 'primary' : 'secondary'}
-        disabled={!isOnline}
+        requiresServer
         onPress={() => onAccept(suggestion)}
       />
     </Card>

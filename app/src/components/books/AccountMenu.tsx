@@ -5,7 +5,6 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDeleteAccountMutation } from '../../services/books';
 import { ActionMenu, useConfirm } from '../common';
-import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 import { AccountSheet } from './AccountSheet';
 import { useChart } from './useAccountName';
 
@@ -13,7 +12,6 @@ export function AccountMenu({ number }: { number: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const onlineProps = useOnlineActionProps();
   const renameSheet = useDisclosure();
   const [deleteAccount] = useDeleteAccountMutation();
   const account = useChart().find(candidate => candidate.number === number);
@@ -39,14 +37,14 @@ export function AccountMenu({ number }: { number: string }) {
             label: t('books.accounts.rename'),
             icon: Pencil,
             onPress: renameSheet.open,
-            ...onlineProps,
+            requiresServer: true,
           },
           account.isCustom && {
             label: t('books.accounts.delete'),
             icon: Trash,
             isDestructive: true,
             onPress: confirmAndDelete,
-            ...onlineProps,
+            requiresServer: true,
           },
         ]}
       />

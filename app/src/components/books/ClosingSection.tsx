@@ -8,14 +8,12 @@ import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetCompanyQuery } from '../../services/company';
 import { IconTile, ListRow, RowGroup, Section } from '../common';
-import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 import { LinkRow } from './LinkRow';
 import { LockSheet, ReopenSheet } from './LockSheets';
 
 export function ClosingSection() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const onlineProps = useOnlineActionProps();
   const lockSheet = useDisclosure();
   const reopenSheet = useDisclosure();
   const canPost = usePermission('books.write');
@@ -39,7 +37,7 @@ export function ClosingSection() {
             description={lockStatus}
             icon={Lock}
             onPress={lockSheet.open}
-            {...onlineProps}
+            requiresServer
           />
         ) : (
           <ListRow title={lockStatus} leading={<IconTile icon={Lock} tone="neutral" />} />
@@ -49,7 +47,7 @@ export function ClosingSection() {
             label={t('books.reopen.title')}
             icon={LockOpen}
             onPress={reopenSheet.open}
-            {...onlineProps}
+            requiresServer
           />
         )}
         {canPost && (

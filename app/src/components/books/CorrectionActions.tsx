@@ -3,18 +3,16 @@ import type { JournalEntry } from '@treuva/domain/contract/books';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetCompanyQuery } from '../../services/company';
-import { Button, Notice } from '../common';
+import { Button, Notice, OfflineHint } from '../common';
 import { MoveAccountSheet } from './MoveAccountSheet';
 import { ReverseEntrySheet } from './ReverseEntrySheet';
 
 export function CorrectionActions({ entry }: { entry: JournalEntry }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const moveSheet = useDisclosure();
   const reverseSheet = useDisclosure();
   const lockDate = useGetCompanyQuery().data?.lockDate ?? null;
@@ -39,19 +37,19 @@ export function CorrectionActions({ entry }: { entry: JournalEntry }) {
   if (!openCorrection) return <Notice tone="neutral" message={t('errors.entry_not_correctable')} />;
   return (
     <>
-      {!isOnline && <Notice tone="neutral" message={t('common.offline.action')} />}
+      <OfflineHint />
       <Button
         label={t('books.correction.correct')}
         variant="secondary"
         icon={Pencil}
-        disabled={!isOnline}
+        requiresServer
         onPress={openCorrection}
       />
       {sourceType === 'manual' && (
         <Button
           label={t('books.correction.reverse')}
           variant="destructiveLink"
-          disabled={!isOnline}
+          requiresServer
           onPress={reverseSheet.open}
         />
       )}

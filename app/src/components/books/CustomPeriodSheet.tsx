@@ -29,6 +29,7 @@ export function CustomPeriodSheet({ initialPeriod, onSelect, onClose }: CustomPe
       title={t('books.period.custom')}
       form={form}
       submitLabel={t('books.period.apply')}
+      worksOffline
       onSubmit={selectPeriod}
       onClose={onClose}
     >

@@ -9,21 +9,19 @@ import { useShareDownload } from '../../hooks/useShareDownload';
 import { useLanguage } from '../../i18n/i18n';
 import { useExportJournalMutation } from '../../services/reports';
 import { ActionMenu } from '../common';
-import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 
 const ICONS = { csv: FileText, xlsx: FileSpreadsheet, hledger: FileCode };
 
 export function JournalExportMenu({ period }: { period: DateRange | undefined }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const onlineProps = useOnlineActionProps();
   const [exportJournal] = useExportJournalMutation();
   const shareJournal = useShareDownload(exportJournal);
   const actions = JOURNAL_FORMATS.map(format => ({
     label: t(`reports.formats.${format}`),
     icon: ICONS[format],
     onPress: () => shareJournal({ ...period, format, language }),
-    ...onlineProps,
+    requiresServer: true,
   }));
   const label = period ? t('books.journal.exportPeriod') : t('books.journal.exportAll');
   return <ActionMenu label={label} icon={Share} actions={actions} />;

@@ -1,13 +1,12 @@
 import { IconTile, ListRow, type MenuAction } from '../common';
 
-export function LinkRow({ label, description, icon, disabled, onPress }: MenuAction) {
+export function LinkRow({ label, description, icon, ...rowProps }: MenuAction) {
   return (
     <ListRow
+      {...rowProps}
       title={label}
       subtitle={description}
       leading={<IconTile icon={icon} />}
-      disabled={disabled}
-      onPress={onPress}
     />
   );
 }

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/routes';
-import { EditorScreen, Notice, showSuccessToast } from '../common';
+import { EditorScreen, showSuccessToast } from '../common';
 import { createSubmitAction } from '../form';
 
 interface PostingEditorProps<Values extends FieldValues, Output> {
@@ -24,7 +23,6 @@ export function PostingEditor<Values extends FieldValues, Output>({
 }: PostingEditorProps<Values, Output>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const { isDirty } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
 
@@ -39,9 +37,8 @@ export function PostingEditor<Values extends FieldValues, Output>({
     <EditorScreen
       {...screenProps}
       saveLabel={t('books.post')}
-      onSave={isOnline && isDirty ? postAndClose : undefined}
+      onSave={isDirty ? postAndClose : undefined}
     >
-      {!isOnline && <Notice tone="attention" message={t('common.offline.action')} />}
       {children}
     </EditorScreen>
   );

@@ -2,7 +2,6 @@ import type { JournalEntry } from '@treuva/domain/contract/books';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAttachVoucherMutation } from '../../services/documents';
@@ -13,7 +12,6 @@ import { FileThumbnail } from '../files/FileThumbnail';
 export function VouchersSection({ entry }: { entry: JournalEntry }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const canAttach = usePermission('books.write');
   const picker = useDisclosure();
   const [attachVoucher, { isLoading: isAttaching }] = useAttachVoucherMutation();
@@ -29,7 +27,7 @@ export function VouchersSection({ entry }: { entry: JournalEntry }) {
       icon={Paperclip}
       isCompact
       isBusy={isAttaching}
-      disabled={!isOnline}
+      requiresServer
       onPress={picker.open}
     />
   );

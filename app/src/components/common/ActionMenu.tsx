@@ -17,24 +17,28 @@ export interface MenuAction {
   icon: LucideIcon;
   onPress: Action;
   isDestructive?: boolean;
-  disabled?: boolean;
+  requiresServer?: boolean;
+}
+
+function ActionRow({ label, description, icon, isDestructive, ...rowProps }: MenuAction) {
+  return (
+    <ListRow
+      {...rowProps}
+      title={label}
+      subtitle={description}
+      titleColor={isDestructive ? 'danger' : 'default'}
+      leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'brand'} />}
+      trailing={null}
+    />
+  );
 }
 
 export function ActionRows({ actions }: { actions: MenuAction[] }) {
   return (
     <View>
       <DividedRows>
-        {actions.map(({ label, description, icon, onPress, isDestructive, disabled }) => (
-          <ListRow
-            key={label}
-            title={label}
-            subtitle={description}
-            titleColor={isDestructive ? 'danger' : 'default'}
-            leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'brand'} />}
-            trailing={null}
-            disabled={disabled}
-            onPress={onPress}
-          />
+        {actions.map(action => (
+          <ActionRow key={action.label} {...action} />
         ))}
       </DividedRows>
     </View>

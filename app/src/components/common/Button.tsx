@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { useIsUnavailable } from '../../hooks/useIsOnline';
 import { usePendingAction, type Action } from '../../hooks/usePendingAction';
 import type { Theme } from '../../theme/themes';
 import { getTextColor, MAX_FONT_SCALE, Text, type TextColor } from './Text';
@@ -19,6 +20,8 @@ export interface ButtonProps {
   /** Shows progress for work that `onPress` did not start. */
   isBusy?: boolean;
   disabled?: boolean;
+  /** Disables the button offline. Put an <OfflineHint> next to it. */
+  requiresServer?: boolean;
   maxFontScale?: number;
 }
 
@@ -57,13 +60,20 @@ export function Button({
   isCompact = false,
   isBusy = false,
   disabled,
+  requiresServer = false,
   maxFontScale = MAX_FONT_SCALE,
 }: ButtonProps) {
+  const isUnavailable = useIsUnavailable(requiresServer);
   const { runAction, isPending } = usePendingAction(onPress);
   const showsProgress = isPending || isBusy;
   const iconColor = getTextColor(useTheme(), LABEL_COLORS[variant]);
   return (
-    <Touchable aria-label={label} aria-busy={showsProgress} disabled={disabled} onPress={runAction}>
+    <Touchable
+      aria-label={label}
+      aria-busy={showsProgress}
+      disabled={disabled || isUnavailable}
+      onPress={runAction}
+    >
       <Surface $variant={variant} $isCompact={isCompact}>
         {showsProgress && <ActivityIndicator aria-hidden size="small" color={iconColor} />}
         {!showsProgress && Icon && <Icon size={18} color={iconColor} />}

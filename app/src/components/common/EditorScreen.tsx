@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { useIsUnavailable } from '../../hooks/useIsOnline';
 import type { Action } from '../../hooks/usePendingAction';
 import { Button } from './Button';
 import { Fill } from './Layout';
+import { Notice } from './Notice';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { Text } from './Text';
 
@@ -13,6 +15,8 @@ interface EditorScreenProps extends Omit<ScreenFrameProps, 'header'> {
   /** Leave it out while the record is loading. */
   onSave?: Action;
   saveLabel?: string;
+  /** True if `onSave` needs no server. Otherwise Save is disabled offline, with a notice. */
+  worksOffline?: boolean;
 }
 
 /** Beyond this, the two buttons leave the title no room on a 360-point screen. */
@@ -26,9 +30,17 @@ const Bar = styled.View`
 `;
 
 /** Cancel, title and Save across the top. Use it with useDiscardGuard(). */
-export function EditorScreen({ title, onSave, saveLabel, ...frameProps }: EditorScreenProps) {
+export function EditorScreen({
+  title,
+  onSave,
+  saveLabel,
+  worksOffline = false,
+  children,
+  ...frameProps
+}: EditorScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isUnavailable = useIsUnavailable(!worksOffline);
   const header = (
     <Bar>
       <Button
@@ -53,10 +65,15 @@ export function EditorScreen({ title, onSave, saveLabel, ...frameProps }: Editor
         label={saveLabel ?? t('common.save')}
         isCompact
         maxFontScale={MAX_BAR_FONT_SCALE}
-        disabled={!onSave}
+        disabled={!onSave || isUnavailable}
         onPress={() => onSave?.()}
       />
     </Bar>
   );
-  return <ScreenFrame header={header} {...frameProps} />;
+  return (
+    <ScreenFrame header={header} {...frameProps}>
+      {onSave && isUnavailable && <Notice tone="attention" message={t('common.offline.action')} />}
+      {children}
+    </ScreenFrame>
+  );
 }

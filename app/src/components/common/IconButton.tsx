@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { useIsUnavailable } from '../../hooks/useIsOnline';
 import { usePendingAction, type Action } from '../../hooks/usePendingAction';
 import { getTextColor, type TextColor } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +15,8 @@ interface IconButtonProps {
   /** Shows progress for work that `onPress` did not start. */
   isBusy?: boolean;
   disabled?: boolean;
+  /** Disables the button offline. */
+  requiresServer?: boolean;
 }
 
 const Target = styled.View`
@@ -30,12 +33,19 @@ export function IconButton({
   color = 'brand',
   isBusy = false,
   disabled,
+  requiresServer = false,
 }: IconButtonProps) {
+  const isUnavailable = useIsUnavailable(requiresServer);
   const { runAction, isPending } = usePendingAction(onPress);
   const showsProgress = isPending || isBusy;
   const iconColor = getTextColor(useTheme(), color);
   return (
-    <Touchable aria-label={label} aria-busy={showsProgress} disabled={disabled} onPress={runAction}>
+    <Touchable
+      aria-label={label}
+      aria-busy={showsProgress}
+      disabled={disabled || isUnavailable}
+      onPress={runAction}
+    >
       <Target>
         {showsProgress ? (
           <ActivityIndicator aria-hidden color={iconColor} />

@@ -1,7 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { useIsUnavailable } from '../../hooks/useIsOnline';
 import { usePendingAction, type Action } from '../../hooks/usePendingAction';
 import { Fill } from './Layout';
 import { Text, type TextColor } from './Text';
@@ -17,6 +19,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   onPress?: Action;
   disabled?: boolean;
+  /** Offline, the row is disabled and the reason replaces `subtitle`. */
+  requiresServer?: boolean;
 }
 
 const Container = styled.View`
@@ -35,10 +39,14 @@ export function ListRow({
   trailing,
   onPress,
   disabled,
+  requiresServer = false,
 }: ListRowProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const isUnavailable = useIsUnavailable(requiresServer);
   const { runAction, isPending } = usePendingAction(onPress);
   const showsChevron = onPress !== undefined && trailing === undefined && !isPending;
+  const caption = isUnavailable ? t('common.offline.action') : subtitle;
   const content = (
     <Container>
       {leading}
@@ -46,9 +54,9 @@ export function ListRow({
         <Text variant="strong" color={titleColor}>
           {title}
         </Text>
-        {subtitle ? (
+        {caption ? (
           <Text variant="caption" color="secondary">
-            {subtitle}
+            {caption}
           </Text>
         ) : null}
       </Fill>
@@ -57,7 +65,7 @@ export function ListRow({
     </Container>
   );
   return onPress ? (
-    <Touchable disabled={disabled} onPress={runAction}>
+    <Touchable disabled={disabled || isUnavailable} onPress={runAction}>
       {content}
     </Touchable>
   ) : (

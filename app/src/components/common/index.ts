@@ -16,6 +16,7 @@ export * from './Input';
 export * from './Layout';
 export * from './ListRow';
 export * from './Notice';
+export * from './OfflineHint';
 export * from './OptionSheet';
 export * from './PagedList';
 export * from './ProgressBar';

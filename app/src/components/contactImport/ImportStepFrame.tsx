@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   Button,
   Column,
+  OfflineHint,
   ProgressBar,
   Row,
   ScreenFrame,
@@ -24,7 +24,6 @@ interface ImportStepFrameProps extends Pick<ScreenFrameProps, 'layout' | 'childr
 
 export function ImportStepFrame({ step, button, onBack, ...frameProps }: ImportStepFrameProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   useAndroidBackButton(onBack);
   const stepNumber = STEPS.indexOf(step) + 1;
   const progressLabel = t('onboarding.progress', { step: stepNumber, stepCount: STEPS.length });
@@ -44,12 +43,8 @@ export function ImportStepFrame({ step, button, onBack, ...frameProps }: ImportS
   );
   const footer = (
     <>
-      {!isOnline && (
-        <Text color="secondary" align="center">
-          {t('common.offline.action')}
-        </Text>
-      )}
-      <Button {...button} disabled={button.disabled || !isOnline} />
+      <OfflineHint />
+      <Button {...button} requiresServer />
     </>
   );
   return (

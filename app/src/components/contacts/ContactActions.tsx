@@ -4,7 +4,6 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDeleteContactMutation, useUpdateContactMutation } from '../../services/contacts';
@@ -15,7 +14,6 @@ export function ContactActions({ contact: { id, name, archived } }: { contact: C
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const isOnline = useIsOnline();
   const canEdit = usePermission('contacts.write');
   const canDelete = usePermission('contacts.delete');
   const [updateContact] = useUpdateContactMutation();
@@ -41,21 +39,20 @@ export function ContactActions({ contact: { id, name, archived } }: { contact: C
     showSuccessToast(t('contacts.delete.done'));
   }
 
-  const offlineProps = isOnline ? {} : { disabled: true, description: t('common.offline.action') };
   const menuActions = [
     {
       label: t(`contacts.${archiveAction}.action`),
       description: t(`contacts.${archiveAction}.description`),
       icon: archived ? ArchiveRestore : Archive,
       onPress: toggleArchived,
-      ...offlineProps,
+      requiresServer: true,
     },
     {
       label: t('common.delete'),
       icon: Trash,
       isDestructive: true,
       onPress: confirmDeletion,
-      ...offlineProps,
+      requiresServer: true,
     },
   ];
   return (
@@ -64,7 +61,7 @@ export function ContactActions({ contact: { id, name, archived } }: { contact: C
         <IconButton
           icon={Pencil}
           label={t('common.edit')}
-          disabled={!isOnline}
+          requiresServer
           onPress={() => navigation.navigate('ContactEditor', { contactId: id })}
         />
       )}

@@ -3,7 +3,6 @@ import { MAX_PAGE_SIZE } from '@treuva/domain/contract/pagination';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useListContactsInfiniteQuery } from '../../services/contacts';
@@ -28,7 +27,6 @@ export function ContactPickerSheet({
   onClose,
 }: ContactPickerSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const canCreate = usePermission('contacts.write') && allowsCreate;
   const formSheet = useDisclosure();
   const search = useSearchText();
@@ -47,7 +45,7 @@ export function ContactPickerSheet({
           label={t('common.create.contact')}
           icon={Plus}
           variant="secondary"
-          disabled={!isOnline}
+          requiresServer
           onPress={formSheet.open}
         />
       )}

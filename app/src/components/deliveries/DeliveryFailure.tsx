@@ -1,8 +1,7 @@
 import type { Delivery } from '@treuva/domain/contract/deliveries';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button, Column, Fill, Notice, Row, Text } from '../common';
+import { Button, Column, Fill, Notice, OfflineHint, Row, Text } from '../common';
 import type { DeliveryActions } from './useDeliveryActions';
 
 interface DeliveryFailureProps {
@@ -14,8 +13,7 @@ interface DeliveryFailureProps {
 function RecoveryButtons({ delivery, contactId, actions }: DeliveryFailureProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOffline = !useIsOnline();
-  const buttonProps = { variant: 'secondary', isCompact: true, disabled: isOffline } as const;
+  const buttonProps = { variant: 'secondary', isCompact: true, requiresServer: true } as const;
   return (
     <>
       {delivery.failureReason === 'recipient_rejected' && (
@@ -39,11 +37,7 @@ function RecoveryButtons({ delivery, contactId, actions }: DeliveryFailureProps)
           <Button {...buttonProps} label={t('common.share')} onPress={actions.shareDocument} />
         </Fill>
       </Row>
-      {isOffline && (
-        <Text variant="caption" color="secondary">
-          {t('common.offline.action')}
-        </Text>
-      )}
+      <OfflineHint />
     </>
   );
 }

@@ -11,7 +11,6 @@ import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { i18n } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Tone } from '../../theme/themes';
@@ -42,27 +41,25 @@ function translateKind({ kind, reminderLevel }: Delivery): string {
 export function DeliveryRow({ delivery, invoice }: { delivery: Delivery; invoice: InvoiceHeader }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const actions = useDeliveryActions(delivery, invoice);
   const { icon, tone } = APPEARANCE_BY_STATUS[delivery.status];
   const title = translateKind(delivery);
   const time = formatTimestamp(delivery.statusChangedAt);
 
-  const availability = isOnline ? {} : { disabled: true, description: t('common.offline.action') };
   const openPdf = () => navigation.navigate('DeliveryPdf', { deliveryId: delivery.id, title });
   const menuActions = [
-    { label: t('deliveries.viewPdf'), icon: FileText, onPress: openPdf, ...availability },
+    { label: t('deliveries.viewPdf'), icon: FileText, onPress: openPdf, requiresServer: true },
     {
       label: t('deliveries.sharePdf'),
       icon: Share,
       onPress: actions.shareDocument,
-      ...availability,
+      requiresServer: true,
     },
     actions.canResend && {
       label: t(delivery.recipient ? 'deliveries.resend.action' : 'deliveries.sendByEmail'),
       icon: Send,
       onPress: actions.resendDocument,
-      ...availability,
+      requiresServer: true,
     },
   ];
 

@@ -1,7 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { IconButton, Screen } from '../common';
 import { PageViewer } from '../files/PageViewer';
 
@@ -12,14 +11,8 @@ interface PdfScreenProps extends ComponentProps<typeof PageViewer> {
 
 export function PdfScreen({ title, onShare, ...viewerProps }: PdfScreenProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const shareButton = (
-    <IconButton
-      icon={Share}
-      label={t('deliveries.sharePdf')}
-      disabled={!isOnline}
-      onPress={onShare}
-    />
+    <IconButton icon={Share} label={t('deliveries.sharePdf')} requiresServer onPress={onShare} />
   );
   return (
     <Screen title={title} layout="list" actions={shareButton}>

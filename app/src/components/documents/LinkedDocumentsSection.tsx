@@ -10,12 +10,10 @@ import { ActionMenu, Button, QueryFallback, RowGroup, Section, Text } from '../c
 import { DocumentPickerSheet } from './DocumentPickerSheet';
 import { DocumentRow } from './DocumentRow';
 import { UploadList } from './UploadList';
-import { useOnlineActionProps } from './useOnlineActionProps';
 import { useUploadSheet } from './useUploadSheet';
 
 function AddDocumentMenu({ invoiceId }: { invoiceId: string }) {
   const { t } = useTranslation();
-  const onlineProps = useOnlineActionProps();
   const picker = useDisclosure();
   const openUploadSheet = useUploadSheet({ linkedInvoiceId: invoiceId });
   const [updateDocument] = useUpdateDocumentMutation();
@@ -24,9 +22,14 @@ function AddDocumentMenu({ invoiceId }: { invoiceId: string }) {
       label: t('documents.upload.action'),
       icon: CloudUpload,
       onPress: openUploadSheet,
-      ...onlineProps,
+      requiresServer: true,
     },
-    { label: t('documents.pickFromDocuBox'), icon: Link, onPress: picker.open, ...onlineProps },
+    {
+      label: t('documents.pickFromDocuBox'),
+      icon: Link,
+      onPress: picker.open,
+      requiresServer: true,
+    },
   ];
   return (
     <>

@@ -1,6 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import type { UploadTarget } from '../../store/slices/documentUploads';
 import { Button, IconButton } from '../common';
@@ -14,7 +13,6 @@ interface UploadButtonProps {
 /** Hidden for a role that cannot upload. */
 export function UploadButton({ target, variant = 'primary' }: UploadButtonProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const canUpload = usePermission('documents.write');
   const openUploadSheet = useUploadSheet(target);
   if (!canUpload) return null;
@@ -22,7 +20,7 @@ export function UploadButton({ target, variant = 'primary' }: UploadButtonProps)
   const props = {
     icon: CloudUpload,
     label: t('documents.upload.action'),
-    disabled: !isOnline,
+    requiresServer: true,
     onPress: openUploadSheet,
   };
   return variant === 'icon' ? <IconButton {...props} /> : <Button {...props} variant={variant} />;

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import type { MenuAction } from '../common';
-import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 
 /** The ways in which the user's role can start an expense, the quickest first. */
 export function useNewExpenseActions(): MenuAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const onlineProps = useOnlineActionProps();
   const canScan = usePermission('documents.write');
   const canEnter = usePermission('expenses.write');
   return [
@@ -24,5 +22,5 @@ export function useNewExpenseActions(): MenuAction[] {
       icon: PencilLine,
       onPress: () => navigation.navigate('ExpenseEditor'),
     },
-  ].flatMap(action => (action ? { ...action, ...onlineProps } : []));
+  ].flatMap(action => (action ? { ...action, requiresServer: true } : []));
 }

@@ -8,7 +8,6 @@ import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDeleteFolderMutation, useUpdateFolderMutation } from '../../services/folders';
 import { ActionMenu, showSuccessToast } from '../common';
-import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 import { FolderNameSheet } from './FolderNameSheet';
 import { FolderPickerSheet } from './FolderPickerSheet';
 
@@ -18,7 +17,6 @@ export function FolderMenu({ folder }: { folder: Folder }) {
   const navigation = useAppNavigation();
   const canEdit = usePermission('documents.write');
   const canDelete = usePermission('documents.delete');
-  const onlineProps = useOnlineActionProps();
   const nameSheet = useDisclosure();
   const moveSheet = useDisclosure();
   const [updateFolder] = useUpdateFolderMutation();
@@ -44,7 +42,7 @@ export function FolderMenu({ folder }: { folder: Folder }) {
   ];
   return (
     <>
-      <ActionMenu actions={actions.map(action => action && { ...action, ...onlineProps })} />
+      <ActionMenu actions={actions.map(action => action && { ...action, requiresServer: true })} />
       {nameSheet.isOpen && (
         <FolderNameSheet
           title={t('documents.rename')}

@@ -1,7 +1,6 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useCreateFolderMutation } from '../../services/folders';
 import { IconButton } from '../common';
@@ -10,7 +9,6 @@ import { FolderNameSheet } from './FolderNameSheet';
 /** Hidden for a role that cannot create folders. */
 export function NewFolderButton({ parentId }: { parentId: string | null }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const canCreate = usePermission('documents.write');
   const sheet = useDisclosure();
   const [createFolder] = useCreateFolderMutation();
@@ -20,7 +18,7 @@ export function NewFolderButton({ parentId }: { parentId: string | null }) {
       <IconButton
         icon={FolderPlus}
         label={t('documents.folder.create')}
-        disabled={!isOnline}
+        requiresServer
         onPress={sheet.open}
       />
       {sheet.isOpen && (

@@ -1,6 +1,6 @@
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useConfirmDiscard } from '../../hooks/useDiscardGuard';
-import { Button, Sheet, type SheetProps } from '../common';
+import { Button, OfflineHint, Sheet, type SheetProps } from '../common';
 import { createSubmitAction } from './useSchemaForm';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends Pick<
@@ -10,6 +10,8 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Pick<
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
   isDestructive?: boolean;
+  /** True if `onSubmit` needs no server. Otherwise the button is disabled offline and says why. */
+  worksOffline?: boolean;
   /** As in createSubmitAction(). It must close the sheet when it succeeds. */
   onSubmit: (values: Output) => unknown;
 }
@@ -19,6 +21,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   form,
   submitLabel,
   isDestructive,
+  worksOffline = false,
   onSubmit,
   onClose,
   ...sheetProps
@@ -31,11 +34,15 @@ export function FormSheet<Values extends FieldValues, Output>({
   }
 
   const footer = (
-    <Button
-      label={submitLabel}
-      variant={isDestructive ? 'destructive' : 'primary'}
-      onPress={createSubmitAction(form, onSubmit)}
-    />
+    <>
+      {!worksOffline && <OfflineHint />}
+      <Button
+        label={submitLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        requiresServer={!worksOffline}
+        onPress={createSubmitAction(form, onSubmit)}
+      />
+    </>
   );
   return <Sheet {...sheetProps} footer={footer} onClose={() => void requestClose()} />;
 }

@@ -2,7 +2,6 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, EmptyState, RowGroup } from '../common';
@@ -12,7 +11,6 @@ import { useUploadToDocuBox } from '../documents/useUploadSheet';
 export function WelcomeCard() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const canWriteDrafts = usePermission('drafts.write');
   const canUpload = usePermission('documents.write');
   const openUploadSheet = useUploadToDocuBox();
@@ -35,7 +33,7 @@ export function WelcomeCard() {
             label={t('home.welcome.uploadDocument')}
             icon={Upload}
             variant="secondary"
-            disabled={!isOnline}
+            requiresServer
             onPress={openUploadSheet}
           />
         )}

@@ -25,6 +25,7 @@ export function DraftEditor({ draft, company }: { draft: LocalDraft; company: Co
     <EditorScreen
       title={t('invoiceEditor.title')}
       saveLabel={t('invoiceEditor.saveDraft')}
+      worksOffline
       onSave={actions.save}
       footer={<EditorFooter totals={totals} actions={actions} />}
     >

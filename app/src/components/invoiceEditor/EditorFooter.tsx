@@ -4,9 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
-import { Amount, Button, Column, Fill, Row, Text } from '../common';
+import { Amount, Button, Column, Fill, OfflineHint, Row, Text } from '../common';
 import type { EditorActions } from './useEditorActions';
 
 export function EditorFooter({
@@ -17,7 +16,6 @@ export function EditorFooter({
   actions: EditorActions;
 }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const canSend = usePermission('invoices.send');
   return (
     <>
@@ -37,7 +35,7 @@ export function EditorFooter({
           label={t('invoiceEditor.preview')}
           icon={Eye}
           variant="secondary"
-          disabled={!isOnline}
+          requiresServer
           onPress={actions.preview}
         />
         <Fill>
@@ -45,7 +43,7 @@ export function EditorFooter({
             <Button
               label={t('invoiceEditor.send.action')}
               icon={Send}
-              disabled={!isOnline}
+              requiresServer
               onPress={actions.send}
             />
           ) : (
@@ -53,11 +51,7 @@ export function EditorFooter({
           )}
         </Fill>
       </Row>
-      {!isOnline && (
-        <Text variant="caption" color="secondary" align="center">
-          {t(`invoiceEditor.offline.${canSend ? 'send' : 'preview'}`)}
-        </Text>
-      )}
+      <OfflineHint message={t(`invoiceEditor.offline.${canSend ? 'send' : 'preview'}`)} />
     </>
   );
 }

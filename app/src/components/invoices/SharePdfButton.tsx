@@ -1,20 +1,18 @@
 import type { InvoiceHeader } from '@treuva/domain/contract/invoices';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { IconButton } from '../common';
 import { useShareInvoicePdf } from '../deliveries/useSharePdf';
 
 export function SharePdfButton({ invoice }: { invoice: InvoiceHeader }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const shareInvoicePdf = useShareInvoicePdf();
   if (invoice.sentAt === null) return null;
   return (
     <IconButton
       icon={Share}
       label={t('invoices.sharePdf')}
-      disabled={!isOnline}
+      requiresServer
       onPress={() => shareInvoicePdf({ id: invoice.id })}
     />
   );

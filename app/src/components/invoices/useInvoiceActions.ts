@@ -3,8 +3,6 @@ import type { CalendarDate } from '@treuva/domain/dates';
 import { getAllowedActions } from '@treuva/domain/invoices/actions';
 import { isInvoiceOpen } from '@treuva/domain/invoices/changes';
 import { findNextReminderDate, hasOnlyFeesOpen } from '@treuva/domain/reminders/reminders';
-import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRole } from '../../hooks/usePermission';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store/hooks';
@@ -41,16 +39,13 @@ function listNextSteps(invoice: Invoice, today: CalendarDate): ActionName[] {
 
 /** Splits the actions that the status and role allow into next steps and menu entries. */
 export function useInvoiceActions(invoice: Invoice, openSheet: (name: InvoiceSheetName) => void) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const today = useToday();
   const role = useRole();
   const userId = useAppSelector(selectScope)?.userId;
   const actions = { ...useDraftActions(invoice), ...useSettlementActions(invoice, openSheet) };
 
   function getAction(name: ActionName): MenuAction {
-    if (isOnline || name === 'edit') return actions[name];
-    return { ...actions[name], disabled: true, description: t('common.offline.action') };
+    return { ...actions[name], requiresServer: name !== 'edit' };
   }
 
   const allowed = getAllowedActions(invoice, { role, userId });

@@ -4,7 +4,6 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDeleteItemMutation, useUpdateItemMutation } from '../../services/items';
@@ -17,7 +16,6 @@ export function ItemActions({ item }: { item: Item }) {
   const confirm = useConfirm();
   const canEdit = usePermission('items.write');
   const canDelete = usePermission('items.delete');
-  const disabled = !useIsOnline();
   const [updateItem] = useUpdateItemMutation();
   const [deleteItem] = useDeleteItemMutation();
 
@@ -36,14 +34,14 @@ export function ItemActions({ item }: { item: Item }) {
       label: archived ? t('items.restore') : t('items.archive'),
       description: archived ? undefined : t('items.archiveHint'),
       icon: archived ? ArchiveRestore : Archive,
-      disabled,
+      requiresServer: true,
       onPress: () => updateItem({ id, archived: !archived }),
     },
     {
       label: t('common.delete'),
       icon: Trash,
       isDestructive: true,
-      disabled,
+      requiresServer: true,
       onPress: confirmAndDelete,
     },
   ];
@@ -53,7 +51,7 @@ export function ItemActions({ item }: { item: Item }) {
         <IconButton
           icon={Pencil}
           label={t('common.edit')}
-          disabled={disabled}
+          requiresServer
           onPress={() => navigation.navigate('ItemEditor', { item })}
         />
       )}

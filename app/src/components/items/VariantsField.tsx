@@ -28,6 +28,7 @@ function VariantSheet({ variant = NEW_VARIANT, onSave, onClose }: VariantSheetPr
       title={t('items.variants.one')}
       form={form}
       submitLabel={t('common.done')}
+      worksOffline
       onSubmit={onSave}
       onClose={onClose}
     >

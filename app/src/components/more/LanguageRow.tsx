@@ -2,7 +2,6 @@ import { LANGUAGE_NAMES, type Language } from '@treuva/domain/languages';
 import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLanguage } from '../../i18n/i18n';
 import { useUpdateProfileMutation } from '../../services/auth';
 import { useAppDispatch } from '../../store/hooks';
@@ -14,7 +13,6 @@ export function LanguageRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const currentLanguage = useLanguage();
-  const isOnline = useIsOnline();
   const sheet = useDisclosure();
   const [updateProfile] = useUpdateProfileMutation();
 
@@ -27,9 +25,9 @@ export function LanguageRow() {
     <>
       <ListRow
         title={t('more.language')}
-        subtitle={isOnline ? LANGUAGE_NAMES[currentLanguage] : t('common.offline.action')}
+        subtitle={LANGUAGE_NAMES[currentLanguage]}
         leading={<IconTile icon={Languages} />}
-        disabled={!isOnline}
+        requiresServer
         onPress={sheet.open}
       />
       {sheet.isOpen && (

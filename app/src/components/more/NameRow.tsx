@@ -3,7 +3,6 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateProfileMutation } from '../../services/auth';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshProfile } from '../../store/sessionThunks';
@@ -45,15 +44,14 @@ function NameSheet({ displayName, onClose }: { displayName: string; onClose: () 
 
 export function NameRow({ displayName }: { displayName: string }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const sheet = useDisclosure();
   return (
     <>
       <ListRow
         title={t('more.profile.name')}
-        subtitle={isOnline ? displayName : t('common.offline.action')}
+        subtitle={displayName}
         leading={<IconTile icon={UserPen} />}
-        disabled={!isOnline}
+        requiresServer
         onPress={sheet.open}
       />
       {sheet.isOpen && <NameSheet displayName={displayName} onClose={sheet.close} />}

@@ -1,6 +1,5 @@
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSignOutEverywhereMutation } from '../../services/auth';
 import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/sessionThunks';
@@ -10,7 +9,6 @@ import { useConfirmSignOut } from '../invoiceEditor/useSignOut';
 export function SignOutEverywhereRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
   const confirm = useConfirm();
   const confirmDraftLoss = useConfirmSignOut();
   const [signOutEverywhere] = useSignOutEverywhereMutation();
@@ -30,11 +28,11 @@ export function SignOutEverywhereRow() {
   return (
     <ListRow
       title={t('more.signOutEverywhere.action')}
-      subtitle={isOnline ? t('more.signOutEverywhere.hint') : t('common.offline.action')}
+      subtitle={t('more.signOutEverywhere.hint')}
       titleColor="danger"
       leading={<IconTile icon={MonitorSmartphone} tone="danger" />}
       trailing={null}
-      disabled={!isOnline}
+      requiresServer
       onPress={confirmAndSignOut}
     />
   );

@@ -3,10 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useListNotesInfiniteQuery } from '../../services/notes';
-import { Button, Card, QueryFallback, Section, Text } from '../common';
+import { Button, Card, OfflineHint, QueryFallback, Section, Text } from '../common';
 import { NoteCard } from './NoteCard';
 import { NoteSheet } from './NoteSheet';
 import { ReplySheet } from './ReplySheet';
@@ -15,7 +14,6 @@ import { ReplySheet } from './ReplySheet';
 export function NotesSection({ target }: { target: NoteTarget }) {
   const { t } = useTranslation();
   const canWrite = usePermission('notes.write');
-  const isOnline = useIsOnline();
   const noteSheet = useDisclosure();
   const [questionToReply, setQuestionToReply] = useState<Note | null>(null);
   const query = useListNotesInfiniteQuery({ targetType: target.type, targetId: target.id });
@@ -27,17 +25,13 @@ export function NotesSection({ target }: { target: NoteTarget }) {
       icon={Plus}
       variant="link"
       isCompact
-      disabled={!isOnline}
+      requiresServer
       onPress={noteSheet.open}
     />
   );
   return (
     <Section title={t('notes.title')} action={canWrite && addButton}>
-      {canWrite && !isOnline && (
-        <Text variant="caption" color="secondary">
-          {t('notes.offline')}
-        </Text>
-      )}
+      {canWrite && <OfflineHint message={t('notes.offline')} />}
       {!notes && <QueryFallback query={query} skeletonCardCount={1} />}
       {notes?.length === 0 && (
         <Card>

@@ -2,7 +2,6 @@ import type { Note } from '@treuva/domain/contract/notes';
 import Check from 'lucide-react-native/icons/check';
 import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateQuestionMutation } from '../../services/notes';
 import { Button, Row } from '../common';
 
@@ -13,7 +12,6 @@ interface QuestionActionsProps {
 
 export function QuestionActions({ question, onReply }: QuestionActionsProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [updateQuestion] = useUpdateQuestionMutation();
   const isOpen = question.answeredAt === null;
   return (
@@ -23,7 +21,7 @@ export function QuestionActions({ question, onReply }: QuestionActionsProps) {
           label={t('notes.reply')}
           icon={Reply}
           isCompact
-          disabled={!isOnline}
+          requiresServer
           onPress={() => onReply(question)}
         />
       )}
@@ -32,7 +30,7 @@ export function QuestionActions({ question, onReply }: QuestionActionsProps) {
         icon={isOpen ? Check : undefined}
         variant="link"
         isCompact
-        disabled={!isOnline}
+        requiresServer
         onPress={() => updateQuestion({ id: question.id, isAnswered: isOpen })}
       />
     </Row>

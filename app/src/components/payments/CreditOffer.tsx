@@ -2,14 +2,12 @@ import type { InvoiceHeader } from '@treuva/domain/contract/invoices';
 import { getMinMoney, isZero, ZERO } from '@treuva/domain/money';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useApplyCreditMutation, useGetCreditQuery } from '../../services/payments';
 import { Button, Notice, useConfirm } from '../common';
 
 /** Offers to settle an open invoice from its customer's credit, if there is any. */
 export function CreditOffer({ invoice }: { invoice: InvoiceHeader }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const confirm = useConfirm();
   const [applyCredit] = useApplyCreditMutation();
   const balance = useGetCreditQuery({ id: invoice.contactId }).currentData?.balance ?? ZERO;
@@ -34,7 +32,7 @@ export function CreditOffer({ invoice }: { invoice: InvoiceHeader }) {
           label={t('payments.credit.apply')}
           variant="link"
           isCompact
-          disabled={!isOnline}
+          requiresServer
           onPress={confirmApplication}
         />
       }

@@ -2,7 +2,6 @@ import type { Money } from '@treuva/domain/money';
 import type { Transfer } from '@treuva/domain/payments/payments';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useRefundCreditMutation } from '../../services/payments';
 import { Amount, Button, Fill, Row, showSuccessToast, Text } from '../common';
@@ -10,7 +9,6 @@ import { TransferSheet } from './TransferSheet';
 
 export function CreditRow({ contactId, balance }: { contactId: string; balance: Money }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const canRefund = usePermission('payments.record');
   const sheet = useDisclosure();
   const [refundCredit] = useRefundCreditMutation();
@@ -34,7 +32,7 @@ export function CreditRow({ contactId, balance }: { contactId: string; balance: 
           label={t('payments.refund.action')}
           variant="secondary"
           isCompact
-          disabled={!isOnline}
+          requiresServer
           onPress={sheet.open}
         />
       )}

@@ -6,13 +6,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { Chip, IconButton, IconTile, ListRow, RowGroup, Section } from '../common';
 import { ReversalSheet } from './ReversalSheet';
 
 function PaymentRow({ payment, onReverse }: { payment: Payment; onReverse?: () => void }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const isFromCredit = payment.method === 'credit';
   const excess = subtractMoney(payment.amount, payment.appliedAmount);
   const details = [
@@ -25,7 +23,7 @@ function PaymentRow({ payment, onReverse }: { payment: Payment; onReverse?: () =
     <IconButton
       icon={Undo2}
       label={t('payments.reverse.action')}
-      disabled={!isOnline}
+      requiresServer
       onPress={onReverse}
     />
   );

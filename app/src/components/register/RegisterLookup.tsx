@@ -39,7 +39,7 @@ export function RegisterLookup({ onSelect }: { onSelect: (record: RegisterRecord
         label={t('onboarding.register.search')}
         icon={Search}
         isBusy={isPending}
-        disabled={!isOnline}
+        requiresServer
         onPress={runSearch}
       />
       {!isOnline && <Notice tone="attention" message={t('onboarding.register.offline')} />}

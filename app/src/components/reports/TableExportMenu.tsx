@@ -6,7 +6,6 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
 import { ActionMenu } from '../common';
-import { useOnlineActionProps } from '../documents/useOnlineActionProps';
 
 interface TableExportMenuProps {
   onExport: (options: { format: TableFormat; language: Language }) => Promise<void>;
@@ -18,12 +17,11 @@ const ICONS = { pdf: FileText, xlsx: FileSpreadsheet };
 export function TableExportMenu({ onExport }: TableExportMenuProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const onlineProps = useOnlineActionProps();
   const actions = TABLE_FORMATS.map(format => ({
     label: t(`reports.formats.${format}`),
     icon: ICONS[format],
     onPress: () => onExport({ format, language }),
-    ...onlineProps,
+    requiresServer: true,
   }));
   return <ActionMenu label={t('reports.export')} icon={Share} actions={actions} />;
 }

@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../device/device';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useUpdateCompanyMutation } from '../../services/company';
 import { useUploadFileMutation } from '../../services/files';
@@ -17,7 +16,6 @@ export function LogoCard({ logoFileId }: { logoFileId: string | null }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const canEdit = usePermission('settings.write');
-  const disabled = !useIsOnline();
   const sourceSheet = useDisclosure();
   const [uploadFile, upload] = useUploadFileMutation();
   const [updateCompany, update] = useUpdateCompanyMutation();
@@ -61,7 +59,7 @@ export function LogoCard({ logoFileId }: { logoFileId: string | null }) {
               variant="secondary"
               isCompact
               isBusy={upload.isLoading || update.isLoading}
-              disabled={disabled}
+              requiresServer
               onPress={sourceSheet.open}
             />
           </Fill>
@@ -70,7 +68,7 @@ export function LogoCard({ logoFileId }: { logoFileId: string | null }) {
               icon={Trash}
               label={t('settings.logo.remove')}
               color="danger"
-              disabled={disabled}
+              requiresServer
               onPress={confirmAndRemove}
             />
           ) : null}

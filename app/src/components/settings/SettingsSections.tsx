@@ -7,7 +7,6 @@ import { formatIban } from '@treuva/domain/swiss/iban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { getMonthName } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -25,13 +24,12 @@ function EditableSection({
 }: SectionProps & { editor: SettingsEditorName; children: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const name = t(`settings.sections.${editor}`);
   const editButton = usePermission('settings.write') && (
     <IconButton
       icon={Pencil}
       label={t('common.editNamed', { name })}
-      disabled={!isOnline}
+      requiresServer
       onPress={() => navigation.navigate(editor, { company })}
     />
   );

@@ -8,7 +8,6 @@ import UserCog from 'lucide-react-native/icons/user-cog';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppSelector } from '../../store/hooks';
 import { selectMembership } from '../../store/slices/session';
 import { ActionRows, Notice, OptionSheet, Row, Sheet, Text, type MenuAction } from '../common';
@@ -26,7 +25,6 @@ interface MemberSheetProps {
 export function MemberSheet({ member, team, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
   const actor = useAppSelector(selectMembership);
-  const isOnline = useIsOnline();
   const roleSheet = useDisclosure();
   const roleOptions = useRoleOptions();
   const leaveCompany = useLeaveCompany();
@@ -44,7 +42,7 @@ export function MemberSheet({ member, team, onClose }: MemberSheetProps) {
   const actions = listMemberActions(actor, member, team).map(action => ({
     ...definitions[action],
     label: t(`team.${action}.action`),
-    disabled: !isOnline,
+    requiresServer: true,
   }));
 
   return (
@@ -59,7 +57,6 @@ export function MemberSheet({ member, team, onClose }: MemberSheetProps) {
       {member.id === actor.id && isLastOwner(member, team) && (
         <Notice message={t('team.lastOwner')} />
       )}
-      {!isOnline && actions.length > 0 && <Notice tone="attention" message={t('team.offline')} />}
       <ActionRows actions={actions} />
       {roleSheet.isOpen && (
         <OptionSheet

@@ -5,8 +5,7 @@ import { getRoundingShare, type VatFigure } from '@treuva/domain/vat/figures';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/usePermission';
 import { useAssignZeroRateTurnoverMutation, useGetVatReturnQuery } from '../../services/vat';
-import { Amount, Card, Column, Text } from '../common';
-import { OfflineHint } from '../invoices/OfflineHint';
+import { Amount, Card, Column, OfflineHint, Text } from '../common';
 import { ReasonButton } from './ReasonButton';
 import { useVatLabel } from './useVatLabel';
 

@@ -7,8 +7,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import { useLanguage } from '../../i18n/i18n';
 import { useExportVatReturnMutation } from '../../services/vat';
-import { IconTile, ListRow, RowGroup, Section, Text } from '../common';
-import { OfflineHint } from '../invoices/OfflineHint';
+import { IconTile, ListRow, OfflineHint, RowGroup, Section, Text } from '../common';
 import { MarkFiledButton } from './MarkFiledButton';
 
 export function FilingSection({ vatReturn }: { vatReturn: VatReturn }) {

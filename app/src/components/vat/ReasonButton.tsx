@@ -1,6 +1,5 @@
 import { ZERO_RATE_REASONS, type ZeroRateReason } from '@treuva/domain/vat/figures';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button, OptionSheet, type ButtonProps } from '../common';
 import { useOverlay } from '../common/Overlay';
 import { useVatLabel } from './useVatLabel';
@@ -13,7 +12,6 @@ interface ReasonButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
 export function ReasonButton({ selectedReason, onSelect, ...buttonProps }: ReasonButtonProps) {
   const { t } = useTranslation();
   const getLabel = useVatLabel();
-  const isOnline = useIsOnline();
   const setOverlay = useOverlay();
   const options = ZERO_RATE_REASONS.map(reason => ({
     value: reason,
@@ -30,5 +28,5 @@ export function ReasonButton({ selectedReason, onSelect, ...buttonProps }: Reaso
         onClose={() => setOverlay(null)}
       />,
     );
-  return <Button {...buttonProps} isCompact disabled={!isOnline} onPress={openSheet} />;
+  return <Button {...buttonProps} isCompact requiresServer onPress={openSheet} />;
 }

@@ -5,15 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { BankLineList } from '../../components/bank/BankLineList';
 import { ImportSummarySheet } from '../../components/bank/ImportSummarySheet';
 import { useStatementImport } from '../../components/bank/useStatementImport';
-import { Button, EmptyState, Screen } from '../../components/common';
-import { OfflineHint } from '../../components/invoices/OfflineHint';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button, EmptyState, OfflineHint, Screen } from '../../components/common';
 import { usePermission } from '../../hooks/usePermission';
 
 export function BankScreen() {
   const { t } = useTranslation();
   const canImport = usePermission('bank.write');
-  const isOnline = useIsOnline();
   const { importStatement, summary, clearSummary } = useStatementImport();
 
   const footer = canImport && (
@@ -21,7 +18,7 @@ export function BankScreen() {
       <Button
         label={t('bank.import.action')}
         icon={FileUp}
-        disabled={!isOnline}
+        requiresServer
         onPress={importStatement}
       />
       <OfflineHint />

@@ -9,7 +9,6 @@ import { AccountSheet } from '../../components/books/AccountSheet';
 import { usePeriodPresets } from '../../components/books/usePeriodPresets';
 import { Button, IconButton, QueryFallback, Screen, SearchBar } from '../../components/common';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useLanguage } from '../../i18n/i18n';
 import { useListAccountsQuery } from '../../services/books';
@@ -18,7 +17,6 @@ import { useGetTrialBalanceQuery } from '../../services/reports';
 export function AccountsScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isOnline = useIsOnline();
   const canEdit = usePermission('books.write');
   const createSheet = useDisclosure();
   const [searchText, setSearchText] = useState('');
@@ -44,7 +42,7 @@ export function AccountsScreen() {
           <IconButton
             icon={Plus}
             label={t('books.accounts.new')}
-            disabled={!isOnline}
+            requiresServer
             onPress={createSheet.open}
           />
         )

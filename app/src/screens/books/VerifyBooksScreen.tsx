@@ -7,13 +7,12 @@ import {
   Button,
   IconTile,
   ListRow,
-  Notice,
+  OfflineHint,
   RowGroup,
   Screen,
   Section,
   Text,
 } from '../../components/common';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useVerifyBooksMutation } from '../../services/books';
 
 const CHECKS = [
@@ -24,14 +23,13 @@ const CHECKS = [
 
 export function VerifyBooksScreen() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [verifyBooks, { data: verification }] = useVerifyBooksMutation();
   const footer = (
-    <Button label={t('books.verify.start')} disabled={!isOnline} onPress={() => verifyBooks()} />
+    <Button label={t('books.verify.start')} requiresServer onPress={() => verifyBooks()} />
   );
   return (
     <Screen title={t('books.verify.title')} footer={footer}>
-      {!isOnline && <Notice tone="attention" message={t('common.offline.action')} />}
+      <OfflineHint />
       {verification && <VerificationResult verification={verification} />}
       <Section title={t('books.verify.checksTitle')}>
         <RowGroup>

@@ -6,9 +6,16 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
-import { Button, IconTile, ListRow, Notice, RowGroup, Screen, Text } from '../../components/common';
-import { OfflineHint } from '../../components/invoices/OfflineHint';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import {
+  Button,
+  IconTile,
+  ListRow,
+  Notice,
+  OfflineHint,
+  RowGroup,
+  Screen,
+  Text,
+} from '../../components/common';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import { useExportCompanyMutation } from '../../services/companyExport';
 
@@ -23,7 +30,6 @@ const CONTENTS = [
 
 export function CompanyExportScreen() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [exportCompany, { isLoading }] = useExportCompanyMutation();
   const shareExport = useShareDownload(exportCompany);
   const footer = (
@@ -37,7 +43,7 @@ export function CompanyExportScreen() {
       <Button
         label={t('companyExport.start')}
         icon={Download}
-        disabled={!isOnline}
+        requiresServer
         onPress={() => shareExport({})}
       />
     </>

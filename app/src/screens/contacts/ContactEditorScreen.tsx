@@ -1,17 +1,10 @@
 import type { Contact } from '@treuva/domain/contract/contacts';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  EditorScreen,
-  Notice,
-  QueryFallback,
-  showSuccessToast,
-} from '../../components/common';
+import { Card, EditorScreen, QueryFallback, showSuccessToast } from '../../components/common';
 import { ContactFields } from '../../components/contacts/ContactFields';
 import { useContactForm } from '../../components/contacts/contactForm';
 import { createSubmitAction } from '../../components/form';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import {
   useCreateContactMutation,
@@ -22,7 +15,6 @@ import {
 function ContactEditor({ contact }: { contact?: Contact }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const [createContact] = useCreateContactMutation();
   const [updateContact] = useUpdateContactMutation();
   const form = useContactForm(contact);
@@ -40,9 +32,8 @@ function ContactEditor({ contact }: { contact?: Contact }) {
   return (
     <EditorScreen
       title={contact ? t('contacts.contact') : t('common.create.contact')}
-      onSave={isOnline ? saveContact : undefined}
+      onSave={saveContact}
     >
-      {!isOnline && <Notice tone="attention" message={t('common.offline.action')} />}
       <ContactFields form={form} Group={Card} />
     </EditorScreen>
   );

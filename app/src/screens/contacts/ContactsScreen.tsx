@@ -15,7 +15,6 @@ import {
 } from '../../components/common';
 import { ContactRow } from '../../components/contacts/ContactRow';
 import { NoContacts } from '../../components/contacts/NoContacts';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useAppNavigation } from '../../navigation/routes';
@@ -26,7 +25,6 @@ const FILTERS = [...CONTACT_TYPES, 'archived'] as const;
 export function ContactsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const canCreate = usePermission('contacts.write');
   const search = useSearchText();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>();
@@ -38,10 +36,13 @@ export function ContactsScreen() {
   const createButton = {
     label: t('common.create.contact'),
     icon: Plus,
-    disabled: !isOnline,
+    requiresServer: true,
     onPress: () => navigation.navigate('ContactEditor'),
   };
-  const importButton = { disabled: !isOnline, onPress: () => navigation.navigate('ContactImport') };
+  const importButton = {
+    requiresServer: true,
+    onPress: () => navigation.navigate('ContactImport'),
+  };
   const actions = canCreate && (
     <>
       <Button {...importButton} label={t('contacts.import')} variant="link" isCompact />

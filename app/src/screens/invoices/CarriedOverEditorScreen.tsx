@@ -19,10 +19,8 @@ import {
   GrossAmountFields,
   type CarriedOverValues,
 } from '../../components/invoices/GrossAmountFields';
-import { OfflineHint } from '../../components/invoices/OfflineHint';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetCompanyQuery } from '../../services/company';
@@ -41,7 +39,6 @@ const EMPTY_VALUES: CarriedOverValues = {
 export function CarriedOverEditorScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const today = useToday();
   const { data: company } = useGetCompanyQuery();
   const [carryOverInvoice] = useCarryOverInvoiceMutation();
@@ -66,8 +63,7 @@ export function CarriedOverEditorScreen() {
   });
 
   return (
-    <EditorScreen title={t('invoices.carryOver.title')} onSave={isOnline ? saveInvoice : undefined}>
-      <OfflineHint />
+    <EditorScreen title={t('invoices.carryOver.title')} onSave={saveInvoice}>
       <Notice message={t('invoices.carryOver.intro')} />
       <Card>
         <PickerField

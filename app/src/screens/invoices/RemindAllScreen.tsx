@@ -3,17 +3,22 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Notice, QueryView, Screen, Text } from '../../components/common';
-import { OfflineHint } from '../../components/invoices/OfflineHint';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  OfflineHint,
+  QueryView,
+  Screen,
+  Text,
+} from '../../components/common';
 import { BatchOutcome, type AttemptedReminder } from '../../components/reminders/BatchOutcome';
 import { DueReminderCard } from '../../components/reminders/DueReminderCard';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/routes';
 import { useListDueRemindersQuery, useSendRemindersMutation } from '../../services/reminders';
 
 function ReminderSelection({ onSent }: { onSent: (attempts: AttemptedReminder[]) => void }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const query = useListDueRemindersQuery();
   const [sendReminders] = useSendRemindersMutation();
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
@@ -72,7 +77,7 @@ function ReminderSelection({ onSent }: { onSent: (attempts: AttemptedReminder[])
       <Button
         label={t('reminders.batch.send', { count: selected.length })}
         icon={Send}
-        disabled={!isOnline}
+        requiresServer
         onPress={sendSelected}
       />
     </>

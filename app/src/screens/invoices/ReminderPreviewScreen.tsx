@@ -3,19 +3,16 @@ import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, showSuccessToast } from '../../components/common';
+import { Button, OfflineHint, Screen, showSuccessToast } from '../../components/common';
 import { useShareDeliveryPdf } from '../../components/deliveries/useSharePdf';
 import { PageViewer } from '../../components/files/PageViewer';
-import { OfflineHint } from '../../components/invoices/OfflineHint';
 import { ReminderFacts } from '../../components/reminders/ReminderFacts';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { usePreviewReminderQuery, useSendReminderMutation } from '../../services/reminders';
 
 function SendFooter({ reminder }: { reminder: DueReminder }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const shareDeliveryPdf = useShareDeliveryPdf();
   const [sendReminder] = useSendReminderMutation();
   const isMailed = reminder.recipient !== null;
@@ -37,7 +34,7 @@ function SendFooter({ reminder }: { reminder: DueReminder }) {
       <Button
         label={t(isMailed ? 'reminders.send' : 'reminders.issueAndShare')}
         icon={isMailed ? Send : Share}
-        disabled={!isOnline}
+        requiresServer
         onPress={issueReminder}
       />
     </>

@@ -15,7 +15,6 @@ import {
   SearchBar,
 } from '../../components/common';
 import { ItemCard } from '../../components/items/ItemCard';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useAppNavigation } from '../../navigation/routes';
@@ -41,7 +40,7 @@ export function ItemsScreen() {
   const createProps = {
     label: t('common.create.item'),
     icon: Plus,
-    disabled: !useIsOnline(),
+    requiresServer: true,
     onPress: () => navigation.navigate('ItemEditor'),
   };
 

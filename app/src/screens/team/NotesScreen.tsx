@@ -6,16 +6,15 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
+  OfflineHint,
   PagedList,
   Screen,
   SegmentedControl,
-  Text,
 } from '../../components/common';
 import { NoteCard } from '../../components/notes/NoteCard';
 import { NoteSheet } from '../../components/notes/NoteSheet';
 import { ReplySheet } from '../../components/notes/ReplySheet';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useListNotesInfiniteQuery } from '../../services/notes';
 import { useAppSelector } from '../../store/hooks';
@@ -27,7 +26,6 @@ export function NotesScreen() {
   const { t } = useTranslation();
   const scope = useAppSelector(selectScope);
   const canWrite = usePermission('notes.write');
-  const isOnline = useIsOnline();
   const noteSheet = useDisclosure();
   const [tab, setTab] = useState<(typeof TABS)[number]>('open');
   const [questionToReply, setQuestionToReply] = useState<Note | null>(null);
@@ -45,12 +43,8 @@ export function NotesScreen() {
   );
   const footer = (
     <>
-      {!isOnline && (
-        <Text variant="caption" color="secondary" align="center">
-          {t('notes.offline')}
-        </Text>
-      )}
-      <Button label={t('notes.add')} icon={Plus} disabled={!isOnline} onPress={noteSheet.open} />
+      <OfflineHint message={t('notes.offline')} />
+      <Button label={t('notes.add')} icon={Plus} requiresServer onPress={noteSheet.open} />
     </>
   );
   return (

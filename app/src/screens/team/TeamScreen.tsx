@@ -1,11 +1,10 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryView, Screen, Text } from '../../components/common';
+import { Button, EmptyState, OfflineHint, QueryView, Screen } from '../../components/common';
 import { InviteSheet } from '../../components/team/InviteSheet';
 import { TeamSections } from '../../components/team/TeamSections';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useListMembersQuery } from '../../services/team';
 
@@ -13,7 +12,6 @@ export function TeamScreen() {
   const { t } = useTranslation();
   const canRead = usePermission('team.read');
   const canManage = usePermission('team.manage');
-  const isOnline = useIsOnline();
   const inviteSheet = useDisclosure();
   const query = useListMembersQuery();
 
@@ -33,15 +31,11 @@ export function TeamScreen() {
 
   const footer = (
     <>
-      {!isOnline && (
-        <Text variant="caption" color="secondary" align="center">
-          {t('team.offline')}
-        </Text>
-      )}
+      <OfflineHint message={t('team.offline')} />
       <Button
         label={t('team.invite.title')}
         icon={UserPlus}
-        disabled={!isOnline}
+        requiresServer
         onPress={inviteSheet.open}
       />
     </>

@@ -22,7 +22,6 @@ import {
   useConfirm,
   type MenuAction,
 } from '../../common';
-import { useOnlineActionProps } from '../useOnlineActionProps';
 import { RenameDocumentSheet } from './RenameDocumentSheet';
 
 function useDeleteAction({ id, fileName, retainedUntil }: Document): MenuAction {
@@ -62,7 +61,6 @@ export function DocumentMenu({ document }: { document: Document }) {
   const canDelete = usePermission('documents.delete');
   const canBook =
     usePermission('expenses.write') && origin === 'upload' && voucherEntries.length === 0;
-  const onlineProps = useOnlineActionProps();
   const renameSheet = useDisclosure();
   const deleteAction = useDeleteAction(document);
   const [downloadDocument] = useDownloadDocumentMutation();
@@ -83,10 +81,10 @@ export function DocumentMenu({ document }: { document: Document }) {
       <IconButton
         icon={Share}
         label={t('common.share')}
-        disabled={onlineProps.disabled}
+        requiresServer
         onPress={() => shareDocument({ id })}
       />
-      <ActionMenu actions={actions.map(action => action && { ...action, ...onlineProps })} />
+      <ActionMenu actions={actions.map(action => action && { ...action, requiresServer: true })} />
       {renameSheet.isOpen && (
         <RenameDocumentSheet document={document} onClose={renameSheet.close} />
       )}

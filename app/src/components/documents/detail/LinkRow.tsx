@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Action } from '../../../hooks/usePendingAction';
 import { Fill, IconButton, IconTile, ListRow, Row } from '../../common';
 
@@ -15,7 +14,6 @@ interface LinkRowProps {
 /** A linked record. It has a button to remove the link if `onUnlink` is given. */
 export function LinkRow({ icon, onUnlink, ...rowProps }: LinkRowProps & { onUnlink?: Action }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   return (
     <Row $gap={0}>
       <Fill>
@@ -30,7 +28,7 @@ export function LinkRow({ icon, onUnlink, ...rowProps }: LinkRowProps & { onUnli
           icon={Unlink}
           color="secondary"
           label={t('documents.links.remove', { name: rowProps.title })}
-          disabled={!isOnline}
+          requiresServer
           onPress={onUnlink}
         />
       )}
@@ -39,14 +37,13 @@ export function LinkRow({ icon, onUnlink, ...rowProps }: LinkRowProps & { onUnli
 }
 
 export function AddLinkRow({ icon, ...rowProps }: LinkRowProps) {
-  const isOnline = useIsOnline();
   return (
     <ListRow
       {...rowProps}
       titleColor="brand"
       leading={<IconTile icon={icon} tone="neutral" />}
       trailing={null}
-      disabled={!isOnline}
+      requiresServer
     />
   );
 }

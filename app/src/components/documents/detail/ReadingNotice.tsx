@@ -2,7 +2,6 @@ import type { DocumentHeader } from '@treuva/domain/documents/document';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePermission } from '../../../hooks/usePermission';
 import { translateError } from '../../../i18n/i18n';
 import { useRetryDocumentReadingMutation } from '../../../services/documents';
@@ -16,7 +15,6 @@ export function ReadingNotice({
 }) {
   const { t } = useTranslation();
   const canRetry = usePermission('documents.write');
-  const isOnline = useIsOnline();
   const [retryReading] = useRetryDocumentReadingMutation();
 
   if (ocrStatus === 'done') return null;
@@ -41,7 +39,7 @@ export function ReadingNotice({
           label={t('common.retry')}
           icon={RotateCw}
           variant="secondary"
-          disabled={!isOnline}
+          requiresServer
           onPress={() => retryReading({ id })}
         />
       )}

@@ -7,13 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../hooks/usePermission';
 import { useAppNavigation } from '../../../navigation/routes';
 import { ActionMenu } from '../../common';
-import { useOnlineActionProps } from '../../documents/useOnlineActionProps';
 import { CorrectionSheet, type Correction } from './CorrectionSheet';
 
 export function BookedExpenseMenu({ expense: { id, status } }: { expense: Expense }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const onlineProps = useOnlineActionProps();
   const canEnter = usePermission('expenses.write');
   const canCorrect = usePermission('postings.correct');
   const [correction, setCorrection] = useState<Correction>();
@@ -25,21 +23,21 @@ export function BookedExpenseMenu({ expense: { id, status } }: { expense: Expens
             label: t('expenses.copy'),
             icon: Copy,
             onPress: () => navigation.navigate('ExpenseEditor', { expenseId: id }),
-            ...onlineProps,
+            requiresServer: true,
           },
           canCorrect &&
             status === 'paid' && {
               label: t('expenses.undoPayment.action'),
               icon: Undo,
               onPress: () => setCorrection('undoPayment'),
-              ...onlineProps,
+              requiresServer: true,
             },
           canCorrect && {
             label: t('expenses.reverse.action'),
             icon: Ban,
             isDestructive: true,
             onPress: () => setCorrection('reverse'),
-            ...onlineProps,
+            requiresServer: true,
           },
         ]}
       />

@@ -1,7 +1,6 @@
 import { canDeleteProposal, type Expense } from '@treuva/domain/expenses/expense';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRole } from '../../../hooks/usePermission';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useDeleteExpenseMutation } from '../../../services/expenses';
@@ -12,7 +11,6 @@ import { IconButton, showSuccessToast, useConfirm } from '../../common';
 export function DeleteProposalButton({ proposal }: { proposal: Expense }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const confirm = useConfirm();
   const role = useRole();
   const profile = useAppSelector(selectProfile);
@@ -38,7 +36,7 @@ export function DeleteProposalButton({ proposal }: { proposal: Expense }) {
       icon={Trash}
       color="danger"
       label={t('expenses.delete.action')}
-      disabled={!isOnline}
+      requiresServer
       onPress={deleteProposal}
     />
   );

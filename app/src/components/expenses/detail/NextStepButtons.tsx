@@ -2,9 +2,8 @@ import type { Expense } from '@treuva/domain/expenses/expense';
 import { hasPermission, type Role } from '@treuva/domain/roles';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAppNavigation } from '../../../navigation/routes';
-import { Button, Text } from '../../common';
+import { Button, OfflineHint } from '../../common';
 import { PayExpenseSheet } from './PayExpenseSheet';
 import { ProposalButtons } from './ProposalButtons';
 
@@ -18,26 +17,21 @@ export function NextStepButtons({ expense }: { expense: Expense }) {
   const { id, status } = expense;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const paySheet = useDisclosure();
   return (
     <>
       {status === 'proposed' && <ProposalButtons expense={expense} />}
       {status === 'unpaid' && (
-        <Button label={t('expenses.pay.action')} disabled={!isOnline} onPress={paySheet.open} />
+        <Button label={t('expenses.pay.action')} requiresServer onPress={paySheet.open} />
       )}
       {status === 'reversed' && (
         <Button
           label={t('expenses.reenter')}
-          disabled={!isOnline}
+          requiresServer
           onPress={() => navigation.navigate('ExpenseEditor', { expenseId: id })}
         />
       )}
-      {!isOnline && (
-        <Text variant="caption" color="secondary" align="center">
-          {t('common.offline.action')}
-        </Text>
-      )}
+      <OfflineHint />
       {paySheet.isOpen && <PayExpenseSheet expense={expense} onClose={paySheet.close} />}
     </>
   );

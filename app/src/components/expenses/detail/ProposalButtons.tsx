@@ -1,6 +1,5 @@
 import type { Expense } from '@treuva/domain/expenses/expense';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePermission } from '../../../hooks/usePermission';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useBookExpenseMutation } from '../../../services/expenses';
@@ -10,7 +9,6 @@ import { useConfirmedSave } from '../useConfirmedSave';
 export function ProposalButtons({ expense }: { expense: Expense }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const canBook = usePermission('books.write');
   const saveWithConfirmation = useConfirmedSave();
   const [bookExpense] = useBookExpenseMutation();
@@ -29,13 +27,13 @@ export function ProposalButtons({ expense }: { expense: Expense }) {
         <Button
           label={t('common.edit')}
           variant="secondary"
-          disabled={!isOnline}
+          requiresServer
           onPress={() => navigation.navigate('ExpenseEditor', { expenseId: expense.id })}
         />
       </Fill>
       {canBook && (
         <Fill>
-          <Button label={t('expenses.book.action')} disabled={!isOnline} onPress={bookProposal} />
+          <Button label={t('expenses.book.action')} requiresServer onPress={bookProposal} />
         </Fill>
       )}
     </Row>

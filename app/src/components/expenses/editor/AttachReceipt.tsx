@@ -3,7 +3,6 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../../device/device';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePermission } from '../../../hooks/usePermission';
 import { Button, Row } from '../../common';
 import { DocumentPickerSheet } from '../../documents/DocumentPickerSheet';
@@ -13,7 +12,6 @@ import { FileSourceSheet } from '../../files/FileSourceSheet';
 
 export function AttachReceipt({ onAttach }: { onAttach: (documentId: string) => void }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const canUpload = usePermission('documents.write');
   const sourceSheet = useDisclosure();
   const documentPicker = useDisclosure();
@@ -33,7 +31,7 @@ export function AttachReceipt({ onAttach }: { onAttach: (documentId: string) => 
             icon={Camera}
             variant="link"
             isCompact
-            disabled={!isOnline}
+            requiresServer
             onPress={sourceSheet.open}
           />
         )}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAppNavigation } from '../../../navigation/routes';
-import { EditorScreen, Notice, showSuccessToast } from '../../common';
+import { EditorScreen, showSuccessToast } from '../../common';
 import { createSubmitAction } from '../../form';
 import { AmountsCard } from './AmountsCard';
 import { AttachReceipt } from './AttachReceipt';
@@ -18,7 +17,6 @@ export function ExpenseEditor(source: ExpenseSource) {
   const { company, expense } = source;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const { form, warnings, document, isReadingApplied, isDirty, applyReading, setDocumentId } =
     useExpenseForm(source);
   const { action, saveExpense } = useSaveExpense(
@@ -39,9 +37,8 @@ export function ExpenseEditor(source: ExpenseSource) {
     <EditorScreen
       title={t('expenses.expense')}
       saveLabel={t(`expenses.${action}.action`)}
-      onSave={isOnline ? createSubmitAction(form, saveAndLeave) : undefined}
+      onSave={createSubmitAction(form, saveAndLeave)}
     >
-      {!isOnline && <Notice tone="attention" message={t('common.offline.action')} />}
       {document ? (
         <ReceiptCard
           document={document}

@@ -26,7 +26,7 @@ export function ScanStart({ opensSourceSheet, onPick }: ScanStartProps) {
       <Button
         label={t('expenses.editor.addReceipt')}
         icon={Camera}
-        disabled={!isOnline}
+        requiresServer
         onPress={sourceSheet.open}
       />
       {sourceSheet.isOpen && (

@@ -6,7 +6,6 @@ import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { useListItemsInfiniteQuery } from '../../../services/items';
 import { Button, EmptyState, NoResults, PagedList, SearchBar, Sheet } from '../../common';
@@ -21,7 +20,6 @@ interface ItemPickerSheetProps {
 
 export function ItemPickerSheet({ onSelect, onClose }: ItemPickerSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const itemForm = useDisclosure();
   const search = useSearchText();
   const query = useListItemsInfiniteQuery({ limit: MAX_PAGE_SIZE, q: search.q });
@@ -40,7 +38,7 @@ export function ItemPickerSheet({ onSelect, onClose }: ItemPickerSheetProps) {
         label={t('common.create.item')}
         icon={Plus}
         variant="secondary"
-        disabled={!isOnline}
+        requiresServer
         onPress={itemForm.open}
       />
     </>

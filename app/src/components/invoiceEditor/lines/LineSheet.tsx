@@ -41,6 +41,7 @@ export function LineSheet<Line extends InvoiceLineValues>({
       title={t(`invoiceEditor.lines.${onRemove ? 'edit' : 'new'}`)}
       form={form}
       submitLabel={onRemove ? t('common.done') : t('invoiceEditor.lines.add')}
+      worksOffline
       onSubmit={values => {
         onClose();
         onSave({ ...line, ...values });
