@@ -1,4 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
@@ -32,6 +34,13 @@ async function createLargeCompany() {
   const { fileId } = await uploadReceipt(client);
   await fileStore.write(getFileKey({ companyId: client.companyId, id: fileId }), LARGE_FILE_BYTES);
   return client;
+}
+
+/** Returns the unread response. Unlike fetch(), destroying it opens no replacement connection. */
+async function startStalledExport({ token }) {
+  const options = { agent: false, headers: { Authorization: `Bearer ${token}` } };
+  const [response] = await once(http.get(`${server.url}/exports/company`, options), 'response');
+  return response;
 }
 
 async function countOpenTransactions() {
@@ -206,9 +215,9 @@ describe('access and concurrency', () => {
 
   it('runs one export per company, and frees it when the client disconnects', async () => {
     const owner = await createLargeCompany();
-    const response = await owner.sendRequest('exportCompany');
+    const response = await startStalledExport(owner);
     await expect(owner.download('exportCompany')).rejects.toMatchObject({ code: 'export_running' });
-    await response.body.cancel();
+    response.destroy();
     await waitUntilReleased();
     expect(Object.keys(await downloadArchive(owner))).toContain('SHA256SUMS');
   });
@@ -217,9 +226,9 @@ describe('access and concurrency', () => {
     const owners = await Promise.all(
       Array.from({ length: MAX_CONCURRENT_EXPORTS }, createLargeCompany),
     );
-    const responses = await Promise.all(owners.map(owner => owner.sendRequest('exportCompany')));
+    const responses = await Promise.all(owners.map(startStalledExport));
     const lateOwner = await createOwner(server);
     await expect(lateOwner.download('exportCompany')).rejects.toMatchObject({ status: 429 });
-    await Promise.all(responses.map(response => response.body.cancel()));
+    for (const response of responses) response.destroy();
   });
 });

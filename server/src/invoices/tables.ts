@@ -27,6 +27,7 @@ type InvoicesTable = Omit<InvoiceState, DefaultedField | 'contactName' | 'vatByR
     snapshot: InvoiceSnapshot | null;
     /** From `snapshot`. Null until the invoice is issued, like `searchText`. */
     customerName: GeneratedAlways<string | null>;
+    logoFileId: GeneratedAlways<string | null>;
     searchText: string | null;
     createdAt: Timestamp;
     /** Lists sort by `sortDate`, then `sortSequence`. Drafts get a date that puts them first. */
