@@ -2,8 +2,11 @@ import { expect, test } from 'vitest';
 import { startTestServer } from '../testServer';
 import { simulateYear, STEPS_PER_YEAR } from './simulateYear';
 
+/** Enough to cross the end of the fiscal year. */
+const DEFAULT_STEP_COUNT = 600;
+
 const firstSeed = Number(process.env.SIMULATION_SEED ?? 1);
-const totalStepCount = Number(process.env.SIMULATION_STEPS ?? STEPS_PER_YEAR);
+const totalStepCount = Number(process.env.SIMULATION_STEPS ?? DEFAULT_STEP_COUNT);
 
 /** A longer run adds companies with consecutive seeds, so each can be repeated alone. */
 const years = Array.from({ length: Math.ceil(totalStepCount / STEPS_PER_YEAR) }, (_, index) => ({
