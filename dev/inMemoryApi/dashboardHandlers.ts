@@ -71,6 +71,8 @@ export const dashboardHandlers: Handlers = {
       failedDeliveryCount: 0,
       receiptsToBookCount: 0,
       openQuestionCount: 0,
+      bankReviewCount: 0,
+      dueVatReturn: null,
     };
   },
   getSetupProgress: ({ company, contacts, items, invitesByEmail }) => ({
