@@ -19,6 +19,7 @@ import {
   uuidSchema,
 } from '../schemas/primitives';
 import {
+  convertToUpperCase,
   createNullableTextSchema,
   createRequiredTextSchema,
   createTextSchema,
@@ -63,7 +64,7 @@ export const expenseSchema = object({
     .min(1, 'required')
     .max(VAT_RATES.length, 'too_many'),
   currency: createTextSchema(3)
-    .uppercase()
+    .transform(convertToUpperCase)
     .matches(/^[A-Z]{3}$/, 'invalid'),
   foreignTotal: positiveMoneySchema.nullable(),
   /** By default `unpaid` if there is a `dueDate`, otherwise `bank`. */

@@ -1,7 +1,7 @@
 import { number, object, string } from 'yup';
 import { isCalendarDate, type CalendarDate } from '../dates';
 import { LANGUAGES } from '../languages';
-import { convertEmptyToNull } from './text';
+import { convertEmptyToNull, convertToLowerCase } from './text';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
@@ -9,7 +9,7 @@ export function isUuid(value: string): boolean {
   return UUID_PATTERN.test(value);
 }
 
-export const uuidSchema = string().lowercase().matches(UUID_PATTERN, 'invalid');
+export const uuidSchema = string().transform(convertToLowerCase).matches(UUID_PATTERN, 'invalid');
 
 /** The input of an endpoint that takes nothing. */
 export const emptyInputSchema = object({});

@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { isQrIban, isSwissIban, normalizeIban } from '../swiss/iban';
 import { parseUid } from '../swiss/uid';
-import { createNullableTextSchema, transformString } from './text';
+import { convertToUpperCase, createNullableTextSchema, transformString } from './text';
 
 /** The lengths are those of a structured QR-bill address. */
 export const addressSchema = object({
@@ -10,7 +10,7 @@ export const addressSchema = object({
   zip: createNullableTextSchema(16),
   city: createNullableTextSchema(35),
   country: createNullableTextSchema(60)
-    .uppercase()
+    .transform(convertToUpperCase)
     .matches(/^[A-Z]{2}$/, 'invalid_country'),
 })
   .default(undefined)

@@ -12,6 +12,10 @@ export function transformString(transform: (text: string) => string) {
   return (value: unknown): unknown => (typeof value === 'string' ? transform(value) : value);
 }
 
+// yup's own lowercase() and uppercase() throw a TypeError for an array or an object.
+export const convertToLowerCase = transformString(text => text.toLowerCase());
+export const convertToUpperCase = transformString(text => text.toUpperCase());
+
 interface TextOptions {
   /** Keeps line breaks. Otherwise each run of white space becomes one space. */
   multiline?: boolean;
@@ -40,5 +44,5 @@ export function createNullableTextSchema(maxLength: number, options?: TextOption
 const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@([a-z0-9à-öø-ÿ-]+\.)+[a-z0-9-]{2,}$/;
 
 export const emailSchema = createNullableTextSchema(254)
-  .lowercase()
+  .transform(convertToLowerCase)
   .matches(EMAIL_PATTERN, 'invalid_email');
