@@ -2,7 +2,7 @@ import { baseService, defineMutation, defineQuery } from './baseService';
 
 const folderService = baseService.injectEndpoints({
   endpoints: build => ({
-    listFolders: defineQuery(build, 'listFolders'),
+    listAllFolders: defineQuery(build, 'listAllFolders'),
     createFolder: defineMutation(build, 'createFolder'),
     updateFolder: defineMutation(build, 'updateFolder'),
     deleteFolder: defineMutation(build, 'deleteFolder'),
@@ -10,7 +10,7 @@ const folderService = baseService.injectEndpoints({
 });
 
 export const {
-  useListFoldersQuery,
+  useListAllFoldersQuery,
   useCreateFolderMutation,
   useUpdateFolderMutation,
   useDeleteFolderMutation,

@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { emptyInputSchema, idInputSchema, uuidSchema } from '../schemas/primitives';
 import { createRequiredTextSchema } from '../schemas/text';
 import { declareJson, EMPTY_OUTPUT, type Endpoints } from './endpoint';
-import type { Page } from './pagination';
+import { pageFields, type Page } from './pagination';
 
 export const MAX_FOLDERS = 1000;
 
@@ -27,6 +27,14 @@ export const folderEndpoints = {
   listFolders: {
     method: 'GET',
     path: '/folders',
+    access: 'records.read',
+    summary: 'List folders by name.',
+    input: object(pageFields),
+    output: declareJson<Page<Folder>>(),
+  },
+  listAllFolders: {
+    method: 'GET',
+    path: '/folders/all',
     access: 'records.read',
     summary: 'List all folders by name, in one page.',
     input: emptyInputSchema,

@@ -57,11 +57,25 @@ async function assertInvoiceExists({ db, companyId }: CompanyContext, id: string
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
+async function assertRowsExist(context: CompanyContext, filter: JournalFilter): Promise<void> {
+  await selectJournalRows(context, filter).limit(1).executeTakeFirstOrThrow(createNotFoundError);
+}
+
+async function assertFilterRecordsExist(
+  context: CompanyContext,
+  { invoiceId, sourceId, entryId, correctsEntryId }: JournalFilter,
+): Promise<void> {
+  if (invoiceId) await assertInvoiceExists(context, invoiceId);
+  if (sourceId) await assertRowsExist(context, { sourceId });
+  if (entryId) await assertRowsExist(context, { entryId });
+  if (correctsEntryId) await assertRowsExist(context, { entryId: correctsEntryId });
+}
+
 export async function listJournal(
   context: CompanyContext,
   { limit, cursor, ...filter }: Input<'listJournal'>,
 ): Promise<Page<JournalListRow>> {
-  if (filter.invoiceId) await assertInvoiceExists(context, filter.invoiceId);
+  await assertFilterRecordsExist(context, filter);
   const query = selectJournalRows(context, filter);
   return fetchPage(query, { direction: 'desc', keys: JOURNAL_SORT_KEYS }, { limit, cursor });
 }

@@ -2,12 +2,12 @@ import { parseSearchTerms, rankContacts } from '@treuva/domain/contacts/contactS
 import { listMatchingTypes } from '@treuva/domain/contacts/contactValues';
 import type { Contact } from '@treuva/domain/contract/contacts';
 import type { Input } from '@treuva/domain/contract/endpoints';
-import { DEFAULT_PAGE_SIZE, type Page, type PageInput } from '@treuva/domain/contract/pagination';
-import { sequenceSchema, uuidSchema } from '@treuva/domain/schemas/primitives';
+import type { Page } from '@treuva/domain/contract/pagination';
+import { uuidSchema } from '@treuva/domain/schemas/primitives';
 import { createTextSchema } from '@treuva/domain/schemas/text';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
-import { decodeCursor, encodeCursor, fetchPage } from '../db/pagination';
+import { fetchPage, slicePage } from '../db/pagination';
 import { selectContacts } from './queries';
 
 type ContactQuery = ReturnType<typeof selectContacts>;
@@ -50,15 +50,6 @@ function findCandidates(query: ContactQuery, terms: string[]): Promise<Contact[]
     .orderBy('id')
     .limit(MAX_CANDIDATE_COUNT)
     .execute();
-}
-
-function slicePage(contacts: Contact[], { limit = DEFAULT_PAGE_SIZE, cursor }: PageInput) {
-  const start = cursor ? Number(decodeCursor(cursor, [sequenceSchema])[0]) : 0;
-  const end = start + limit;
-  return {
-    items: contacts.slice(start, end),
-    nextCursor: end < contacts.length ? encodeCursor([end]) : null,
-  };
 }
 
 export async function listContacts(

@@ -1,5 +1,6 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageInput } from '@treuva/domain/contract/pagination';
 import { createValidationError } from '@treuva/domain/errors/apiError';
+import { sequenceSchema } from '@treuva/domain/schemas/primitives';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from 'yup';
 
@@ -58,5 +59,18 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row>(
   return {
     items,
     nextCursor: hasNextPage ? encodeCursor(keys.map(key => lastItem?.[key.property])) : null,
+  };
+}
+
+/** Offset pagination, for a bounded list that is sorted in memory. */
+export function slicePage<Item>(
+  items: Item[],
+  { limit = DEFAULT_PAGE_SIZE, cursor }: PageInput,
+): Page<Item> {
+  const start = cursor ? Number(decodeCursor(cursor, [sequenceSchema])[0]) : 0;
+  const end = start + limit;
+  return {
+    items: items.slice(start, end),
+    nextCursor: end < items.length ? encodeCursor([end]) : null,
   };
 }

@@ -2,7 +2,7 @@ import { documentEndpoints } from '@treuva/domain/contract/documents';
 import { folderEndpoints } from '@treuva/domain/contract/folders';
 import type { Feature } from '../features';
 import { createFolder, deleteFolder, updateFolder } from '../folders/editFolders';
-import { getFolder, listFolders } from '../folders/queries';
+import { getFolder, listAllFolders, listFolders } from '../folders/queries';
 import { bindRoutes } from '../http/route';
 import { deleteDocument } from './deleteDocument';
 import { downloadDocument } from './downloadDocument';
@@ -30,6 +30,7 @@ export const documentFeature: Feature = {
     }),
     ...bindRoutes(folderEndpoints, {
       listFolders,
+      listAllFolders,
       createFolder,
       getFolder,
       updateFolder,

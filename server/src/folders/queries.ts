@@ -1,8 +1,9 @@
 import type { Folder } from '@treuva/domain/contract/folders';
-import type { Page } from '@treuva/domain/contract/pagination';
+import type { Page, PageInput } from '@treuva/domain/contract/pagination';
 import { getFolderPath } from '@treuva/domain/documents/folderTree';
 import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import type { CompanyContext } from '../context';
+import { slicePage } from '../db/pagination';
 import { selectDocuments } from '../documents/queries';
 
 const nameCollator = new Intl.Collator('de-CH', { numeric: true });
@@ -19,7 +20,7 @@ function countDocumentsByFolder(context: CompanyContext) {
     .execute();
 }
 
-export async function listFolders(context: CompanyContext): Promise<Page<Folder>> {
+export async function listAllFolders(context: CompanyContext): Promise<Page<Folder>> {
   const nodes = await listFolderNodes(context);
   const folders = nodes.map(node => ({ ...node, documentCount: 0 }));
   for (const { folderId, count } of await countDocumentsByFolder(context)) {
@@ -29,8 +30,15 @@ export async function listFolders(context: CompanyContext): Promise<Page<Folder>
   return { items: folders, nextCursor: null };
 }
 
+export async function listFolders(
+  context: CompanyContext,
+  input: PageInput,
+): Promise<Page<Folder>> {
+  return slicePage((await listAllFolders(context)).items, input);
+}
+
 export async function getFolder(context: CompanyContext, { id }: { id: string }): Promise<Folder> {
-  const { items } = await listFolders(context);
+  const { items } = await listAllFolders(context);
   const folder = items.find(item => item.id === id);
   if (!folder) throw createNotFoundError();
   return folder;

@@ -21,9 +21,14 @@ function assertPlainData(value: unknown, depth = 1): void {
   }
 }
 
+/** A parameter without a value, as in `?status=&q=`, counts as absent. */
+function readQuery({ query }: Request): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 /** Merges the path parameters with the query or body and validates them against `endpoint`. */
 export function parseRequestInput(request: Request, endpoint: Endpoint): object {
-  const values: unknown = hasRequestBody(endpoint) ? request.body : request.query;
+  const values: unknown = hasRequestBody(endpoint) ? request.body : readQuery(request);
   if (Array.isArray(values)) throw new ApiError('malformed_request');
   assertPlainData(values);
   try {
