@@ -21,8 +21,10 @@ export const ACCOUNTS = {
   opening: '9100',
 } as const;
 
+export const REVENUE_CLASS = '3';
+
 export function isRevenueAccount(account: string): boolean {
-  return account.startsWith('3');
+  return account.startsWith(REVENUE_CLASS);
 }
 
 /** Classes 4 to 8. Income booked there reduces the expenses. */

@@ -79,7 +79,7 @@ export interface AgedCustomer extends AgedAmounts {
   name: string;
 }
 
-/** All customers on one page, largest total first. */
+/** Largest total first. `totals` covers all pages. */
 export interface AgedReceivables extends Page<AgedCustomer> {
   date: CalendarDate;
   totals: AgedAmounts;
@@ -138,7 +138,7 @@ export const reportEndpoints = {
     path: '/reports/aged-receivables',
     access: 'records.read',
     summary: 'Read what each customer owed at the end of the day `to`, by days overdue.',
-    input: reportDateSchema,
+    input: reportDateSchema.shape(pageFields),
     output: declareJson<AgedReceivables>(),
   },
   exportReport: {

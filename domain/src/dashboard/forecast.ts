@@ -5,6 +5,8 @@ import { listMonthFigures, type Figures, type FiguresByMonth, type MonthFigures 
 const AVERAGED_MONTH_COUNT = 3;
 const CHECKED_MONTH_COUNT = 6;
 export const FORECAST_MONTH_COUNT = 3;
+/** How many months before the current one the forecast and its explanation read. */
+export const HISTORY_MONTH_COUNT = CHECKED_MONTH_COUNT + AVERAGED_MONTH_COUNT;
 
 export interface BookHistory {
   today: CalendarDate;

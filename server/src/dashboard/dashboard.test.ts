@@ -86,6 +86,18 @@ it('counts opening balances in the year but in no month', async () => {
   expect(dashboard.months.at(-1)).toMatchObject({ month: '2027-01', revenue: '0.00' });
 });
 
+it('finds the start of books that are older than the compared years', async () => {
+  const owner = await createOwner(server);
+  await postRent(owner, '2023-11-01', '100');
+  await sendInvoice(owner, '2024-03-15', '100');
+  await sendInvoice(owner, '2026-12-15', '100');
+
+  expect(await owner.call('getDashboard')).toMatchObject({
+    availableYears: [2027, 2026, 2025, 2024, 2023],
+    firstForecastMonth: '2024-06',
+  });
+});
+
 describe('forecast', async () => {
   const owner = await createOwner(server);
   const { id: contactId } = await createCustomer(owner, { paymentTermDays: 60 });

@@ -4,11 +4,10 @@ import { calculateFigures, listMonthFigures } from '@treuva/domain/dashboard/fig
 import { findFirstForecastMonth } from '@treuva/domain/dashboard/forecast';
 import { getMonthRange, toMonth } from '@treuva/domain/dates';
 import { getFiscalYear, getFiscalYearRange, subtractYear } from '@treuva/domain/fiscalYear';
-import { getAccountBalances } from '../books/balances';
 import { getCompany } from '../company/queries';
 import type { CompanyContext } from '../context';
 import { getInvoiceSummary } from '../invoices/summary';
-import { buildBookHistory, listClassBalances } from './bookHistory';
+import { buildBookHistory, listClassBalances, listMonthToDateBalances } from './bookHistory';
 
 const CHART_MONTH_COUNT = 12;
 
@@ -17,21 +16,27 @@ export async function getDashboard(
   input: Input<'getDashboard'>,
 ): Promise<Dashboard> {
   const { today } = context;
-  const [company, balances, invoiceSummary] = await Promise.all([
-    getCompany(context),
-    listClassBalances(context),
+  const company = await getCompany(context);
+  const currentYear = getFiscalYear(today, company.fiscalYearStart);
+  const year = input.year ?? currentYear;
+  const { from, to } = getFiscalYearRange(year, company.fiscalYearStart);
+  const previousFrom = subtractYear(from);
+  const previousTo = subtractYear(year === currentYear ? today : to);
+  const [balances, lastMonthBalances, invoiceSummary] = await Promise.all([
+    // The chart's months lie within the year before today.
+    listClassBalances(context, toMonth(year > currentYear ? subtractYear(today) : previousFrom)),
+    listMonthToDateBalances(context, previousTo),
     getInvoiceSummary(context, {}),
   ]);
 
-  const currentYear = getFiscalYear(today, company.fiscalYearStart);
   const firstMonth = balances[0]?.month ?? toMonth(today);
   const firstYear = getFiscalYear(getMonthRange(firstMonth).from, company.fiscalYearStart);
-  const year = input.year ?? currentYear;
-  const { from, to } = getFiscalYearRange(year, company.fiscalYearStart);
-  const previousBalances = await getAccountBalances(context, {
-    from: subtractYear(from),
-    to: subtractYear(year === currentYear ? today : to),
-  });
+  const previousBalances = [
+    ...balances.filter(
+      ({ month }) => month >= toMonth(previousFrom) && month < toMonth(previousTo),
+    ),
+    ...lastMonthBalances,
+  ];
   const history = buildBookHistory(context, company, balances);
 
   return {

@@ -3,13 +3,15 @@ import {
   calculateForecast,
   explainForecast,
   FORECAST_MONTH_COUNT,
+  HISTORY_MONTH_COUNT,
   type BookHistory,
   type Forecast,
 } from '@treuva/domain/dashboard/forecast';
 import { addMonths, getMonthRange, toMonth } from '@treuva/domain/dates';
+import { sql } from 'kysely';
 import { getCompany } from '../company/queries';
 import type { CompanyContext } from '../context';
-import { matchFilter } from '../invoices/filters';
+import { matchDueDate } from '../invoices/filters';
 import { selectInvoiceHeaders } from '../invoices/invoiceRows';
 import { sumOpenAmountsByDueDate } from '../invoices/summary';
 import { buildBookHistory, listClassBalances } from './bookHistory';
@@ -17,7 +19,11 @@ import { buildBookHistory, listClassBalances } from './bookHistory';
 const MAX_DUE_INVOICES = 30;
 
 async function getBookHistory(context: CompanyContext): Promise<BookHistory> {
-  const [company, balances] = await Promise.all([getCompany(context), listClassBalances(context)]);
+  const fromMonth = addMonths(toMonth(context.today), -HISTORY_MONTH_COUNT);
+  const [company, balances] = await Promise.all([
+    getCompany(context),
+    listClassBalances(context, fromMonth),
+  ]);
   return buildBookHistory(context, company, balances);
 }
 
@@ -33,10 +39,10 @@ export async function getForecastExplanation(
   context: CompanyContext,
 ): Promise<ForecastExplanation> {
   const currentMonth = toMonth(context.today);
+  const { from } = getMonthRange(addMonths(currentMonth, 1));
+  const { to } = getMonthRange(addMonths(currentMonth, FORECAST_MONTH_COUNT));
   const dueInvoices = await selectInvoiceHeaders(context)
-    .where(matchFilter(context, 'open'))
-    .where('dueDate', '>', getMonthRange(currentMonth).to)
-    .where('dueDate', '<=', getMonthRange(addMonths(currentMonth, FORECAST_MONTH_COUNT)).to)
+    .where(matchDueDate(context, sql`due_date between ${from} and ${to}`))
     .orderBy('dueDate')
     .orderBy('sortSequence')
     .limit(MAX_DUE_INVOICES + 1)

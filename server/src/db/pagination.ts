@@ -34,6 +34,19 @@ export function decodeCursor(cursor: string, schemas: readonly Schema<unknown>[]
   }
 }
 
+/** Pages a list that is computed as a whole. The cursor holds the index of the next item. */
+export function slicePage<Item>(
+  items: Item[],
+  { limit = DEFAULT_PAGE_SIZE, cursor }: PageInput,
+): Page<Item> {
+  const start = cursor ? Number(decodeCursor(cursor, [sequenceSchema])[0]) : 0;
+  const end = start + limit;
+  return {
+    items: items.slice(start, end),
+    nextCursor: end < items.length ? encodeCursor([end]) : null,
+  };
+}
+
 /** Keyset pagination: a page costs the same however deep in the list it is. */
 export async function fetchPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,

@@ -13,7 +13,10 @@ export const IS_OPEN: Condition = sql`invoices.open_amount > 0`;
  * Matches the open invoices that meet `dueDateCondition`. The range of their issue dates lets the
  * index scan skip the other open invoices.
  */
-function matchDueDate({ companyId }: CompanyContext, dueDateCondition: Condition): Condition {
+export function matchDueDate(
+  { companyId }: CompanyContext,
+  dueDateCondition: Condition,
+): Condition {
   const groups = sql`invoice_groups where company_id = ${companyId} and invoice_count > 0 and ${dueDateCondition}`;
   return sql`${IS_OPEN} and ${dueDateCondition}
     and sort_date between (select min(issue_date) from ${groups}) and (select max(issue_date) from ${groups})`;

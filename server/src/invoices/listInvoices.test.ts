@@ -69,9 +69,11 @@ it('limits the summary to one contact', async () => {
   });
 });
 
-it('sums the open amounts per due date', async () => {
-  expect(await sumOpenAmountsByDueDate({ db: server.db, companyId: owner.companyId })).toEqual([
-    { dueDate: '2026-12-01', openAmount: '200.00' },
+it('sums the open amounts per due date, with everything overdue under yesterday', async () => {
+  expect(
+    await sumOpenAmountsByDueDate({ db: server.db, companyId: owner.companyId, today: TEST_DATE }),
+  ).toEqual([
+    { dueDate: '2027-01-06', openAmount: '200.00' },
     { dueDate: '2027-01-07', openAmount: '291.85' },
   ]);
 });

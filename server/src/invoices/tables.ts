@@ -39,7 +39,7 @@ type InvoicesTable = Omit<InvoiceState, DefaultedField | 'contactName' | 'vatByR
 export interface InvoiceGroup {
   companyId: string;
   state: 'unpaid' | 'partially_paid' | 'paid' | 'cancelled';
-  /** Both dates are null for paid and cancelled invoices. */
+  /** Both dates are null in the total of a state. Only open invoices also have dated groups. */
   issueDate: CalendarDate | null;
   dueDate: CalendarDate | null;
   invoiceCount: number;

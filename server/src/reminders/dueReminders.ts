@@ -33,20 +33,28 @@ async function findNextDate(context: CompanyContext, latestReminderDate: Calenda
   return invoice ? findNextReminderDate(invoice, context.today) : null;
 }
 
-export async function listDueReminders(context: CompanyContext): Promise<DueReminders> {
-  const company = await getCompany(context);
-  const latestReminderDate = addDays(context.today, -REMINDER_INTERVAL_DAYS);
-  const rows = await selectRemindableInvoices(context)
+/** Oldest first, those that can be mailed before the others. Two queries spare sorting them all. */
+async function listDueInvoices(context: CompanyContext, latestReminderDate: CalendarDate) {
+  const limit = MAX_REMINDERS_PER_BATCH + 1;
+  const query = selectRemindableInvoices(context)
     .select(contactEmail.as('recipient'))
     .where(eb =>
       eb('lastReminderDate', 'is', null).or('lastReminderDate', '<=', latestReminderDate),
     )
-    .orderBy(sql`${contactEmail} is null`)
-    .orderBy('dueDate')
-    .orderBy('sortSequence')
-    .limit(MAX_REMINDERS_PER_BATCH + 1)
+    .orderBy('sortDate')
+    .orderBy('sortSequence');
+  const withEmail = await query.where(contactEmail, 'is not', null).limit(limit).execute();
+  const withoutEmail = await query
+    .where(contactEmail, 'is', null)
+    .limit(limit - withEmail.length)
     .execute();
+  return [...withEmail, ...withoutEmail];
+}
 
+export async function listDueReminders(context: CompanyContext): Promise<DueReminders> {
+  const company = await getCompany(context);
+  const latestReminderDate = addDays(context.today, -REMINDER_INTERVAL_DAYS);
+  const rows = await listDueInvoices(context, latestReminderDate);
   const items = rows.slice(0, MAX_REMINDERS_PER_BATCH).map(({ recipient, ...row }) => {
     const { level, feeChf } = getNextReminder(row, company);
     const openAmount = sumMoney([row.openAmount, feeChf]);

@@ -11,7 +11,7 @@ import { MOVEMENT_COLUMNS } from '@treuva/domain/reports/balances';
 import type { StatementLine } from '@treuva/domain/reports/statements';
 import type { MemberContext } from '../context';
 import type { FileResponse } from '../http/route';
-import { getAgedReceivables } from './agedReceivables';
+import { calculateAgedReceivables } from './agedReceivables';
 import { exportTable } from './exportTable';
 import { getBalanceSheet, getIncomeStatement, getTrialBalance } from './statements';
 import type { Table, TableColumn, TableRow } from './table';
@@ -101,7 +101,7 @@ async function buildReportTable(context: MemberContext, input: Input<'exportRepo
     case 'trialBalance':
       return toTrialBalanceTable(await getTrialBalance(context, input), texts);
     case 'agedReceivables':
-      return toAgedTable(await getAgedReceivables(context, input), texts);
+      return toAgedTable(await calculateAgedReceivables(context, input), texts);
   }
 }
 

@@ -141,6 +141,17 @@ describe('aged receivables', async () => {
       { name: 'Keller Bau GmbH', [bucket]: '291.85', total: '291.85' },
     ]);
   });
+
+  it('pages the customers and totals all of them on each page', async () => {
+    const client = await createOwner(server);
+    await Promise.all([createSentInvoice(client), createSentInvoice(client)]);
+    const { nextCursor } = await client.call('getAgedReceivables', { limit: 1 });
+    expect(await client.call('getAgedReceivables', { cursor: nextCursor })).toMatchObject({
+      items: [{ total: '291.85' }],
+      nextCursor: null,
+      totals: { total: '583.70' },
+    });
+  });
 });
 
 describe('exports', () => {

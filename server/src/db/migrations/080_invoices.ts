@@ -67,6 +67,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       where open_amount > 0;
     create index on invoices (company_id, sort_date, sort_sequence)
       where open_amount > 0 and paid_amount > 0;
+    create index on invoices (company_id, last_reminder_date) where last_reminder_date is not null;
     create index on invoices (logo_file_id) where logo_file_id is not null;
     create index on invoices (pdf_file_id) where pdf_file_id is not null;
     -- Every search scans the pending list, so it is kept short.

@@ -2,7 +2,8 @@ import { sql, type Kysely, type RawBuilder } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
-    -- Counts and sums of the invoices that are not drafts. Only open invoices are grouped by date.
+    -- Counts and sums of the invoices that are not drafts. The row without dates is the total of
+    -- its state. Open invoices are counted a second time, by date.
     create table invoice_groups (
       company_id uuid not null references companies,
       state text not null,
@@ -11,8 +12,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       invoice_count bigint not null,
       open_amount chf not null,
       paid_amount chf not null,
-      unique nulls not distinct (company_id, state, due_date, issue_date)
+      unique nulls not distinct (company_id, due_date, issue_date, state)
     ) with (fillfactor = 50);
+    create index on invoice_groups (company_id, issue_date);
 
     create function to_invoice_group(invoice invoices, sign integer)
     returns setof invoice_groups language sql immutable as $$
@@ -22,10 +24,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
           when invoice.paid_amount > 0 then 'partially_paid'
           else 'unpaid'
         end,
-        case when invoice.open_amount > 0 then invoice.issue_date end,
-        case when invoice.open_amount > 0 then invoice.due_date end,
+        case when is_dated then invoice.issue_date end,
+        case when is_dated then invoice.due_date end,
         sign::bigint, (sign * invoice.open_amount)::chf, (sign * invoice.paid_amount)::chf
-      where invoice.status <> 'draft'
+      from (values (false), (true)) as level (is_dated)
+      where invoice.status <> 'draft' and (not is_dated or invoice.open_amount > 0)
     $$;
 
     create function add_inserted_invoices() returns trigger language plpgsql as $$
@@ -66,7 +69,7 @@ function addToGroups(changes: RawBuilder<unknown>) {
     from (${changes}) changes
     group by 1, 2, 3, 4
     having sum(invoice_count) <> 0 or sum(open_amount) <> 0 or sum(paid_amount) <> 0
-    on conflict (company_id, state, due_date, issue_date) do update
+    on conflict (company_id, due_date, issue_date, state) do update
     set invoice_count = stored.invoice_count + excluded.invoice_count,
       open_amount = stored.open_amount + excluded.open_amount,
       paid_amount = stored.paid_amount + excluded.paid_amount
