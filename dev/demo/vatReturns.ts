@@ -1,7 +1,6 @@
 import { ACCOUNTS } from '@treuva/domain/books/accounts';
-import { formatPeriod } from '@treuva/domain/books/periods';
 import type { VatReturn } from '@treuva/domain/contract/vat';
-import { addDays, type DateRange } from '@treuva/domain/dates';
+import { addDays, formatPeriod, type DateRange } from '@treuva/domain/dates';
 import { getNextVatPeriod, getPreviousVatPeriod, getVatPeriod } from '@treuva/domain/vat/periods';
 import type { DemoTeam } from './demoTeam';
 import type { Timeline } from './timeline';

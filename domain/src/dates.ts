@@ -93,6 +93,10 @@ export function getMonthRange(month: Month): DateRange {
   return { from: createDate(year, monthNumber, 1), to: createDate(year, monthNumber + 1, 0) };
 }
 
+export function getPreviousMonthEnd(date: CalendarDate): CalendarDate {
+  return addDays(getMonthRange(toMonth(date)).from, -1);
+}
+
 /** Formats as `07.01.2027`. */
 export function formatDate(date: CalendarDate): string {
   return date.split('-').reverse().join('.');
@@ -102,4 +106,9 @@ export function formatDate(date: CalendarDate): string {
 export function formatTimestamp(instant: Timestamp): string {
   const { date, time } = splitZurichTime(new Date(instant));
   return `${formatDate(date)}, ${time}`;
+}
+
+/** Formats as `01.01.2027 – 31.12.2027`. */
+export function formatPeriod({ from, to }: DateRange): string {
+  return `${formatDate(from)} – ${formatDate(to)}`;
 }

@@ -1,6 +1,5 @@
 import { ACCOUNTS } from '../books/accounts';
 import type { AccountPair } from '../books/manualEntries';
-import { addDays, getLaterDate, type CalendarDate } from '../dates';
 import type { BankEntry, Direction, EntryDetail } from './statement';
 
 export const BANK_LINE_STATUSES = ['review', 'booked', 'set_aside'] as const;
@@ -45,10 +44,6 @@ export interface BankLine
 /** True if reopening the line reverses a posting. */
 export function hasOwnPosting({ resolution }: Pick<BankLine, 'resolution'>): boolean {
   return resolution !== null && resolution !== 'match';
-}
-
-export function getFirstOpenDate(date: CalendarDate, lockDate: CalendarDate | null): CalendarDate {
-  return lockDate ? getLaterDate(date, addDays(lockDate, 1)) : date;
 }
 
 export function getAccountPair(direction: Direction, counterAccount: string): AccountPair {

@@ -1,4 +1,4 @@
-import type { CalendarDate, Timestamp } from '../dates';
+import { addDays, getLaterDate, type CalendarDate, type Timestamp } from '../dates';
 import { ApiError } from '../errors/apiError';
 import { reversePosting, type Posting, type SourceType } from './postings';
 
@@ -37,4 +37,9 @@ export function createReversalPostings(
   rows: readonly (Posting & { id: string })[],
 ): (Posting & { reversesRowId: string })[] {
   return rows.map(row => ({ ...reversePosting(row), reversesRowId: row.id }));
+}
+
+/** Returns `date`, or the day after `lockDate` if `date` is in a locked period. */
+export function getFirstOpenDate(date: CalendarDate, lockDate: CalendarDate | null): CalendarDate {
+  return lockDate ? getLaterDate(date, addDays(lockDate, 1)) : date;
 }

@@ -1,9 +1,10 @@
 import { ACCOUNTS } from '../books/accounts';
+import { getFirstOpenDate } from '../books/journal';
 import { normalizePostings } from '../books/postings';
 import type { Company } from '../contract/company';
 import type { Contact } from '../contract/contacts';
 import type { CarriedOverInvoiceInput } from '../contract/invoices';
-import { addDays, getLaterDate, type CalendarDate } from '../dates';
+import type { CalendarDate } from '../dates';
 import { ApiError, createValidationError } from '../errors/apiError';
 import {
   isGreaterThan,
@@ -33,7 +34,7 @@ export interface CarryOverPlan {
   nextInvoiceNo: number;
 }
 
-function groupVatByRate(amounts: GrossAmounts): VatGroup[] {
+function splitGrossByRate(amounts: GrossAmounts): VatGroup[] {
   return VAT_RATES.flatMap(rate => {
     const gross = sumMoney(amounts.filter(row => row.vatRate === rate).map(row => row.gross));
     return isZero(gross) ? [] : [{ rate, ...splitGrossAmount(gross, rate) }];
@@ -42,7 +43,7 @@ function groupVatByRate(amounts: GrossAmounts): VatGroup[] {
 
 function calculateTotalsFromGross(amounts: GrossAmounts, isVatRegistered: boolean): InvoiceTotals {
   const total = sumMoney(amounts.map(row => row.gross));
-  const vatByRate = isVatRegistered ? groupVatByRate(amounts) : [];
+  const vatByRate = isVatRegistered ? splitGrossByRate(amounts) : [];
   const vatTotal = sumMoney(vatByRate.map(group => group.vat));
   const subtotal = subtractMoney(total, vatTotal);
   return { subtotal, discountTotal: ZERO, vatByRate, vatTotal, roundingDifference: ZERO, total };
@@ -63,7 +64,7 @@ function createOpeningEntry(
   amount: Money,
 ): PlannedEntry {
   return {
-    date: lockDate ? getLaterDate(issueDate, addDays(lockDate, 1)) : issueDate,
+    date: getFirstOpenDate(issueDate, lockDate),
     sourceType: 'opening',
     postings: normalizePostings([
       {

@@ -35,6 +35,13 @@ export function formatInvoiceNumber(prefix: string, sequenceNumber: number): str
   return prefix + String(sequenceNumber).padStart(5, '0');
 }
 
+export function getDueDate(
+  issueDate: CalendarDate,
+  { paymentTermDays }: Pick<Contact, 'paymentTermDays'>,
+): CalendarDate {
+  return addDays(issueDate, paymentTermDays);
+}
+
 function createIssuePostings(totals: InvoiceTotals): Posting[] {
   const toRevenue = { debitAccount: ACCOUNTS.receivables, creditAccount: ACCOUNTS.revenue };
   const toVatOwed = { debitAccount: ACCOUNTS.receivables, creditAccount: ACCOUNTS.vatOwed };
@@ -90,7 +97,7 @@ export function planIssue({ company, contact, draft, delivery, today }: IssueReq
   return {
     number,
     issueDate,
-    dueDate: addDays(issueDate, contact.paymentTermDays),
+    dueDate: getDueDate(issueDate, contact),
     isVatRegistered,
     totals,
     reference: hasPaymentSlip ? createReference(company, number) : null,

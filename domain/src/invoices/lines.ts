@@ -1,6 +1,7 @@
 import type { InvoiceLineInput, InvoiceLineValues } from '../contract/invoices';
 import type { Item, ItemVariant } from '../contract/items';
 import { ApiError } from '../errors/apiError';
+import { formatAmount } from '../money';
 import { STANDARD_VAT_RATE } from '../vatRates';
 
 export const FREE_TEXT_LINE: InvoiceLineValues = {
@@ -46,4 +47,19 @@ export function completeLine(input: InvoiceLineInput, items: readonly Item[]): I
   }
   const defaults = item ? createLineFromItem(item, variant) : FREE_TEXT_LINE;
   return { ...defaults, ...input, itemId: defaults.itemId, variantId: defaults.variantId };
+}
+
+/** The item and variant names, or the description of a free-text line. */
+export function getLineTitle({ name, variantName, description }: InvoiceLineValues): string {
+  return [name ?? description, variantName].filter(Boolean).join(', ');
+}
+
+/** Formats as `1’200 kg`. */
+export function formatQuantity({ quantity, unit }: InvoiceLineValues): string {
+  return `${formatAmount(quantity)} ${unit}`.trim();
+}
+
+/** Formats as `2 h × 150.00`. */
+export function formatQuantityAndPrice(line: InvoiceLineValues): string {
+  return `${formatQuantity(line)} × ${formatAmount(line.unitPrice)}`;
 }

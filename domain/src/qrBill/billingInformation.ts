@@ -1,4 +1,5 @@
 import { countDaysBetween, type CalendarDate } from '../dates';
+import { listServiceDates } from '../invoices/servicePeriod';
 import type { VatGroup } from '../invoices/totals';
 import { Decimal, sumMoney, toMoney, type Money } from '../money';
 import { getUidDigits } from '../swiss/uid';
@@ -15,14 +16,6 @@ export interface BilledInvoice {
 
 function formatShortDate(date: CalendarDate): string {
   return date.slice(2).replace(/-/g, '');
-}
-
-/** Returns no date, one date, or the first and last day of a period. */
-export function listServiceDates({
-  serviceDateFrom,
-  serviceDateTo,
-}: Pick<BilledInvoice, 'serviceDateFrom' | 'serviceDateTo'>): CalendarDate[] {
-  return [...new Set([serviceDateFrom, serviceDateTo])].filter(date => date !== null);
 }
 
 /** The payer's software recalculates VAT to 0.01, so the details must add up that way. */

@@ -1,5 +1,5 @@
 import type { KnownEntry } from '@treuva/domain/bank/identity';
-import { getFirstOpenDate } from '@treuva/domain/bank/line';
+import { getFirstOpenDate } from '@treuva/domain/books/journal';
 import { getLaterDate } from '@treuva/domain/dates';
 import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import { sql } from 'kysely';

@@ -1,5 +1,6 @@
-import { getAccountPair, getFirstOpenDate, type BankLine } from '@treuva/domain/bank/line';
+import { getAccountPair, type BankLine } from '@treuva/domain/bank/line';
 import type { Direction } from '@treuva/domain/bank/statement';
+import { getFirstOpenDate } from '@treuva/domain/books/journal';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { HOME_CURRENCY } from '@treuva/domain/receipts/currencies';

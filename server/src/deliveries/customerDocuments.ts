@@ -1,6 +1,6 @@
-import { addDays } from '@treuva/domain/dates';
 import type { DeliveryContent } from '@treuva/domain/deliveries/content';
 import { assertPrintable } from '@treuva/domain/deliveries/printLimit';
+import { getDueDate } from '@treuva/domain/invoices/issuing';
 import { createSnapshot } from '@treuva/domain/invoices/snapshot';
 import { calculateTotals } from '@treuva/domain/invoices/totals';
 import { isVatRegisteredOn } from '@treuva/domain/vatRates';
@@ -24,7 +24,7 @@ export async function loadDraftDocument(
   const lines = await listLines(context, draft.id);
   assertPrintable(lines);
   const issueDate = draft.issueDate ?? context.today;
-  const dueDate = addDays(issueDate, contact.paymentTermDays);
+  const dueDate = getDueDate(issueDate, contact);
   const isVatRegistered = isVatRegisteredOn(company, issueDate);
   return composeDraft({
     ...createSnapshot(company, contact, isVatRegistered),

@@ -1,5 +1,4 @@
-import { formatPeriod } from '@treuva/domain/books/periods';
-import { formatDate, type CalendarDate, type DateRange } from '@treuva/domain/dates';
+import { formatDate, formatPeriod, type CalendarDate, type DateRange } from '@treuva/domain/dates';
 import type { Language } from '@treuva/domain/languages';
 import { getReportLabel, type ReportLabel } from '@treuva/domain/reports/labels';
 import { getChart } from '../books/chart';

@@ -1,7 +1,7 @@
-import { formatPeriod } from '@treuva/domain/books/periods';
 import type { Company } from '@treuva/domain/contract/company';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { VatReturn } from '@treuva/domain/contract/vat';
+import { formatPeriod } from '@treuva/domain/dates';
 import type { Language } from '@treuva/domain/languages';
 import { formatVatNumber } from '@treuva/domain/swiss/uid';
 import { isCorrectionReturn } from '@treuva/domain/vat/filing';

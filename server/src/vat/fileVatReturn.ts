@@ -1,8 +1,7 @@
 import { isPeriodOpen } from '@treuva/domain/books/journal';
-import { formatPeriod } from '@treuva/domain/books/periods';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { VatReturn } from '@treuva/domain/contract/vat';
-import { addDays, getLaterDate } from '@treuva/domain/dates';
+import { addDays, formatPeriod, getLaterDate } from '@treuva/domain/dates';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { assertFileable, createSettlementPostings } from '@treuva/domain/vat/filing';
 import { recordActivity } from '../activity/recordActivity';

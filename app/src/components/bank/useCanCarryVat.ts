@@ -1,4 +1,5 @@
-import { getAccountPair, getFirstOpenDate, type BankLine } from '@treuva/domain/bank/line';
+import { getAccountPair, type BankLine } from '@treuva/domain/bank/line';
+import { getFirstOpenDate } from '@treuva/domain/books/journal';
 import { findTaxableAccount } from '@treuva/domain/books/manualEntries';
 import { useGetCompanyQuery } from '../../services/company';
 

@@ -3,8 +3,7 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import {
   addDays,
   getLaterDate,
-  getMonthRange,
-  toMonth,
+  getPreviousMonthEnd,
   type CalendarDate,
 } from '@treuva/domain/dates';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +11,6 @@ import { useToday } from '../../hooks/useToday';
 import { useLockPeriodMutation, useReopenPeriodMutation } from '../../services/books';
 import { showSuccessToast, Text } from '../common';
 import { DateField, FormSheet, TextField, useSchemaForm } from '../form';
-
-function getPreviousMonthEnd(date: CalendarDate): CalendarDate {
-  return addDays(getMonthRange(toMonth(date)).from, -1);
-}
 
 export function LockSheet({
   lockDate,

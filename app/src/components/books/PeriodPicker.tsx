@@ -1,5 +1,4 @@
-import { formatPeriod } from '@treuva/domain/books/periods';
-import type { DateRange } from '@treuva/domain/dates';
+import { formatPeriod, type DateRange } from '@treuva/domain/dates';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';

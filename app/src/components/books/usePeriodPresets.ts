@@ -1,12 +1,6 @@
-import {
-  addMonths,
-  getMonthNumber,
-  getMonthRange,
-  toMonth,
-  type DateRange,
-  type Month,
-} from '@treuva/domain/dates';
+import { addMonths, getMonthRange, toMonth, type DateRange } from '@treuva/domain/dates';
 import { getFiscalYear, getFiscalYearRange } from '@treuva/domain/fiscalYear';
+import { getPreviousVatPeriod, getVatPeriod } from '@treuva/domain/vat/periods';
 import { useState } from 'react';
 import { useToday } from '../../hooks/useToday';
 import { useGetCompanyQuery } from '../../services/company';
@@ -21,22 +15,18 @@ export const PERIOD_PRESETS = [
 ] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
-function getQuarterRange(month: Month): DateRange {
-  const firstMonth = addMonths(month, -((getMonthNumber(month) - 1) % 3));
-  return { from: getMonthRange(firstMonth).from, to: getMonthRange(addMonths(firstMonth, 2)).to };
-}
-
 /** Years are fiscal years. Quarters follow the calendar, as VAT periods do. */
 export function usePeriodPresets(): Record<PeriodPreset, DateRange> {
   const today = useToday();
   const startMonth = useGetCompanyQuery().data?.fiscalYearStart ?? 1;
   const fiscalYear = getFiscalYear(today, startMonth);
+  const thisQuarter = getVatPeriod('quarter', today);
   const month = toMonth(today);
   return {
     thisYear: getFiscalYearRange(fiscalYear, startMonth),
     lastYear: getFiscalYearRange(fiscalYear - 1, startMonth),
-    thisQuarter: getQuarterRange(month),
-    lastQuarter: getQuarterRange(addMonths(month, -3)),
+    thisQuarter,
+    lastQuarter: getPreviousVatPeriod(thisQuarter),
     thisMonth: getMonthRange(month),
     lastMonth: getMonthRange(addMonths(month, -1)),
   };

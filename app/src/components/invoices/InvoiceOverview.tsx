@@ -1,6 +1,7 @@
 import type { Invoice } from '@treuva/domain/contract/invoices';
 import { formatDate } from '@treuva/domain/dates';
 import { isInvoiceOpen } from '@treuva/domain/invoices/changes';
+import { listServiceDates } from '@treuva/domain/invoices/servicePeriod';
 import { formatReference } from '@treuva/domain/swiss/reference';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
@@ -13,9 +14,6 @@ export function InvoiceOverview({ invoice }: { invoice: Invoice }) {
   const navigation = useAppNavigation();
   const { contactId, contactName, issueDate, dueDate, reference } = invoice;
   const isOpen = isInvoiceOpen(invoice);
-  const serviceDates = [...new Set([invoice.serviceDateFrom, invoice.serviceDateTo])].filter(
-    date => date !== null,
-  );
 
   return (
     <Card>
@@ -46,7 +44,7 @@ export function InvoiceOverview({ invoice }: { invoice: Invoice }) {
         </DetailRow>
         <DetailRow label={t('invoices.dueDate')}>{dueDate && formatDate(dueDate)}</DetailRow>
         <DetailRow label={t('invoices.serviceDate')}>
-          {serviceDates.map(formatDate).join(' – ')}
+          {listServiceDates(invoice).map(formatDate).join(' – ')}
         </DetailRow>
         <DetailRow label={t('invoices.reference')}>
           {reference && formatReference(reference)}

@@ -1,5 +1,6 @@
 import type { Invoice, InvoiceLine } from '@treuva/domain/contract/invoices';
-import { formatAmount, isZero, negateMoney, type Money } from '@treuva/domain/money';
+import { formatQuantityAndPrice, getLineTitle } from '@treuva/domain/invoices/lines';
+import { isZero, negateMoney, type Money } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import {
@@ -19,14 +20,12 @@ const COLLAPSED_LINE_COUNT = 10;
 
 function LineRow({ line }: { line: InvoiceLine }) {
   const { t } = useTranslation();
-  const name = [line.name, line.variantName].filter(Boolean).join(', ');
-  const quantity = `${formatAmount(line.quantity)} ${line.unit}`.trim();
-  const price = `${quantity} × ${formatAmount(line.unitPrice)}`;
+  const price = formatQuantityAndPrice(line);
   return (
     <Row $align="flex-start" $gap={12}>
       <Fill $gap={2}>
-        <Text variant="strong">{name || line.description}</Text>
-        {name && line.description ? <Text variant="caption">{line.description}</Text> : null}
+        <Text variant="strong">{getLineTitle(line)}</Text>
+        {line.name && line.description ? <Text variant="caption">{line.description}</Text> : null}
         <Text variant="caption" color="secondary">
           {isZero(line.discountPct)
             ? price

@@ -1,5 +1,4 @@
-import { formatPeriod } from '@treuva/domain/books/periods';
-import type { DateRange } from '@treuva/domain/dates';
+import { formatPeriod, type DateRange } from '@treuva/domain/dates';
 import { isZero } from '@treuva/domain/money';
 import { getRoundingShare, type VatFigure } from '@treuva/domain/vat/figures';
 import { useTranslation } from 'react-i18next';

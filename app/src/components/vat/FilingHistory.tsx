@@ -1,6 +1,5 @@
-import { formatPeriod } from '@treuva/domain/books/periods';
 import type { VatFiling } from '@treuva/domain/contract/vat';
-import { formatTimestamp } from '@treuva/domain/dates';
+import { formatPeriod, formatTimestamp } from '@treuva/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { Amount, ListRow, RowGroup, Section } from '../common';

@@ -1,5 +1,4 @@
-import { formatPeriod } from '@treuva/domain/books/periods';
-import { getYear, type DateRange } from '@treuva/domain/dates';
+import { formatPeriod, getYear, type DateRange } from '@treuva/domain/dates';
 import {
   findVatPeriodType,
   getNextVatPeriod,

@@ -1,6 +1,6 @@
 import { formatDate } from '@treuva/domain/dates';
+import { listServiceDates } from '@treuva/domain/invoices/servicePeriod';
 import { formatChf, isPositive } from '@treuva/domain/money';
-import { listServiceDates } from '@treuva/domain/qrBill/billingInformation';
 import { createQrBill } from '@treuva/domain/qrBill/qrBill';
 import type { LabeledValue, Letter } from '../../pdf/letter/letter';
 import type { DocumentTexts } from '../texts/documentTexts';

@@ -1,11 +1,12 @@
 import type { InvoiceLine } from '@treuva/domain/contract/invoices';
+import { formatQuantity } from '@treuva/domain/invoices/lines';
 import { formatAmount, formatPercentage, isZero } from '@treuva/domain/money';
 import type { LetterTable } from '../../pdf/letter/letter';
 import type { DocumentTexts } from '../texts/documentTexts';
 import type { DraftSource } from './documentSource';
 
 const FORMATTERS_BY_COLUMN = {
-  quantity: line => `${formatAmount(line.quantity)} ${line.unit}`.trim(),
+  quantity: formatQuantity,
   unitPrice: line => formatAmount(line.unitPrice),
   discount: line => (isZero(line.discountPct) ? '' : formatPercentage(line.discountPct)),
   vat: line => formatPercentage(line.vatRate),

@@ -1,5 +1,6 @@
+import { formatQuantityAndPrice, getLineTitle } from '@treuva/domain/invoices/lines';
 import { calculateLineNet } from '@treuva/domain/invoices/totals';
-import { formatAmount, formatPercentage, isZero } from '@treuva/domain/money';
+import { formatPercentage, isZero } from '@treuva/domain/money';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
@@ -7,7 +8,6 @@ import type { DraftLine } from '../../../store/draftQueue/localDraft';
 import { useAppDispatch } from '../../../store/hooks';
 import { draftActions } from '../../../store/slices/drafts';
 import { Amount, Column, Row, Text, Touchable } from '../../common';
-import { getLineTitle } from './lineTitle';
 import { QuantityStepper } from './QuantityStepper';
 
 interface LineRowProps {
@@ -25,7 +25,6 @@ export const LineRow = memo(function LineRow({ localId, line, showsVat, onEdit }
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const title = getLineTitle(line);
-  const quantityText = `${formatAmount(line.quantity)} ${line.unit}`.trim();
   const rateTexts = [
     !isZero(line.discountPct) &&
       t('invoiceEditor.lines.discountOf', { rate: formatPercentage(line.discountPct) }),
@@ -44,7 +43,7 @@ export const LineRow = memo(function LineRow({ localId, line, showsVat, onEdit }
               {line.description}
             </Text>
           ) : null}
-          <Text color="brand">{`${quantityText} × ${formatAmount(line.unitPrice)}`}</Text>
+          <Text color="brand">{formatQuantityAndPrice(line)}</Text>
           {rateTexts.length > 0 && (
             <Text variant="caption" color="secondary">
               {rateTexts.join(' · ')}

@@ -1,3 +1,4 @@
+import { getLineTitle } from '@treuva/domain/invoices/lines';
 import { calculateLineNet } from '@treuva/domain/invoices/totals';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -9,7 +10,6 @@ import type { DraftLine } from '../../../store/draftQueue/localDraft';
 import { useAppDispatch } from '../../../store/hooks';
 import { draftActions } from '../../../store/slices/drafts';
 import { Amount, Fill, IconButton, Row, Text } from '../../common';
-import { getLineTitle } from './lineTitle';
 
 interface ReorderRowProps {
   localId: string;

@@ -2,7 +2,8 @@ import { isAddressComplete } from '@treuva/domain/address';
 import type { Company } from '@treuva/domain/contract/company';
 import type { Contact } from '@treuva/domain/contract/contacts';
 import type { DeliveryMethod } from '@treuva/domain/contract/invoices';
-import { addDays, formatDate } from '@treuva/domain/dates';
+import { formatDate } from '@treuva/domain/dates';
+import { getDueDate } from '@treuva/domain/invoices/issuing';
 import { LANGUAGE_NAMES } from '@treuva/domain/languages';
 import Send from 'lucide-react-native/icons/send';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -28,7 +29,7 @@ export function SendSheet({ draft, company, contact, onAnswer }: SendSheetProps)
   const today = useToday();
   const { totals } = useDraftTotals(company, draft);
   const hasAddress = isAddressComplete(contact.address);
-  const dueDate = addDays(draft.issueDate ?? today, contact.paymentTermDays);
+  const dueDate = getDueDate(draft.issueDate ?? today, contact);
 
   const footer = (
     <>
