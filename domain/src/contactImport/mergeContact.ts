@@ -1,7 +1,7 @@
 import { completeAddress, formatAddressLines, type Address } from '../address';
-import { normalizeSearchText } from '../contacts/contactSearch';
 import { formatPersonName } from '../contacts/contactValues';
 import type { ContactValues } from '../contract/contacts';
+import { normalizeSearchText } from '../searchText';
 
 function areCompatible(first = '', second = ''): boolean {
   return !first || !second || normalizeSearchText(first) === normalizeSearchText(second);

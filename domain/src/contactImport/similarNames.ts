@@ -1,5 +1,5 @@
 import Fuse from 'fuse.js';
-import { normalizeSearchText } from '../contacts/contactSearch';
+import { normalizeSearchText } from '../searchText';
 import { isLegalFormWord } from './vocabulary';
 
 interface NameEntry {

@@ -1,24 +1,13 @@
 import Fuse from 'fuse.js';
 import type { ContactValues } from '../contract/contacts';
-import { foldText } from '../foldText';
+import { normalizeSearchText } from '../searchText';
 import { formatPersonName } from './contactValues';
 
-const MAX_TERM_COUNT = 6;
-/** Fuse splits a longer pattern into chunks and accepts a match of any one of them. */
-const MAX_TERM_LENGTH = 32;
 const MIN_FUZZY_TERM_LENGTH = 4;
 /** A score is the number of edits per character of the term, so 0 is an exact match. */
 const MAX_TERM_SCORE = 0.34;
 /** Lets "Meier" also find Meyer, while "Müller" does not also find Keller. */
 const MAX_SCORE_ABOVE_BEST = 0.21;
-
-/** Also drops punctuation, so that a UID or name matches however it is typed. */
-export function normalizeSearchText(text: string): string {
-  return foldText(text)
-    .replace(/[-.,'’"«»()/+]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
 
 export function buildSearchText(contact: ContactValues): string {
   const { name, email, uid, phone, address } = contact;
@@ -35,14 +24,6 @@ export function buildSearchText(contact: ContactValues): string {
     address.city,
   ]);
   return normalizeSearchText([...parts].join(' '));
-}
-
-export function parseSearchTerms(query: string): string[] {
-  return normalizeSearchText(query)
-    .split(' ')
-    .filter(Boolean)
-    .slice(0, MAX_TERM_COUNT)
-    .map(term => term.slice(0, MAX_TERM_LENGTH));
 }
 
 /** Maps the index of each text that matches `term` to its score. */

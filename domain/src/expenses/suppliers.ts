@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate, type DateRange } from '../dates';
-import { normalizeSearchText } from '../contacts/contactSearch';
+import { normalizeSearchText } from '../searchText';
 import type { ExpenseValues } from './expense';
 
 type Supplier = Pick<ExpenseValues, 'supplier' | 'contactId'>;

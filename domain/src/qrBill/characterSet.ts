@@ -24,7 +24,3 @@ export function toQrBillText(text: string, maxLength: number): string {
     .slice(0, maxLength)
     .trimEnd();
 }
-
-export function countUtf8Bytes(text: string): number {
-  return encodeURIComponent(text).replace(/%../g, '_').length;
-}

@@ -3,8 +3,9 @@ import type { InvoiceSnapshot } from '../invoices/snapshot';
 import { isGreaterThan, isPositive, MAX_AMOUNT, type Money } from '../money';
 import { isQrIban, isSwissIban } from '../swiss/iban';
 import { isCreditorReference, isQrReference } from '../swiss/reference';
+import { countUtf8Bytes } from '../textLength';
 import { formatBillingInformation, type BilledInvoice } from './billingInformation';
-import { countUtf8Bytes, toQrBillText } from './characterSet';
+import { toQrBillText } from './characterSet';
 
 export interface QrBillParty {
   name: string;

@@ -1,4 +1,5 @@
 import { foldText } from '../foldText';
+import { truncateCodePoints } from '../textLength';
 
 /** A range of UTF-16 offsets. `end` is excluded. */
 export interface TextRange {
@@ -47,7 +48,7 @@ export function normalizeWord(text: string): string {
   const word = /\p{L}/u.test(text)
     ? foldText(text).replace(/[^\p{L}\d]/gu, '')
     : normalizeNumber(text);
-  return word.length > MAX_WORD_LENGTH ? Array.from(word).slice(0, MAX_WORD_LENGTH).join('') : word;
+  return truncateCodePoints(word, MAX_WORD_LENGTH);
 }
 
 function matchTokens(text: string, pattern: RegExp): Token[] {

@@ -1,5 +1,7 @@
-import { buildSearchText, normalizeSearchText } from '@treuva/domain/contacts/contactSearch';
+import { buildSearchText } from '@treuva/domain/contacts/contactSearch';
 import type { Contact, ContactValues } from '@treuva/domain/contract/contacts';
+import { normalizeSearchText } from '@treuva/domain/searchText';
+import { truncateCodePoints } from '@treuva/domain/textLength';
 import type { CompanyContext } from '../context';
 import type { ContactRow } from './tables';
 
@@ -24,8 +26,6 @@ export function buildNewContact(
 
 /** Adds the derived columns. Every write to `contacts` goes through it. */
 export function toContactRow(contact: Contact): ContactRow {
-  const sortName = Array.from(normalizeSearchText(contact.name))
-    .slice(0, MAX_SORT_NAME_LENGTH)
-    .join('');
+  const sortName = truncateCodePoints(normalizeSearchText(contact.name), MAX_SORT_NAME_LENGTH);
   return { ...contact, sortName, searchText: buildSearchText(contact) };
 }

@@ -1,10 +1,11 @@
-import { parseSearchTerms, rankContacts } from '@treuva/domain/contacts/contactSearch';
+import { rankContacts } from '@treuva/domain/contacts/contactSearch';
 import { listMatchingTypes } from '@treuva/domain/contacts/contactValues';
 import type { Contact } from '@treuva/domain/contract/contacts';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { Page } from '@treuva/domain/contract/pagination';
 import { uuidSchema } from '@treuva/domain/schemas/primitives';
 import { createTextSchema } from '@treuva/domain/schemas/text';
+import { parseSearchTerms } from '@treuva/domain/searchText';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
 import { fetchPage, slicePage } from '../db/pagination';

@@ -1,7 +1,7 @@
-import { normalizeSearchText } from '@treuva/domain/contacts/contactSearch';
 import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import type { Expense, ExpenseValues } from '@treuva/domain/expenses/expense';
 import { sumGross } from '@treuva/domain/expenses/values';
+import { normalizeSearchText } from '@treuva/domain/searchText';
 import { sql, type Updateable } from 'kysely';
 import type { LedgerContext, NewEntry } from '../books/ledger';
 import type { CompanyContext } from '../context';

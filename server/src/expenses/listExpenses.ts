@@ -1,9 +1,9 @@
-import { normalizeSearchText, parseSearchTerms } from '@treuva/domain/contacts/contactSearch';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { RecentSupplier } from '@treuva/domain/contract/expenses';
 import type { Page } from '@treuva/domain/contract/pagination';
 import type { Expense } from '@treuva/domain/expenses/expense';
 import { dateSchema, sequenceSchema } from '@treuva/domain/schemas/primitives';
+import { normalizeSearchText, parseSearchTerms } from '@treuva/domain/searchText';
 import { sql } from 'kysely';
 import { getContact } from '../contacts/queries';
 import type { CompanyContext } from '../context';

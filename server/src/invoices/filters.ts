@@ -1,5 +1,5 @@
-import { normalizeSearchText, parseSearchTerms } from '@treuva/domain/contacts/contactSearch';
 import type { InvoiceFilter } from '@treuva/domain/contract/invoices';
+import { normalizeSearchText, parseSearchTerms } from '@treuva/domain/searchText';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../context';
 

@@ -2,6 +2,7 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import { ITEM_DEFAULTS, type Item, type ItemVariant } from '@treuva/domain/contract/items';
 import { ApiError, createValidationError } from '@treuva/domain/errors/apiError';
 import { foldText } from '@treuva/domain/foldText';
+import { truncateCodePoints } from '@treuva/domain/textLength';
 import { lockCompany } from '../company/queries';
 import { assertPermission, type WriteContext } from '../context';
 import { insertRows } from '../db/insertRows';
@@ -34,7 +35,7 @@ function toItemRow({ variants, imageFileIds, attachmentFileIds, ...columns }: It
   const variantTexts = variants.flatMap(variant => [variant.name, variant.sku]);
   return {
     ...columns,
-    sortName: Array.from(foldText(columns.name)).slice(0, MAX_SORT_NAME_LENGTH).join(''),
+    sortName: truncateCodePoints(foldText(columns.name), MAX_SORT_NAME_LENGTH),
     searchText: foldText([columns.name, columns.description, ...variantTexts].join(' ')),
   };
 }

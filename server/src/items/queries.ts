@@ -4,6 +4,7 @@ import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import { foldText } from '@treuva/domain/foldText';
 import { uuidSchema } from '@treuva/domain/schemas/primitives';
 import { createTextSchema } from '@treuva/domain/schemas/text';
+import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
 import { fetchPage } from '../db/pagination';
 import type { ItemRow } from './tables';
@@ -77,10 +78,9 @@ export async function listItems(
 ): Promise<Output<'listItems'>> {
   let query = selectItems(context).where('archived', '=', input.archived ?? false);
   if (input.type) query = query.where('type', '=', input.type);
-  for (const word of foldText(input.q ?? '')
-    .split(' ')
-    .filter(Boolean)) {
-    query = query.where(eb => eb(eb.fn('strpos', ['searchText', eb.val(word)]), '>', 0));
+  const terms = foldText(input.q ?? '').split(' ');
+  for (const term of terms.filter(Boolean)) {
+    query = query.where(sql<boolean>`strpos(search_text, ${term}) > 0`);
   }
   const page = await fetchPage(query, BY_NAME, input);
   return { ...page, items: await loadItemDetails(context, page.items) };

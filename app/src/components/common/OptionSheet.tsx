@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { foldText } from '@treuva/domain/foldText';
+import { matchesQuery } from '@treuva/domain/searchText';
 import { DividedRows } from './Card';
 import { Divider } from './Layout';
 import { ListRow } from './ListRow';
@@ -69,7 +69,6 @@ export function OptionSheet<Value extends string | number | null>({
     );
   }
 
-  const query = foldText(searchText.trim());
   const toolbar = (
     <SearchBar
       label={t('common.search')}
@@ -82,7 +81,7 @@ export function OptionSheet<Value extends string | number | null>({
     <Sheet title={title} onClose={onClose} layout="list" toolbar={toolbar}>
       <FlashList
         data={options.filter(({ label, description = '' }) =>
-          foldText(`${label} ${description}`).includes(query),
+          matchesQuery(`${label} ${description}`, searchText),
         )}
         renderItem={({ item }) => renderOption(item)}
         ItemSeparatorComponent={Divider}

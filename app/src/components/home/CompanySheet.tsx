@@ -1,7 +1,7 @@
 import type { OwnMembership } from '@treuva/domain/contract/auth';
 import type { CompanyOverview } from '@treuva/domain/contract/dashboard';
-import { foldText } from '@treuva/domain/foldText';
 import { isZero } from '@treuva/domain/money';
+import { matchesQuery } from '@treuva/domain/searchText';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -66,9 +66,7 @@ export function CompanySheet({ onClose }: { onClose: () => void }) {
   const currentCompanyId = useAppSelector(selectScope)?.companyId;
   const { data: overviews } = useListCompanyOverviewsQuery();
   const [searchText, setSearchText] = useState('');
-  const matches = memberships.filter(({ companyName }) =>
-    foldText(companyName).includes(foldText(searchText.trim())),
-  );
+  const matches = memberships.filter(({ companyName }) => matchesQuery(companyName, searchText));
 
   function selectCompany(companyId: string) {
     onClose();

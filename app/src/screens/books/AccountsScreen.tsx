@@ -1,6 +1,6 @@
 import type { Account } from '@treuva/domain/contract/books';
 import type { TrialBalance } from '@treuva/domain/contract/reports';
-import { foldText } from '@treuva/domain/foldText';
+import { matchesQuery } from '@treuva/domain/searchText';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,14 +23,14 @@ export function AccountsScreen() {
   const [includesUnused, setIncludesUnused] = useState(false);
   const chartQuery = useListAccountsQuery();
   const balanceQuery = useGetTrialBalanceQuery(usePeriodPresets().thisYear);
-  const searchTerm = foldText(searchText.trim());
-  const showsAll = includesUnused || searchTerm !== '' || balanceQuery.data?.items.length === 0;
+  const isSearching = searchText.trim() !== '';
+  const showsAll = includesUnused || isSearching || balanceQuery.data?.items.length === 0;
 
   function renderAccounts(chart: Account[], { items }: TrialBalance) {
     const balances = new Map(items.map(row => [row.account, row.closingBalance]));
     const accounts = chart
       .filter(({ number, isCustom }) => showsAll || isCustom || balances.has(number))
-      .filter(({ number, names }) => foldText(`${number} ${names[language]}`).includes(searchTerm));
+      .filter(({ number, names }) => matchesQuery(`${number} ${names[language]}`, searchText));
     return <AccountClassList accounts={accounts} balances={balances} />;
   }
 

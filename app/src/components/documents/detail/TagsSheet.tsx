@@ -1,7 +1,7 @@
 import { documentFields, tagSchema } from '@treuva/domain/contract/documents';
 import type { Document } from '@treuva/domain/documents/document';
 import { deduplicateTags } from '@treuva/domain/documents/tags';
-import { foldText } from '@treuva/domain/foldText';
+import { matchesQuery } from '@treuva/domain/searchText';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useController, useWatch } from 'react-hook-form';
@@ -31,7 +31,7 @@ export function TagsSheet({ document, onClose }: { document: Document; onClose: 
   const newTag = useWatch({ control: form.control, name: 'newTag' });
   const [updateDocument] = useUpdateDocumentMutation();
   const suggestedTags = (useGetDocumentSummaryQuery().currentData?.tags ?? [])
-    .filter(tag => !tags.includes(tag) && foldText(tag).includes(foldText(newTag)))
+    .filter(tag => !tags.includes(tag) && matchesQuery(tag, newTag))
     .slice(0, MAX_SUGGESTED_TAGS);
 
   function addTag(values: TagsFormValues) {
