@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { getAccountBalances } from '../books/balances';
 import type { LedgerContext } from '../books/ledger';
 import { runInSnapshot, type CompanyContext } from '../context';
+import { countRows } from '../db/queries';
 import { selectLineRows } from './lineRows';
 
 /** Keeps the stored balance if it is more recent. */
@@ -29,12 +30,8 @@ export async function saveClosingBalance(
     .execute();
 }
 
-export async function countBankLinesToReview(context: CompanyContext): Promise<number> {
-  const { count } = await selectLineRows(context)
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .where('status', '=', 'review')
-    .executeTakeFirstOrThrow();
-  return count;
+export function countBankLinesToReview(context: CompanyContext): Promise<number> {
+  return countRows(selectLineRows(context).where('status', '=', 'review'));
 }
 
 async function sumLinesToReview(context: CompanyContext, lastDate: CalendarDate): Promise<Money> {

@@ -2,16 +2,15 @@ import type { BookDifference, Verification } from '@treuva/domain/books/verifica
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { sql } from 'kysely';
 import { runInSnapshot, type CompanyContext } from '../context';
+import { tryAdvisoryLock } from '../db/advisoryLocks';
 import { getJournalHead } from './ledger';
 import { findChainDifference } from './verifyChain';
 import { findInvoiceDifference, findOpenItemsDifference } from './verifyOpenItems';
 
 /** A verification holds a connection while it reads every row, so a company gets one at a time. */
 async function acquireVerificationLock({ db, companyId }: CompanyContext): Promise<void> {
-  const { rows } = await sql<{ isAcquired: boolean }>`
-    select pg_try_advisory_xact_lock(hashtext('verify_books'), hashtext(${companyId})) as is_acquired
-  `.execute(db);
-  if (!rows[0]?.isAcquired) throw new ApiError('verification_running');
+  const isAcquired = await tryAdvisoryLock(db, 'verify_books', companyId);
+  if (!isAcquired) throw new ApiError('verification_running');
 }
 
 async function findMonthlyDifference({ db, companyId }: CompanyContext) {

@@ -1,10 +1,10 @@
 import type { ImportPreview, ImportSummary } from '@treuva/domain/contract/contactImport';
 import type { Contact } from '@treuva/domain/contract/contacts';
 import type { Input } from '@treuva/domain/contract/endpoints';
-import { sql } from 'kysely';
 import { buildNewContact, toContactRow } from '../contacts/contactRows';
 import { selectContacts } from '../contacts/queries';
 import type { WriteContext } from '../context';
+import { acquireAdvisoryLock } from '../db/advisoryLocks';
 import { insertRows } from '../db/insertRows';
 import type { UploadedFile } from '../http/route';
 
@@ -20,12 +20,6 @@ function splitIntoBatches<Item>(items: Item[]): Item[][] {
 /** Of several contacts with one identifier, a row matches the oldest that is not archived. */
 function selectExistingContacts(context: WriteContext) {
   return selectContacts(context).orderBy('archived').orderBy('createdAt').orderBy('id');
-}
-
-/** Serializes a company's imports until the transaction ends, without blocking its postings. */
-async function lockImports({ db, companyId }: WriteContext): Promise<void> {
-  const lockName = `contactImport:${companyId}`;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(db);
 }
 
 /** An upsert finds each row by its key. An UPDATE with a join depends on fresh statistics. */
@@ -63,7 +57,8 @@ export async function importContacts(
   input: Input<'importContacts'>,
   { bytes, fileName }: UploadedFile,
 ): Promise<ImportSummary> {
-  await lockImports(context);
+  // Serializes the company's imports without blocking its postings.
+  await acquireAdvisoryLock(context.db, 'contact_import', context.companyId);
   const existingContacts = await selectExistingContacts(context)
     // Otherwise a merge could overwrite an edit that is saved while the file is read.
     .$if(input.onDuplicate === 'merge', query => query.forNoKeyUpdate())

@@ -1,10 +1,10 @@
 import type { Input, Output } from '@treuva/domain/contract/endpoints';
 import { getSubtreeIds } from '@treuva/domain/documents/folderTree';
-import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import { sequenceSchema } from '@treuva/domain/schemas/primitives';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
 import { fetchPage } from '../db/pagination';
+import { assertRecordExists } from '../db/queries';
 import { listFolderNodes } from '../folders/queries';
 import { selectDocuments, selectHeaders } from './queries';
 import { searchDocuments } from './search/searchDocuments';
@@ -16,21 +16,10 @@ const NEWEST_FIRST = {
   keys: [{ column: 'documents.sequence', property: 'sequence', schema: sequenceSchema }],
 } as const;
 
-async function assertFilterRecordsExist({ db, companyId }: CompanyContext, input: ListInput) {
-  const references = [
-    ['folders', input.folderId],
-    ['contacts', input.contactId],
-    ['invoices', input.invoiceId],
-  ] as const;
-  for (const [table, id] of references) {
-    if (!id) continue;
-    await db
-      .selectFrom(table)
-      .select('id')
-      .where('companyId', '=', companyId)
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow(createNotFoundError);
-  }
+async function assertFilterRecordsExist(context: CompanyContext, input: ListInput) {
+  if (input.folderId) await assertRecordExists(context, 'folders', input.folderId);
+  if (input.contactId) await assertRecordExists(context, 'contacts', input.contactId);
+  if (input.invoiceId) await assertRecordExists(context, 'invoices', input.invoiceId);
 }
 
 /** Browsing shows one folder's own documents. A search also covers its subfolders. */

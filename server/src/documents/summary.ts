@@ -1,19 +1,13 @@
 import type { DocumentSummary } from '@treuva/domain/contract/documents';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
-import { selectDocuments, type DocumentQuery } from './queries';
+import { countRows } from '../db/queries';
+import { selectDocuments } from './queries';
 
 const MAX_LISTED_TAGS = 500;
 
-async function countDocuments(documents: DocumentQuery): Promise<number> {
-  const { count } = await documents
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
 export function countDocumentsAwaitingBooking(context: CompanyContext): Promise<number> {
-  return countDocuments(selectDocuments(context).where('awaitsBooking', '=', true));
+  return countRows(selectDocuments(context).where('awaitsBooking', '=', true));
 }
 
 async function listTags({ db, companyId }: CompanyContext): Promise<string[]> {
@@ -27,8 +21,8 @@ async function listTags({ db, companyId }: CompanyContext): Promise<string[]> {
 
 export async function getDocumentSummary(context: CompanyContext): Promise<DocumentSummary> {
   const [issuedCount, pendingCount, awaitingBookingCount, tags] = await Promise.all([
-    countDocuments(selectDocuments(context).where('origin', '=', 'issued')),
-    countDocuments(selectDocuments(context).where('ocrStatus', '=', 'pending')),
+    countRows(selectDocuments(context).where('origin', '=', 'issued')),
+    countRows(selectDocuments(context).where('ocrStatus', '=', 'pending')),
     countDocumentsAwaitingBooking(context),
     listTags(context),
   ]);

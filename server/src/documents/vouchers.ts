@@ -9,10 +9,7 @@ import type { CompanyContext, WriteContext } from '../context';
 import { getDocument, lockDocument, updateDocumentRow } from './queries';
 
 /** Also holds if the reading finishes later. Throws `not_found` for an unknown document. */
-export async function clearAwaitsBooking(
-  context: CompanyContext,
-  documentId: string,
-): Promise<void> {
+async function clearAwaitsBooking(context: CompanyContext, documentId: string): Promise<void> {
   await updateDocumentRow(context, documentId)
     .set({ isBookingResolved: true })
     .returning('id')

@@ -5,9 +5,9 @@ import type { Expense } from '@treuva/domain/expenses/expense';
 import { dateSchema, sequenceSchema } from '@treuva/domain/schemas/primitives';
 import { normalizeSearchText, parseSearchTerms } from '@treuva/domain/searchText';
 import { sql } from 'kysely';
-import { getContact } from '../contacts/queries';
 import type { CompanyContext } from '../context';
 import { fetchPage } from '../db/pagination';
+import { assertRecordExists } from '../db/queries';
 import { selectExpenseRows, selectExpenses } from './expenseRows';
 
 const MAX_SUPPLIER_COUNT = 20;
@@ -26,7 +26,7 @@ export async function listExpenses(
   context: CompanyContext,
   { limit, cursor, q = '', from, to, ...columnValues }: Input<'listExpenses'>,
 ): Promise<Page<Expense>> {
-  if (columnValues.contactId) await getContact(context, { id: columnValues.contactId });
+  if (columnValues.contactId) await assertRecordExists(context, 'contacts', columnValues.contactId);
   let query = selectExpenses(context)
     .select('sequence')
     .where(eb => eb.and(columnValues));
@@ -43,7 +43,7 @@ export async function listRecentSuppliers(
   context: CompanyContext,
   { q = '', contactId }: Input<'listRecentSuppliers'>,
 ): Promise<Page<RecentSupplier>> {
-  if (contactId) await getContact(context, { id: contactId });
+  if (contactId) await assertRecordExists(context, 'contacts', contactId);
   const key = normalizeSearchText(q);
   const expenses = await selectExpenseRows(context)
     .select(['supplierKey', 'supplier', 'contactId', 'account'])

@@ -2,15 +2,12 @@ import type { ExpenseSummary } from '@treuva/domain/contract/expenses';
 import type { Money } from '@treuva/domain/money';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
+import { countRows } from '../db/queries';
 import { selectExpenseRows } from './expenseRows';
 
 /** A proposal's document does not await booking, so the two counts can be added. */
-export async function countProposedExpenses(context: CompanyContext): Promise<number> {
-  const { proposedCount } = await selectExpenseRows(context)
-    .select(eb => eb.fn.countAll<number>().as('proposedCount'))
-    .where('status', '=', 'proposed')
-    .executeTakeFirstOrThrow();
-  return proposedCount;
+export function countProposedExpenses(context: CompanyContext): Promise<number> {
+  return countRows(selectExpenseRows(context).where('status', '=', 'proposed'));
 }
 
 export async function getExpenseSummary(context: CompanyContext): Promise<ExpenseSummary> {

@@ -7,6 +7,7 @@ import { lockLedger, postEntry } from '../books/ledger';
 import { getContact } from '../contacts/queries';
 import type { WriteContext } from '../context';
 import { createSearchText } from './filters';
+import { toTotalColumns } from './invoiceRows';
 import { rethrowAsNumberConflict, setNextInvoiceNo } from './numbering';
 import { getInvoice } from './queries';
 
@@ -25,8 +26,7 @@ export async function carryOverInvoice(
   await db
     .insertInto('invoices')
     .values({
-      ...totals,
-      vatByRate: JSON.stringify(totals.vatByRate),
+      ...toTotalColumns(totals),
       id,
       companyId,
       contactId,

@@ -9,13 +9,12 @@ import { isVatRegisteredOn } from '@treuva/domain/vatRates';
 import { getCompany } from '../company/queries';
 import { assertPermission, type WriteContext } from '../context';
 import { IS_DRAFT } from './filters';
-import { getInvoiceRow, INVOICE_COLUMNS, lockInvoice } from './invoiceRows';
+import { getInvoiceRow, INVOICE_COLUMNS, lockInvoice, toTotalColumns } from './invoiceRows';
 import { completeLines, insertLines, listLines, replaceLines } from './lines';
 import { assembleInvoice, getInvoice } from './queries';
 
 function calculateTotalColumns(company: Company, lines: LineAmounts[], issueDate: CalendarDate) {
-  const totals = calculateTotals(lines, isVatRegisteredOn(company, issueDate));
-  return { ...totals, vatByRate: JSON.stringify(totals.vatByRate) };
+  return toTotalColumns(calculateTotals(lines, isVatRegisteredOn(company, issueDate)));
 }
 
 export async function createInvoice(

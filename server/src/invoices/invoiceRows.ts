@@ -2,6 +2,7 @@ import type { CalendarDate } from '@treuva/domain/dates';
 import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import type { InvoiceState } from '@treuva/domain/invoices/changes';
 import { deriveStatus, type StatusInput } from '@treuva/domain/invoices/status';
+import type { InvoiceTotals } from '@treuva/domain/invoices/totals';
 import { sql } from 'kysely';
 import type { CompanyContext, Transactional } from '../context';
 
@@ -62,6 +63,11 @@ export type InvoiceRow = Awaited<ReturnType<typeof getInvoiceRow>>;
 /** The stored status lags until the daily job has run, so every read derives it again. */
 export function refreshStatus<Row extends StatusInput>(row: Row, today: CalendarDate): Row {
   return { ...row, status: deriveStatus(row, today) };
+}
+
+/** node-postgres would send `vatByRate` as a PostgreSQL array instead of JSON. */
+export function toTotalColumns(totals: InvoiceTotals) {
+  return { ...totals, vatByRate: JSON.stringify(totals.vatByRate) };
 }
 
 export function selectInvoiceHeaders({ db, companyId }: CompanyContext) {

@@ -1,10 +1,8 @@
 import type { Input, Output } from '@treuva/domain/contract/endpoints';
-import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import { dateSchema, sequenceSchema } from '@treuva/domain/schemas/primitives';
-import { getContact } from '../contacts/queries';
 import type { CompanyContext } from '../context';
 import { fetchPage } from '../db/pagination';
-import { findItemsByIds } from '../items/queries';
+import { assertRecordExists } from '../db/queries';
 import { matchFilter, matchItem, matchSearch } from './filters';
 import { refreshStatus, selectInvoiceHeaders } from './invoiceRows';
 
@@ -16,12 +14,12 @@ const NEWEST_FIRST = {
   ],
 } as const;
 
-async function assertFilterTargetsExist(
+async function assertFilterRecordsExist(
   context: CompanyContext,
   { contactId, itemId }: Input<'listInvoices'>,
 ) {
-  if (contactId) await getContact(context, { id: contactId });
-  if (itemId && (await findItemsByIds(context, [itemId])).length === 0) throw createNotFoundError();
+  if (contactId) await assertRecordExists(context, 'contacts', contactId);
+  if (itemId) await assertRecordExists(context, 'items', itemId);
 }
 
 export async function listInvoices(
@@ -35,7 +33,7 @@ export async function listInvoices(
   if (input.q) query = query.where(matchSearch(input.q));
 
   const page = await fetchPage(query, NEWEST_FIRST, input);
-  if (page.items.length === 0) await assertFilterTargetsExist(context, input);
+  if (page.items.length === 0) await assertFilterRecordsExist(context, input);
   const items = page.items.map(({ sortDate, sortSequence, ...header }) =>
     refreshStatus(header, context.today),
   );

@@ -13,7 +13,7 @@ import { getContact } from '../contacts/queries';
 import type { WriteContext } from '../context';
 import { queueDelivery } from '../deliveries/queueDelivery';
 import { createSearchText } from './filters';
-import { getInvoiceRow, INVOICE_COLUMNS, type InvoiceRow } from './invoiceRows';
+import { getInvoiceRow, INVOICE_COLUMNS, toTotalColumns, type InvoiceRow } from './invoiceRows';
 import { listLines } from './lines';
 import { rethrowAsNumberConflict, setNextInvoiceNo } from './numbering';
 import { assembleInvoice } from './queries';
@@ -31,8 +31,7 @@ async function storeIssuedInvoice(
   const issued = await db
     .updateTable('invoices')
     .set({
-      ...totals,
-      vatByRate: JSON.stringify(totals.vatByRate),
+      ...toTotalColumns(totals),
       number,
       issueDate,
       dueDate,

@@ -6,6 +6,7 @@ import { sequenceSchema } from '@treuva/domain/schemas/primitives';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
 import { fetchPage } from '../db/pagination';
+import { countRows } from '../db/queries';
 import { getTargetRow } from './targets';
 
 const NEWEST_FIRST = {
@@ -91,12 +92,8 @@ export async function listNotes(
   };
 }
 
-export async function countOpenQuestions({ db, companyId }: CompanyContext): Promise<number> {
-  const { questionCount } = await db
-    .selectFrom('notes')
-    .select(eb => eb.fn.countAll<number>().as('questionCount'))
-    .where('companyId', '=', companyId)
-    .where(CONDITIONS_BY_STATUS.open)
-    .executeTakeFirstOrThrow();
-  return questionCount;
+export function countOpenQuestions({ db, companyId }: CompanyContext): Promise<number> {
+  return countRows(
+    db.selectFrom('notes').where('companyId', '=', companyId).where(CONDITIONS_BY_STATUS.open),
+  );
 }

@@ -1,6 +1,7 @@
 import { listIndexWords, type SearchableDocument } from '@treuva/domain/search/searchableText';
 import { sql } from 'kysely';
 import type { CompanyContext, Transactional } from '../../context';
+import { acquireAdvisoryLock } from '../../db/advisoryLocks';
 
 type IndexContext = Transactional<CompanyContext>;
 type IndexedDocument = SearchableDocument & { sequence: number };
@@ -10,8 +11,7 @@ type IndexedDocument = SearchableDocument & { sequence: number };
  * a word that an uncommitted entry relies on. Take it after the document's row lock.
  */
 async function lockDictionary({ db, companyId }: IndexContext, mode: 'shared' | 'exclusive') {
-  const lock = mode === 'shared' ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
-  await sql`select ${lock}(hashtext('search_words'), hashtext(${companyId}))`.execute(db);
+  await acquireAdvisoryLock(db, 'search_words', companyId, mode);
 }
 
 /** Inserts the words in sorted order, so that concurrent transactions cannot deadlock on them. */
