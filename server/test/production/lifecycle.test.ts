@@ -82,6 +82,7 @@ test('SIGTERM to the process group lets a request in progress render its PDF', a
 
   expect((await download).toString('latin1')).toMatch(/^%PDF/);
   expect(await server.exitCode).toBe(0);
+  expect(server.logEntries.map(entry => entry.msg)).not.toContain('graceful stop timed out');
 });
 
 describe('a server with its own worker', () => {
