@@ -1,10 +1,11 @@
 import { boolean, object } from 'yup';
 import { ACCOUNTS } from '../books/accounts';
+import { reasonSchema } from '../books/schemas';
 import type { CalendarDate, Timestamp } from '../dates';
 import type { Money } from '../money';
 import { positiveMoneySchema } from '../schemas/decimals';
 import { createChoiceSchema, dateSchema, idInputSchema, uuidSchema } from '../schemas/primitives';
-import { createNullableTextSchema, createRequiredTextSchema } from '../schemas/text';
+import { createNullableTextSchema } from '../schemas/text';
 import { declareJson, type Endpoints } from './endpoint';
 import type { Invoice } from './invoices';
 
@@ -38,8 +39,6 @@ export const transferSchema = object({
   note: noteSchema,
 });
 
-export const paymentReversalSchema = object({ reason: createRequiredTextSchema(500) });
-
 export const writeOffSchema = object({
   /** By default discounts if part of the invoice was paid, otherwise bad debts. */
   account: createChoiceSchema(WRITE_OFF_ACCOUNTS),
@@ -60,9 +59,7 @@ export const paymentEndpoints = {
     path: '/invoices/:id/payments/:paymentId/reverse',
     access: 'postings.correct',
     summary: 'Reverse a mistaken payment and reopen its invoice.',
-    input: paymentReversalSchema
-      .concat(idInputSchema)
-      .shape({ paymentId: uuidSchema.required('required') }),
+    input: reasonSchema.concat(idInputSchema).shape({ paymentId: uuidSchema.required('required') }),
     output: declareJson<Invoice>(),
   },
   writeOffInvoice: {

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import { useBookBankLineToAccountMutation } from '../../services/bank';
 import { AccountField } from '../books/AccountField';
+import { VatRateField } from '../books/VatRateField';
 import { FormSheet, TextField, useSchemaForm } from '../form';
 import { useCanCarryVat } from './useCanCarryVat';
 import type { ResolutionSheetProps } from './useLineResolution';
-import { VatRateField } from './VatRateField';
 
 const EMPTY_VALUES: { account: string; note: string; vatRate?: VatRate | null } = {
   account: '',

@@ -4,12 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import { useBookBankLineAsExpenseMutation } from '../../services/bank';
+import { VatRateField } from '../books/VatRateField';
 import { CategoryField } from '../expenses/CategoryField';
 import { useConfirmedSave } from '../expenses/useConfirmedSave';
 import { FormSheet, TextField, useSchemaForm } from '../form';
 import { useCanCarryVat } from './useCanCarryVat';
 import type { ResolutionSheetProps } from './useLineResolution';
-import { VatRateField } from './VatRateField';
 
 export function NewExpenseSheet({ line, onResolve, onClose }: ResolutionSheetProps) {
   const { t } = useTranslation();

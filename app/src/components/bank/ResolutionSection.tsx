@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useReopenBankLineMutation } from '../../services/bank';
 import { LinkRow } from '../books/LinkRow';
 import { Notice, RowGroup, showSuccessToast } from '../common';
-import { ReopenSheet } from './ReopenSheet';
+import { ReasonSheet } from '../form';
 
 /** For a line that is booked or set aside. */
 export function ResolutionSection({ line, canReopen }: { line: BankLine; canReopen: boolean }) {
@@ -53,7 +53,15 @@ export function ResolutionSection({ line, canReopen }: { line: BankLine; canReop
           />
         )}
       </RowGroup>
-      {sheet.isOpen && <ReopenSheet line={line} onSubmit={returnToReview} onClose={sheet.close} />}
+      {sheet.isOpen && (
+        <ReasonSheet
+          title={t('bank.reopen.action')}
+          message={t('bank.reopen.message', { amount: line.amount })}
+          submitLabel={t('bank.reopen.submit')}
+          onSubmit={returnToReview}
+          onClose={sheet.close}
+        />
+      )}
     </>
   );
 }

@@ -11,7 +11,8 @@ import {
   usePayExpenseWithBankLineMutation,
   useSetBankLineAsideMutation,
 } from '../../services/bank';
-import { showSuccessToast, useConfirm } from '../common';
+import { showSuccessToast } from '../common';
+import { useConfirmOverpayment } from '../payments/useConfirmOverpayment';
 
 export interface ResolutionSheetProps {
   line: BankLine;
@@ -25,7 +26,7 @@ type PayableInvoice = Pick<InvoiceHeader, 'id' | 'contactName' | 'openAmount'>;
 export function useLineResolution({ id, amount }: BankLine) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmOverpayment = useConfirmOverpayment();
   const [assignLine] = useAssignBankLineMutation();
   const [matchLine] = useMatchBankLineMutation();
   const [payExpense] = usePayExpenseWithBankLineMutation();
@@ -44,14 +45,7 @@ export function useLineResolution({ id, amount }: BankLine) {
   async function assignToInvoice(invoice: PayableInvoice) {
     const excess = calculateExcess(invoice, amount);
     const acceptOverpayment = isPositive(excess);
-    if (acceptOverpayment) {
-      const isConfirmed = await confirm({
-        title: t('payments.overpayment.title'),
-        message: t('payments.overpayment.message', { excess, name: invoice.contactName }),
-        confirmLabel: t('payments.overpayment.confirm'),
-      });
-      if (!isConfirmed) return;
-    }
+    if (acceptOverpayment && !(await confirmOverpayment(excess, invoice.contactName))) return;
     await awaitResolution(assignLine({ id, invoiceId: invoice.id, acceptOverpayment }));
   }
 

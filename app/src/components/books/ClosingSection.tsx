@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useGetCompanyQuery } from '../../services/company';
 import { IconTile, ListRow, RowGroup, Section } from '../common';
 import { LinkRow } from './LinkRow';
-import { LockSheet, ReopenSheet } from './LockSheets';
+import { LockPeriodSheet, ReopenPeriodSheet } from './LockSheets';
 
 export function ClosingSection() {
   const { t } = useTranslation();
@@ -58,9 +58,9 @@ export function ClosingSection() {
           />
         )}
       </RowGroup>
-      {lockSheet.isOpen && <LockSheet lockDate={lockDate} onClose={lockSheet.close} />}
+      {lockSheet.isOpen && <LockPeriodSheet lockDate={lockDate} onClose={lockSheet.close} />}
       {reopenSheet.isOpen && lockDate && (
-        <ReopenSheet lockDate={lockDate} onClose={reopenSheet.close} />
+        <ReopenPeriodSheet lockDate={lockDate} onClose={reopenSheet.close} />
       )}
     </Section>
   );

@@ -12,7 +12,7 @@ import { useLockPeriodMutation, useReopenPeriodMutation } from '../../services/b
 import { showSuccessToast, Text } from '../common';
 import { DateField, FormSheet, TextField, useSchemaForm } from '../form';
 
-export function LockSheet({
+export function LockPeriodSheet({
   lockDate,
   onClose,
 }: {
@@ -53,7 +53,7 @@ export function LockSheet({
   );
 }
 
-export function ReopenSheet({
+export function ReopenPeriodSheet({
   lockDate,
   onClose,
 }: {

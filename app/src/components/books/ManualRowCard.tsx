@@ -7,9 +7,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton, Row, Text } from '../common';
-import { SelectField, TextField, VAT_RATE_OPTIONS } from '../form';
+import { TextField } from '../form';
 import { AccountField } from './AccountField';
 import type { ManualEntryValues } from './manualEntryValues';
+import { VatRateField } from './VatRateField';
 
 interface ManualRowCardProps<Output> {
   control: Control<ManualEntryValues, unknown, Output>;
@@ -40,10 +41,10 @@ export function ManualRowCard<Output>({
   const canCarryVat =
     findTaxableAccount({ debitAccount, creditAccount }, { company, date }) !== null;
   const gross = parseDecimalInput(amount);
-  const vatHint =
+  const vatSplitHint =
     gross && vatRate
       ? t('books.manual.vatSplit', splitGrossAmount(toMoney(gross), vatRate))
-      : t('books.manual.vatHint');
+      : undefined;
   return (
     <Card>
       {onRemove && (
@@ -69,13 +70,7 @@ export function ManualRowCard<Output>({
         suffix="CHF"
       />
       {canCarryVat && (
-        <SelectField
-          control={control}
-          name={`${name}.vatRate`}
-          label={t('common.vatRate')}
-          hint={vatHint}
-          options={[...VAT_RATE_OPTIONS, { value: null, label: t('books.manual.noVat') }]}
-        />
+        <VatRateField control={control} name={`${name}.vatRate`} hint={vatSplitHint} />
       )}
     </Card>
   );

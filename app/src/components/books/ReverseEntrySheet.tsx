@@ -1,9 +1,8 @@
-import { reasonSchema } from '@treuva/domain/books/schemas';
 import type { CalendarDate } from '@treuva/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { useReverseManualEntryMutation } from '../../services/books';
-import { showSuccessToast, Text } from '../common';
-import { FormSheet, TextField, useSchemaForm } from '../form';
+import { showSuccessToast } from '../common';
+import { ReasonSheet } from '../form';
 
 interface ReverseEntrySheetProps {
   entryId: string;
@@ -14,27 +13,20 @@ interface ReverseEntrySheetProps {
 export function ReverseEntrySheet({ entryId, correctionDate, onClose }: ReverseEntrySheetProps) {
   const { t } = useTranslation();
   const [reverseManualEntry] = useReverseManualEntryMutation();
-  const form = useSchemaForm(reasonSchema, { reason: '' });
 
-  async function saveReversal({ reason }: { reason: string }) {
+  async function saveReversal(reason: string) {
     await reverseManualEntry({ id: entryId, reason }).unwrap();
     showSuccessToast(t('books.correction.reversed'));
     onClose();
   }
 
   return (
-    <FormSheet
+    <ReasonSheet
       title={t('books.correction.reverse')}
-      form={form}
+      message={t('books.correction.reverseMessage', { date: correctionDate })}
       submitLabel={t('books.correction.postReversal')}
-      isDestructive
       onSubmit={saveReversal}
       onClose={onClose}
-    >
-      <Text color="secondary">
-        {t('books.correction.reverseMessage', { date: correctionDate })}
-      </Text>
-      <TextField control={form.control} name="reason" label={t('common.reason')} />
-    </FormSheet>
+    />
   );
 }

@@ -28,6 +28,7 @@ export * from './Section';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './StepHeading';
 export * from './Text';
 export * from './toasts';
 export * from './Touchable';

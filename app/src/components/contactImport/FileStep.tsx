@@ -3,14 +3,13 @@ import {
   MAX_IMPORT_ROWS,
   type ImportPreview,
 } from '@treuva/domain/contract/contactImport';
-import { BYTES_PER_MEGABYTE } from '@treuva/domain/contract/endpoint';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../device/device';
-import { useEnvironment } from '../../environment';
 import { usePreviewContactImportMutation } from '../../services/contactImport';
-import { Card, EmptyState, showErrorToast } from '../common';
+import { Card, EmptyState } from '../common';
+import { usePickImportFile } from '../files/usePickImportFile';
 import { ImportStepFrame } from './ImportStepFrame';
 
 export interface PreviewedFile {
@@ -25,16 +24,12 @@ interface FileStepProps {
 
 export function FileStep({ onContinue, onBack }: FileStepProps) {
   const { t } = useTranslation();
-  const { filePicker } = useEnvironment().device;
+  const pickImportFile = usePickImportFile(MAX_IMPORT_MEGABYTES);
   const [previewImport] = usePreviewContactImportMutation();
 
   async function pickFile() {
-    // Android reports many different types for a CSV file, so a filter would hide some.
-    const [file] = await filePicker.pickFiles('any', 1);
+    const file = await pickImportFile();
     if (!file) return;
-    if ((file.sizeBytes ?? 0) > MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE) {
-      return showErrorToast(t('errors.file_too_large', { maxMegabytes: MAX_IMPORT_MEGABYTES }));
-    }
     const { data: preview } = await previewImport({ file });
     if (preview) onContinue({ file, preview });
   }

@@ -2,13 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import {
   Button,
-  Column,
   OfflineHint,
-  ProgressBar,
-  Row,
   ScreenFrame,
   ScreenHeader,
-  Text,
+  StepHeading,
   type ButtonProps,
   type ScreenFrameProps,
 } from '../common';
@@ -25,21 +22,13 @@ interface ImportStepFrameProps extends Pick<ScreenFrameProps, 'layout' | 'childr
 export function ImportStepFrame({ step, button, onBack, ...frameProps }: ImportStepFrameProps) {
   const { t } = useTranslation();
   useAndroidBackButton(onBack);
-  const stepNumber = STEPS.indexOf(step) + 1;
-  const progressLabel = t('onboarding.progress', { step: stepNumber, stepCount: STEPS.length });
 
   const toolbar = (
-    <Column>
-      <ProgressBar fraction={stepNumber / STEPS.length} label={progressLabel} />
-      <Row $justify="space-between">
-        <Text role="heading" variant="heading">
-          {t(`contactImport.steps.${step}`)}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {progressLabel}
-        </Text>
-      </Row>
-    </Column>
+    <StepHeading
+      title={t(`contactImport.steps.${step}`)}
+      stepIndex={STEPS.indexOf(step)}
+      stepCount={STEPS.length}
+    />
   );
   const footer = (
     <>

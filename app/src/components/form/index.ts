@@ -4,6 +4,7 @@ export * from './Field';
 export * from './FormSheet';
 export * from './options';
 export * from './PickerField';
+export * from './ReasonSheet';
 export * from './SegmentedField';
 export * from './SelectField';
 export * from './SwitchField';

@@ -2,12 +2,12 @@ import type { Company } from '@treuva/domain/contract/company';
 import { useTranslation } from 'react-i18next';
 import { getCurrentValues, type LocalDraft } from '../../store/draftQueue/localDraft';
 import { translateDraftFailure } from '../../store/draftQueue/translateDraftFailure';
-import { EditorScreen, Notice } from '../common';
+import { Card, EditorScreen, Notice } from '../common';
+import { TotalRows } from '../invoices/TotalRows';
 import { CustomerCard } from './CustomerCard';
 import { DetailsSection } from './DetailsSection';
 import { EditorFooter } from './EditorFooter';
 import { LinesSection } from './lines/LinesSection';
-import { TotalsCard } from './TotalsCard';
 import { useCancelGuard } from './useCancelGuard';
 import { useDetailsForm } from './useDetailsForm';
 import { useDraftTotals } from './useDraftTotals';
@@ -41,7 +41,11 @@ export function DraftEditor({ draft, company }: { draft: LocalDraft; company: Co
       )}
       <CustomerCard localId={draft.localId} contact={values.contact} />
       <LinesSection localId={draft.localId} lines={values.lines} showsVat={isVatRegistered} />
-      {values.lines.length > 0 && <TotalsCard totals={totals} />}
+      {values.lines.length > 0 && (
+        <Card>
+          <TotalRows totals={totals} />
+        </Card>
+      )}
       <DetailsSection control={form.control} lockDate={company.lockDate} />
     </EditorScreen>
   );

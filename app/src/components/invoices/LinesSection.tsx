@@ -1,6 +1,6 @@
 import type { Invoice, InvoiceLine } from '@treuva/domain/contract/invoices';
 import { formatQuantityAndPrice, getLineTitle } from '@treuva/domain/invoices/lines';
-import { isZero, negateMoney, type Money } from '@treuva/domain/money';
+import { isZero, negateMoney } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import {
@@ -15,6 +15,7 @@ import {
   Section,
   Text,
 } from '../common';
+import { AmountRow, TotalRows } from './TotalRows';
 
 const COLLAPSED_LINE_COUNT = 10;
 
@@ -34,33 +35,6 @@ function LineRow({ line }: { line: InvoiceLine }) {
       </Fill>
       <Amount value={line.lineNet} variant="body" showsCurrency={false} />
     </Row>
-  );
-}
-
-/** Left out if `amount` is zero. */
-function AmountRow({ label, amount }: { label: string; amount: Money }) {
-  return (
-    <DetailRow label={label}>
-      {!isZero(amount) && <Amount value={amount} variant="body" showsCurrency={false} />}
-    </DetailRow>
-  );
-}
-
-function Totals({ invoice }: { invoice: Invoice }) {
-  const { t } = useTranslation();
-  return (
-    <Column $gap={8}>
-      {invoice.subtotal !== invoice.total && (
-        <AmountRow label={t('invoices.lines.subtotal')} amount={invoice.subtotal} />
-      )}
-      {invoice.vatByRate.map(({ rate, vat }) => (
-        <AmountRow key={rate} label={t('invoices.lines.vat', { rate })} amount={vat} />
-      ))}
-      <AmountRow label={t('invoices.lines.rounding')} amount={invoice.roundingDifference} />
-      <DetailRow label={t('common.total')} isTotal>
-        <Amount value={invoice.total} variant="heading" />
-      </DetailRow>
-    </Column>
   );
 }
 
@@ -101,7 +75,7 @@ export function LinesSection({ invoice }: { invoice: Invoice }) {
           />
         )}
         {lineCount > 0 && <Divider />}
-        <Totals invoice={invoice} />
+        <TotalRows totals={invoice} />
         <Settlement invoice={invoice} />
       </Card>
     </Section>

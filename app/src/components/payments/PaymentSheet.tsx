@@ -1,10 +1,11 @@
 import type { InvoiceHeader } from '@treuva/domain/contract/invoices';
-import { isPositive, type Money } from '@treuva/domain/money';
+import { isPositive } from '@treuva/domain/money';
 import { calculateExcess, type Transfer } from '@treuva/domain/payments/payments';
 import { useTranslation } from 'react-i18next';
 import { useRecordPaymentMutation } from '../../services/payments';
-import { showSuccessToast, useConfirm } from '../common';
+import { showSuccessToast } from '../common';
 import { TransferSheet } from './TransferSheet';
+import { useConfirmOverpayment } from './useConfirmOverpayment';
 
 export function PaymentSheet({
   invoice,
@@ -14,22 +15,13 @@ export function PaymentSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmOverpayment = useConfirmOverpayment(t('payments.overpayment.change'));
   const [recordPayment] = useRecordPaymentMutation();
-
-  function confirmOverpayment(excess: Money) {
-    return confirm({
-      title: t('payments.overpayment.title'),
-      message: t('payments.overpayment.message', { excess, name: invoice.contactName }),
-      confirmLabel: t('payments.overpayment.confirm'),
-      cancelLabel: t('payments.overpayment.change'),
-    });
-  }
 
   async function submitPayment(transfer: Transfer) {
     const excess = calculateExcess(invoice, transfer.amount);
     const acceptOverpayment = isPositive(excess);
-    if (acceptOverpayment && !(await confirmOverpayment(excess))) return;
+    if (acceptOverpayment && !(await confirmOverpayment(excess, invoice.contactName))) return;
     await recordPayment({ ...transfer, id: invoice.id, acceptOverpayment }).unwrap();
     onClose();
     showSuccessToast(t('payments.record.done'));

@@ -11,24 +11,18 @@ import { ReadingNotice } from '../../components/documents/detail/ReadingNotice';
 import { SuggestionSection } from '../../components/documents/detail/SuggestionSection';
 import { TextSection } from '../../components/documents/detail/TextSection';
 import { usePolledDocument } from '../../components/documents/usePolledDocument';
-import { PreviewCard } from '../../components/files/PreviewCard';
+import { FilePreviewCard } from '../../components/files/FilePreviewCard';
 import { NotesSection } from '../../components/notes/NotesSection';
 import { usePermission } from '../../hooks/usePermission';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { useGetFilePagesQuery } from '../../services/files';
+import type { ScreenProps } from '../../navigation/routes';
 
 function DocumentContent({ document }: { document: Document }) {
   const { id, fileId, fileName, suggestion, ocrText, duplicateOfId } = document;
-  const navigation = useAppNavigation();
-  const previewQuery = useGetFilePagesQuery({ id: fileId, pageLimit: 1 });
   return (
     <Column>
       <ReadingNotice document={document} />
       {duplicateOfId !== null && <DuplicateNotice duplicateOfId={duplicateOfId} />}
-      <PreviewCard
-        query={previewQuery}
-        onPress={() => navigation.navigate('FileViewer', { fileId, title: fileName })}
-      />
+      <FilePreviewCard fileId={fileId} fileName={fileName} />
       {suggestion && <SuggestionSection suggestion={suggestion} />}
       <FilingSection document={document} />
       <LinksSection document={document} />

@@ -1,8 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen } from '../../components/common';
-import { PageViewer } from '../../components/files/PageViewer';
+import { ViewerScreen } from '../../components/files/ViewerScreen';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDownloadFileMutation, useGetFilePagesQuery } from '../../services/files';
@@ -16,14 +15,13 @@ export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>) {
   const shareFile = useShareDownload(downloadFile);
 
   return (
-    <Screen
+    <ViewerScreen
       title={title}
-      layout="list"
-      actions={
-        <IconButton icon={Share} label={t('common.share')} onPress={() => shareFile({ id })} />
-      }
-    >
-      <PageViewer query={pagesQuery} firstPage={firstPage} onFirstPageChange={setFirstPage} />
-    </Screen>
+      query={pagesQuery}
+      firstPage={firstPage}
+      onFirstPageChange={setFirstPage}
+      shareLabel={t('common.share')}
+      onShare={() => shareFile({ id })}
+    />
   );
 }

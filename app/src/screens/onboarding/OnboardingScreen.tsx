@@ -6,11 +6,9 @@ import {
   Button,
   Card,
   IconButton,
-  ProgressBar,
-  Row,
   ScreenFrame,
   ScreenHeader,
-  Text,
+  StepHeading,
 } from '../../components/common';
 import { CompanyIdentityFields } from '../../components/company/CompanyIdentityFields';
 import { CompanyTaxFields } from '../../components/company/CompanyTaxFields';
@@ -65,7 +63,6 @@ export function OnboardingScreen() {
     await dispatch(refreshProfile(company.id));
   });
 
-  const progressLabel = t('onboarding.progress', { step: stepIndex + 1, stepCount: STEPS.length });
   const footerButtons = {
     search: (
       <Button
@@ -96,15 +93,11 @@ export function OnboardingScreen() {
   return (
     <ScreenFrame key={step} header={header} footer={footerButtons[step]}>
       {isFirstCompany && step === 'search' && <ExpiredInviteNotices />}
-      <ProgressBar fraction={(stepIndex + 1) / STEPS.length} label={progressLabel} />
-      <Row $justify="space-between">
-        <Text role="heading" variant="heading">
-          {t(`onboarding.steps.${step}`)}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {progressLabel}
-        </Text>
-      </Row>
+      <StepHeading
+        title={t(`onboarding.steps.${step}`)}
+        stepIndex={stepIndex}
+        stepCount={STEPS.length}
+      />
       {step === 'search' && (
         <Card>
           <RegisterLookup onSelect={applyRecord} />

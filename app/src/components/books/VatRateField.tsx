@@ -2,8 +2,9 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SelectField, VAT_RATE_OPTIONS, type ControlledFieldProps } from '../form';
 
+/** The VAT rate that a gross amount includes, or null for none. */
 export function VatRateField<Values extends FieldValues, Output>(
-  props: Pick<ControlledFieldProps<Values, Output>, 'control' | 'name'>,
+  props: Pick<ControlledFieldProps<Values, Output>, 'control' | 'name' | 'hint'>,
 ) {
   const { t } = useTranslation();
   const options = [...VAT_RATE_OPTIONS, { value: null, label: t('books.manual.noVat') }];
@@ -11,7 +12,7 @@ export function VatRateField<Values extends FieldValues, Output>(
     <SelectField
       {...props}
       label={t('common.vatRate')}
-      hint={t('books.manual.vatHint')}
+      hint={props.hint ?? t('books.manual.vatHint')}
       options={options}
     />
   );
