@@ -1,11 +1,15 @@
 import type { Money } from '../money';
-import { ACCOUNTS, assertNoControlAccount } from './accounts';
+import { ACCOUNTS, assertNoControlAccount, isControlAccount } from './accounts';
 import { calculateBalances, normalizePostings, type Posting } from './postings';
 
 export interface OpeningBalance {
   account: string;
   /** Debit minus credit. */
   balance: Money;
+}
+
+export function acceptsOpeningBalance(account: string): boolean {
+  return account !== ACCOUNTS.opening && !isControlAccount(account);
 }
 
 export function createOpeningPostings(balances: readonly OpeningBalance[]): Posting[] {

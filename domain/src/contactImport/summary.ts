@@ -8,6 +8,10 @@ export function getRowOutcome(row: ImportRow, onDuplicate: DuplicatePolicy): Row
   return row.reason === 'missing_name' ? 'skipped' : 'failed';
 }
 
+export function needsReview(row: ImportRow): boolean {
+  return !row.duplicate && Boolean(row.reason || row.similarName || row.invalidValues.length);
+}
+
 export function summarizeImport(rows: ImportRow[], onDuplicate: DuplicatePolicy): ImportSummary {
   const selectRows = (...outcomes: RowOutcome[]) =>
     rows.filter(row => outcomes.includes(getRowOutcome(row, onDuplicate)));

@@ -37,3 +37,9 @@ export function assertFolderFits(folders: FolderNode[], folder: FolderNode): voi
     throw createValidationError({ name: 'already_used' });
   }
 }
+
+export function formatFolderPath(folders: FolderNode[], folderId: string | null): string {
+  return getFolderPath(folders, folderId)
+    .map(({ name }) => name)
+    .join(' › ');
+}

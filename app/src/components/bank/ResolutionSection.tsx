@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useAppNavigation } from '../../navigation/routes';
 import { useReopenBankLineMutation } from '../../services/bank';
-import { LinkRow } from '../books/LinkRow';
-import { Notice, RowGroup, showSuccessToast } from '../common';
+import { LinkRow, Notice, RowGroup, showSuccessToast } from '../common';
 import { ReasonSheet } from '../form';
 
 /** For a line that is booked or set aside. */

@@ -7,8 +7,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetCompanyQuery } from '../../services/company';
-import { IconTile, ListRow, RowGroup, Section } from '../common';
-import { LinkRow } from './LinkRow';
+import { IconTile, LinkRow, ListRow, RowGroup, Section } from '../common';
 import { LockPeriodSheet, ReopenPeriodSheet } from './LockSheets';
 
 export function ClosingSection() {

@@ -8,8 +8,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { RowGroup, Section, type MenuAction } from '../common';
-import { LinkRow } from './LinkRow';
+import { LinkRow, RowGroup, Section, type MenuAction } from '../common';
 
 /** Links to the records that caused an entry. A first manual entry has none. */
 export function EntrySourceSection({ row }: { row: JournalListRow }) {

@@ -1,6 +1,6 @@
-import { ACCOUNTS, applyNormalSign, isControlAccount } from '@treuva/domain/books/accounts';
+import { ACCOUNTS, applyNormalSign } from '@treuva/domain/books/accounts';
 import { isPeriodOpen } from '@treuva/domain/books/journal';
-import type { OpeningBalance } from '@treuva/domain/books/openingBalances';
+import { acceptsOpeningBalance, type OpeningBalance } from '@treuva/domain/books/openingBalances';
 import { openingBalancesSchema } from '@treuva/domain/books/schemas';
 import type { OpeningBalances } from '@treuva/domain/contract/books';
 import type { CalendarDate } from '@treuva/domain/dates';
@@ -39,10 +39,6 @@ function calculateDifference(rows: BalanceValues[]): Money {
       applyNormalSign(account, toMoney(parseDecimalInput(balance) ?? ZERO)),
     ),
   );
-}
-
-function acceptsOpeningBalance(account: string): boolean {
-  return account !== ACCOUNTS.opening && !isControlAccount(account);
 }
 
 function OpeningNotice({ current, lockDate }: OpeningBalancesFormProps) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
-import { useOverlay } from './Overlay';
+import { usePrompt } from './Overlay';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -42,13 +42,7 @@ function ConfirmSheet({
 
 /** Returns a function that opens a confirmation sheet and resolves to the user's answer. */
 export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
-  const setOverlay = useOverlay();
+  const showPrompt = usePrompt();
   return confirmation =>
-    new Promise(resolve => {
-      const handleAnswer = (isConfirmed: boolean) => {
-        setOverlay(null);
-        resolve(isConfirmed);
-      };
-      setOverlay(<ConfirmSheet {...confirmation} onAnswer={handleAnswer} />);
-    });
+    showPrompt<boolean>(onAnswer => <ConfirmSheet {...confirmation} onAnswer={onAnswer} />);
 }

@@ -63,3 +63,12 @@ export function Overlay({ children }: { children: ReactNode }) {
   useLayoutEffect(() => setContent(children), [children, setContent]);
   return null;
 }
+
+/** Returns a function that shows a sheet and resolves to the sheet's answer. */
+export function usePrompt() {
+  const setOverlay = useOverlay();
+  return <Answer,>(renderSheet: (onAnswer: (answer: Answer) => void) => ReactNode) =>
+    new Promise<Answer>(resolve => setOverlay(renderSheet(resolve))).finally(() =>
+      setOverlay(null),
+    );
+}

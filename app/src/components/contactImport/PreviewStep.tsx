@@ -1,4 +1,4 @@
-import { summarizeImport } from '@treuva/domain/contactImport/summary';
+import { needsReview, summarizeImport } from '@treuva/domain/contactImport/summary';
 import {
   DUPLICATE_POLICIES,
   type DuplicatePolicy,
@@ -20,13 +20,9 @@ interface PreviewStepProps extends PreviewedFile {
   onBack: () => void;
 }
 
-function needsCheck(row: ImportRow): boolean {
-  return !row.duplicate && Boolean(row.reason || row.similarName || row.invalidValues.length);
-}
-
 const ROW_FILTERS = [
   { labelKey: 'common.all', matches: () => true },
-  { labelKey: 'contactImport.filters.toCheck', matches: needsCheck },
+  { labelKey: 'contactImport.filters.toCheck', matches: needsReview },
   { labelKey: 'contactImport.filters.duplicates', matches: (row: ImportRow) => row.duplicate },
   { labelKey: 'contactImport.filters.new', matches: (row: ImportRow) => !row.reason },
 ] as const;

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetDocumentSummaryQuery } from '../../services/documents';
 import { useGetExpenseSummaryQuery } from '../../services/expenses';
 import { PeriodPicker } from '../books/PeriodPicker';
-import { SelectChip } from '../books/SelectChip';
-import { FilterBar, FilterChip } from '../common';
+import { FilterBar, FilterChip, SelectChip } from '../common';
 import { useCategoryOptions } from './useCategoryName';
 
 export interface ExpenseFilter {

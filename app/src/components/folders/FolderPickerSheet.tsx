@@ -1,6 +1,6 @@
 import type { Folder } from '@treuva/domain/contract/folders';
+import { formatFolderPath } from '@treuva/domain/documents/folderTree';
 import { OptionSheet, type Option } from '../common';
-import { formatFolderPath } from './formatFolderPath';
 import { useFolders } from './useFolders';
 
 interface FolderPickerSheetProps {

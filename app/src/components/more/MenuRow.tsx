@@ -12,7 +12,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { IconTile, ListRow } from '../common';
+import { LinkRow } from '../common';
 
 const ICONS_BY_ROUTE = {
   Contacts: BookUser,
@@ -33,9 +33,9 @@ export function MenuRow({ route }: { route: keyof typeof ICONS_BY_ROUTE }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <ListRow
-      title={t(`more.rows.${route}`)}
-      leading={<IconTile icon={ICONS_BY_ROUTE[route]} />}
+    <LinkRow
+      label={t(`more.rows.${route}`)}
+      icon={ICONS_BY_ROUTE[route]}
       onPress={() => navigation.navigate(route)}
     />
   );

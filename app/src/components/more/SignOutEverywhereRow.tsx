@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSignOutEverywhereMutation } from '../../services/auth';
 import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/sessionThunks';
+import { useConfirmSignOut } from '../auth/useSignOut';
 import { IconTile, ListRow, useConfirm } from '../common';
-import { useConfirmSignOut } from '../invoiceEditor/useSignOut';
 
 export function SignOutEverywhereRow() {
   const { t } = useTranslation();

@@ -6,9 +6,8 @@ import Scale from 'lucide-react-native/icons/scale';
 import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
 import { ClosingSection } from '../../components/books/ClosingSection';
-import { LinkRow } from '../../components/books/LinkRow';
 import { NewEntryButton } from '../../components/books/NewEntryButton';
-import { RowGroup, Screen, Section } from '../../components/common';
+import { LinkRow, RowGroup, Screen, Section } from '../../components/common';
 import { useReportLabel } from '../../components/reports/useReportLabel';
 import { useAppNavigation } from '../../navigation/routes';
 

@@ -8,10 +8,16 @@ import { EntryCard } from '../../components/books/EntryCard';
 import { JournalExportMenu } from '../../components/books/JournalExportMenu';
 import { NewEntryButton } from '../../components/books/NewEntryButton';
 import { PeriodPicker } from '../../components/books/PeriodPicker';
-import { SelectChip } from '../../components/books/SelectChip';
 import { useAccountOptions } from '../../components/books/useAccountName';
 import { useJournalEntries } from '../../components/books/useJournalEntries';
-import { EmptyState, FilterBar, NoResults, PagedList, Screen } from '../../components/common';
+import {
+  EmptyState,
+  FilterBar,
+  NoResults,
+  PagedList,
+  Screen,
+  SelectChip,
+} from '../../components/common';
 import { useReportLabel } from '../../components/reports/useReportLabel';
 import { useLanguage } from '../../i18n/i18n';
 

@@ -1,3 +1,4 @@
+import { formatFolderPath } from '@treuva/domain/documents/folderTree';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Text } from '../../components/common';
@@ -5,7 +6,6 @@ import { DocumentBrowser } from '../../components/documents/DocumentBrowser';
 import { UploadButton } from '../../components/documents/UploadButton';
 import { FolderMenu } from '../../components/folders/FolderMenu';
 import { FolderTiles } from '../../components/folders/FolderTiles';
-import { formatFolderPath } from '../../components/folders/formatFolderPath';
 import { NewFolderButton } from '../../components/folders/NewFolderButton';
 import { useFolders } from '../../components/folders/useFolders';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
+import { useSignOut } from '../../components/auth/useSignOut';
 import { IconTile, ListRow, RowGroup, Screen, Section } from '../../components/common';
-import { useSignOut } from '../../components/invoiceEditor/useSignOut';
 import { LanguageRow } from '../../components/more/LanguageRow';
 import { MenuRow } from '../../components/more/MenuRow';
 import { ProfileCard } from '../../components/more/ProfileCard';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useSignOut } from '../../components/auth/useSignOut';
 import { Button, QueryView, RowGroup, Screen, Section } from '../../components/common';
-import { useSignOut } from '../../components/invoiceEditor/useSignOut';
 import { LanguageRow } from '../../components/more/LanguageRow';
 import { LogoCard } from '../../components/settings/LogoCard';
 import {

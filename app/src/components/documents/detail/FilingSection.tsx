@@ -1,4 +1,5 @@
 import type { Document } from '@treuva/domain/documents/document';
+import { formatFolderPath } from '@treuva/domain/documents/folderTree';
 import Folder from 'lucide-react-native/icons/folder';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { usePermission } from '../../../hooks/usePermission';
 import { useUpdateDocumentMutation } from '../../../services/documents';
 import { IconTile, ListRow, RowGroup, Section } from '../../common';
 import { FolderPickerSheet } from '../../folders/FolderPickerSheet';
-import { formatFolderPath } from '../../folders/formatFolderPath';
 import { useFolders } from '../../folders/useFolders';
 import { TagsSheet } from './TagsSheet';
 

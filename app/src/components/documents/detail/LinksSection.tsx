@@ -9,8 +9,8 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { useUpdateDocumentMutation } from '../../../services/documents';
 import { Divider, RowGroup, Section } from '../../common';
 import { ContactPickerSheet } from '../../contacts/ContactPickerSheet';
-import { InvoicePickerSheet } from './InvoicePickerSheet';
-import { AddLinkRow, LinkRow } from './LinkRow';
+import { InvoicePickerSheet } from '../../invoices/InvoicePickerSheet';
+import { AddLinkRow, LinkedRecordRow } from './LinkedRecordRow';
 import { VoucherRow } from './VoucherRow';
 
 interface LinkProps {
@@ -28,7 +28,7 @@ function ContactLink({ document, canEdit }: LinkProps) {
 
   if (contactId) {
     return (
-      <LinkRow
+      <LinkedRecordRow
         icon={User}
         title={document.linkedContactName ?? ''}
         subtitle={t('documents.links.contact.label')}
@@ -70,7 +70,7 @@ function InvoiceLink({ document, canEdit }: LinkProps) {
 
   if (invoiceId) {
     return (
-      <LinkRow
+      <LinkedRecordRow
         icon={FileText}
         title={document.linkedInvoiceNumber ?? t('documents.links.draft')}
         subtitle={t('documents.links.invoice.label')}

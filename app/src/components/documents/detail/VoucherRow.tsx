@@ -5,7 +5,7 @@ import { usePermission } from '../../../hooks/usePermission';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useDetachVoucherMutation } from '../../../services/documents';
 import { useConfirm } from '../../common';
-import { LinkRow } from './LinkRow';
+import { LinkedRecordRow } from './LinkedRecordRow';
 
 export function VoucherRow({ documentId, entryId, date }: VoucherEntry & { documentId: string }) {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function VoucherRow({ documentId, entryId, date }: VoucherEntry & { docum
   }
 
   return (
-    <LinkRow
+    <LinkedRecordRow
       icon={BookOpen}
       title={t('documents.voucher.entry', { date })}
       subtitle={t('documents.voucher.label')}

@@ -3,11 +3,11 @@ import { companyService, useUpdateCompanyMutation } from '../../../services/comp
 import { contactService } from '../../../services/contacts';
 import { FRESH_READ, type MissingDetailCode } from '../../../services/invoiceEditor';
 import { useAppDispatch } from '../../../store/hooks';
+import { usePrompt } from '../../common/Overlay';
 import { CustomerDetailsSheet } from './CustomerDetailsSheet';
 import { MISSING_DETAIL_SHEETS } from './missingDetailSheets';
 import type { SendableDraft } from './sendableDraft';
 import { SendSheet, type SendAnswer } from './SendSheet';
-import { usePrompt } from './usePrompt';
 
 /** The questions that sending an invoice can ask. */
 export function useSendPrompts() {

@@ -1,8 +1,8 @@
 import type { InvoiceHeader } from '@treuva/domain/contract/invoices';
 import { useTranslation } from 'react-i18next';
-import { useSearchText } from '../../../hooks/useSearchText';
-import { useListInvoicesInfiniteQuery } from '../../../services/invoices';
-import { Amount, ListRow, NoResults, PagedList, SearchBar, Sheet } from '../../common';
+import { useSearchText } from '../../hooks/useSearchText';
+import { useListInvoicesInfiniteQuery } from '../../services/invoices';
+import { Amount, ListRow, NoResults, PagedList, SearchBar, Sheet } from '../common';
 
 interface InvoicePickerSheetProps {
   title?: string;

@@ -1,5 +1,8 @@
-import { IconTile, ListRow, type MenuAction } from '../common';
+import type { MenuAction } from './ActionMenu';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
 
+/** A row with an icon that opens a screen or a sheet. */
 export function LinkRow({ label, description, icon, ...rowProps }: MenuAction) {
   return (
     <ListRow

@@ -1,7 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { FilterChip, OptionSheet, type Option } from '../common';
+import { FilterChip } from './FilterChip';
+import { OptionSheet, type Option } from './OptionSheet';
 
 interface SelectChipProps<Value> {
   label: string;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Action } from '../../../hooks/usePendingAction';
 import { Fill, IconButton, IconTile, ListRow, Row } from '../../common';
 
-interface LinkRowProps {
+interface LinkedRecordRowProps {
   icon: LucideIcon;
   title: string;
   subtitle?: string;
@@ -12,7 +12,11 @@ interface LinkRowProps {
 }
 
 /** A linked record. It has a button to remove the link if `onUnlink` is given. */
-export function LinkRow({ icon, onUnlink, ...rowProps }: LinkRowProps & { onUnlink?: Action }) {
+export function LinkedRecordRow({
+  icon,
+  onUnlink,
+  ...rowProps
+}: LinkedRecordRowProps & { onUnlink?: Action }) {
   const { t } = useTranslation();
   return (
     <Row $gap={0}>
@@ -36,7 +40,7 @@ export function LinkRow({ icon, onUnlink, ...rowProps }: LinkRowProps & { onUnli
   );
 }
 
-export function AddLinkRow({ icon, ...rowProps }: LinkRowProps) {
+export function AddLinkRow({ icon, ...rowProps }: LinkedRecordRowProps) {
   return (
     <ListRow
       {...rowProps}
