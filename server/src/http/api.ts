@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -11,6 +10,7 @@ import { pinoHttp } from 'pino-http';
 import { features } from '../features';
 import type { Services } from '../services';
 import { handleError } from './errorHandler';
+import { createGracefulClose } from './gracefulClose';
 import { createRouter } from './router';
 
 export interface ApiOptions {
@@ -74,14 +74,9 @@ function createApp(services: Services, trustedProxyCount: number): Express {
 export async function startApi(services: Services, options: ApiOptions): Promise<RunningApi> {
   const server = createServer(createApp(services, options.trustedProxyCount ?? 0));
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  // close() ends only the connections that are idle at that moment.
-  server.on('request', (_request, response) => {
-    response.once('close', () => {
-      if (!server.listening) server.closeIdleConnections();
-    });
-  });
+  const stop = createGracefulClose(server);
   await once(server.listen(options.port, options.host), 'listening');
   const url = `http://${options.host}:${(server.address() as AddressInfo).port}`;
   services.logger.info({ url }, 'listening');
-  return { url, stop: promisify(server.close.bind(server)) };
+  return { url, stop };
 }
