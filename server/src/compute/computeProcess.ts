@@ -4,7 +4,6 @@ import { contactImportTasks } from '../contactImport/tasks';
 import { deliveryTasks } from '../deliveries/tasks';
 import { fileTasks } from '../files/tasks';
 import { reportTasks } from '../reports/tasks';
-import { vatTasks } from '../vat/tasks';
 
 export const computeTasks = {
   ...bankTasks,
@@ -12,7 +11,6 @@ export const computeTasks = {
   ...deliveryTasks,
   ...fileTasks,
   ...reportTasks,
-  ...vatTasks,
 };
 
 workerpool.worker(computeTasks);

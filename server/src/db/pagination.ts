@@ -74,16 +74,3 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row>(
     nextCursor: hasNextPage ? encodeCursor(keys.map(key => lastItem?.[key.property])) : null,
   };
 }
-
-/** Offset pagination, for a bounded list that is sorted in memory. */
-export function slicePage<Item>(
-  items: Item[],
-  { limit = DEFAULT_PAGE_SIZE, cursor }: PageInput,
-): Page<Item> {
-  const start = cursor ? Number(decodeCursor(cursor, [sequenceSchema])[0]) : 0;
-  const end = start + limit;
-  return {
-    items: items.slice(start, end),
-    nextCursor: end < items.length ? encodeCursor([end]) : null,
-  };
-}
