@@ -28,17 +28,12 @@ export function classifySmtpError(error: unknown): DeliveryFailure {
   const { command = '', response = '', responseCode } = error as SmtpError;
   if (!responseCode) return { reason: 'server_unreachable', detail: null, isPermanent: false };
 
-  const isRejection = responseCode >= 500;
-  const reason = REASONS_BY_COMMAND[command];
-  // This concerns the server's own SMTP account: the mail can leave once the operator repairs it.
-  if (!reason || DELAYED_SENDER_REJECTION.test(response)) {
-    const senderReason = isRejection ? 'sender_rejected' : 'temporarily_rejected';
-    return { reason: senderReason, detail: null, isPermanent: false };
-  }
-  const detail = response.replace(/\p{Cc}+/gu, ' ').slice(0, MAX_DETAIL_LENGTH);
+  const isPermanent = responseCode >= 500;
+  const reason = DELAYED_SENDER_REJECTION.test(response) ? undefined : REASONS_BY_COMMAND[command];
   return {
-    reason: isRejection ? reason : 'temporarily_rejected',
-    detail,
-    isPermanent: isRejection,
+    reason: isPermanent ? (reason ?? 'sender_rejected') : 'temporarily_rejected',
+    // A response about the server's own SMTP account is only logged.
+    detail: reason ? response.replace(/\p{Cc}+/gu, ' ').slice(0, MAX_DETAIL_LENGTH) : null,
+    isPermanent,
   };
 }

@@ -19,13 +19,14 @@ function toApiError(error: unknown, request: Request): ApiError {
   return new ApiError('internal_error');
 }
 
-export const handleError: ErrorRequestHandler = (error, request, response, _next) => {
-  const apiError = toApiError(error, request);
+export const handleError: ErrorRequestHandler = (error: unknown, request, response, _next) => {
   if (response.headersSent) {
+    request.log.warn({ error }, 'download ended early');
     // Closing the socket tells the client that the streamed file is incomplete.
     response.destroy();
     return;
   }
+  const apiError = toApiError(error, request);
   if (apiError.code === 'too_many_requests') {
     response.set('Retry-After', String(apiError.params?.retryAfterSeconds));
   }
