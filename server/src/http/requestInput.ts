@@ -1,5 +1,5 @@
 import { hasRequestBody, type Endpoint } from '@treuva/domain/contract/endpoint';
-import { ApiError } from '@treuva/domain/errors/apiError';
+import { ApiError, createValidationError } from '@treuva/domain/errors/apiError';
 import { validateInput } from '@treuva/domain/schemas/validate';
 import type { Request } from 'express';
 
@@ -8,6 +8,8 @@ const MAX_LIST_LENGTH = 1000;
 
 /** Bounds the work of schema validation, which visits every element before it reports. */
 function assertPlainData(value: unknown, depth = 1): void {
+  // JSON.parse() reads 1e400 as Infinity, which a text field would store as "Infinity".
+  if (typeof value === 'number' && !Number.isFinite(value)) throw new ApiError('malformed_request');
   if (typeof value !== 'object' || value === null) return;
   if (depth > MAX_DEPTH) throw new ApiError('nesting_too_deep', { maxDepth: MAX_DEPTH });
   const entries = Object.entries(value);
@@ -23,7 +25,12 @@ function assertPlainData(value: unknown, depth = 1): void {
 
 /** A parameter without a value, as in `?status=&q=`, counts as absent. */
 function readQuery({ query }: Request): object {
-  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+  const parameters = Object.entries(query);
+  for (const [name, value] of parameters) {
+    // Express turns a repeated parameter into an array, which yup would cast to its first number.
+    if (Array.isArray(value)) throw createValidationError({ [name]: 'too_many' });
+  }
+  return Object.fromEntries(parameters.filter(([, value]) => value !== ''));
 }
 
 /** Merges the path parameters with the query or body and validates them against `endpoint`. */

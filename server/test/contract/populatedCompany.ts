@@ -40,6 +40,7 @@ async function createMemberships(server, { owner, viewer }) {
 async function createItems({ owner }) {
   const values = { name: 'Consulting', unitPriceChf: '150.00' };
   const item = await owner.call('createItem', { ...values, variants: [{ name: 'Senior' }] });
+  await owner.call('createItem', { ...values, name: 'Training' });
   return { item: item.id, variant: item.variants[0].id };
 }
 

@@ -5,6 +5,7 @@ import { createCamtFile } from '../../../dev/camtFile';
 import { renderReceiptPdf } from '../../../dev/receiptImage';
 import { STATIONERY_RECEIPT } from '../../../dev/sampleDocuments';
 import { startTestServer, TEST_DATE } from '../testServer';
+import { createClient, createForm, expectFields } from './outsideClient';
 
 const server = await startTestServer({ runsJobs: true });
 
@@ -16,73 +17,15 @@ const LINE = {
   discountPct: '10',
   vatRate: '8.1',
 };
-const FIELD_NAMES = {
-  user: 'id email displayName createdAt',
-  company: `id legalName legalForm uid vatNumber vatRegistered address iban qrIban logoFileId
-    fiscalYearStart invoicePrefix nextInvoiceNo reminderFeeChf createdAt`,
-  membership: 'id companyId userId email role status invitedAt acceptedAt',
-  contact: `id companyId kind type name firstName lastName uid email phone address language
-    paymentTermDays importSource createdAt updatedAt`,
-  item: `id companyId type name description unit unitPriceChf discountPct vatRate imageFileIds
-    attachmentFileIds archived`,
-  variant: 'id itemId name sku priceOverrideChf',
-  invoice: `id companyId number contactId status issueDate dueDate currency subtotal discountTotal
-    vatTotal total paidAmount reminderLevel pdfFileId createdBy sentAt lines openAmount reference`,
-  line: 'id invoiceId itemId variantId description quantity unitPrice discountPct vatRate lineNet',
-  payment: 'id invoiceId amount date note',
-  reminder: 'id invoiceId level sentAt feeChf',
-  journalRow: `id companyId date sourceType sourceId debitAccount creditAccount amount vatAmount
-    createdBy note`,
-  document: `id companyId folderId fileId fileName mimeType sizeBytes tags ocrStatus ocrText
-    linkedContactId linkedInvoiceId uploadedBy uploadedAt`,
-  folder: 'id companyId name parentId',
-  expense: 'id companyId date supplier total',
-  dashboard: 'revenue expenses result openReceivables overdueTotal months',
-  forecast: 'enoughData openReceivables overdue dueRestOfThisMonth dueLater months',
-};
-
-function expectFields(record, recordType) {
-  const expectedNames = FIELD_NAMES[recordType].split(/\s+/);
-  expect(Object.keys(record)).toEqual(expect.arrayContaining(expectedNames));
-}
-
-function createForm({ fileName, bytes }, fields = {}) {
-  const form = new FormData();
-  form.set('file', new Blob([bytes]), fileName);
-  for (const [name, value] of Object.entries(fields)) form.set(name, value);
-  return form;
-}
-
-function createClient(token) {
-  async function send(route, body, headers = {}) {
-    const [method, path] = route.split(' ');
-    const isForm = body instanceof FormData;
-    const contentType = isForm ? {} : { 'Content-Type': 'application/json' };
-    const response = await fetch(server.url + path, {
-      method,
-      headers: { Authorization: `Bearer ${token}`, ...contentType, ...headers },
-      body: isForm ? body : JSON.stringify(body),
-    });
-    const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
-    return { status: response.status, body: await (isJson ? response.json() : response.text()) };
-  }
-
-  async function call(route, body, headers) {
-    const response = await send(route, body, headers);
-    expect(response.status, `${route}: ${response.body.message}`).toBeLessThan(300);
-    return response.body;
-  }
-  return { send, call };
-}
 
 async function signIn(email = generateEmail()) {
-  const anonymous = createClient();
+  const anonymous = createClient(server);
   expect(await anonymous.send('POST /auth/code', { email })).toEqual({ status: 204, body: '' });
   const [code] = /\b\d{6}\b/.exec(server.getMailsTo(email)[0].text);
   return anonymous.call('POST /auth/verify', { email, code });
 }
 
-const { send, call } = createClient((await signIn()).token);
+const { send, call } = createClient(server, (await signIn()).token);
 const [registerRecord] = (await call('GET /register/search?q=CHE-123.456.789')).items;
 const company = await call('POST /companies', {
   ...registerRecord,
@@ -110,14 +53,14 @@ async function createSentInvoice(overrides) {
 
 describe('accounts', () => {
   it('reports its health', async () => {
-    expect(await createClient().send('GET /health')).toMatchObject({ status: 200 });
+    expect(await createClient(server).send('GET /health')).toMatchObject({ status: 200 });
   });
 
   it('refreshes a session', async () => {
     const { refreshToken, user } = await signIn();
-    const tokens = await createClient().call('POST /auth/refresh', { refreshToken });
+    const tokens = await createClient(server).call('POST /auth/refresh', { refreshToken });
     expect(tokens).toEqual({ token: expect.any(String), refreshToken: expect.any(String) });
-    expect(await createClient(tokens.token).call('GET /me')).toMatchObject({
+    expect(await createClient(server, tokens.token).call('GET /me')).toMatchObject({
       user,
       memberships: [],
     });
