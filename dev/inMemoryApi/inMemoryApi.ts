@@ -9,7 +9,7 @@ import { applyFault, createNetworkError, type Fault } from './faults';
 import { handleRequest, type InMemoryRequest } from './handleRequest';
 import type { CompanyRecords } from './records';
 
-export interface InMemoryApi extends Api {
+interface InMemoryApi extends Api {
   companies: Map<string, CompanyRecords>;
   /** Every request that was sent while the server was reachable, oldest first. */
   requests: InMemoryRequest[];

@@ -3,7 +3,7 @@ import ts from 'typescript';
 
 export type JsonSchema = Record<string, unknown>;
 
-export interface ResponseSchemas {
+interface ResponseSchemas {
   byEndpoint: Record<string, JsonSchema>;
   /** The named interfaces that `byEndpoint` refers to. */
   components: Record<string, JsonSchema>;

@@ -71,6 +71,10 @@ export function getLaterDate(first: CalendarDate, second: CalendarDate): Calenda
   return first > second ? first : second;
 }
 
+export function isSamePeriod(first: DateRange, second: DateRange): boolean {
+  return first.from === second.from && first.to === second.to;
+}
+
 export function getYear(date: CalendarDate | Month): number {
   return Number(date.slice(0, 4));
 }

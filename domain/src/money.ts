@@ -8,7 +8,7 @@ export type Decimal = BaseDecimal;
 export type Money = `${number}.${number}`;
 
 /** Excludes `number`, so a binary float cannot enter a calculation. */
-export type DecimalValue = Decimal | string;
+type DecimalValue = Decimal | string;
 
 export const ZERO: Money = '0.00';
 

@@ -9,7 +9,7 @@ import { isFailure, RequestError } from './requestError';
 import { normalizeServerUrl } from './serverUrl';
 import { createTokenManager } from './tokenManager';
 
-export interface HttpApiOptions {
+interface HttpApiOptions {
   device: Pick<Device, 'storage' | 'secretStorage' | 'fileTransfer'>;
   defaultServerUrl: string;
   /** False in release builds, which require HTTPS. */

@@ -14,7 +14,7 @@ import { selectIsOnline, setOnline } from '../store/slices/connectivity';
 import { selectScope } from '../store/slices/session';
 import type { ThunkExtra } from '../store/thunkExtra';
 
-export interface ServiceRequest {
+interface ServiceRequest {
   name: EndpointName;
   input: object;
   file?: LocalFile;

@@ -48,7 +48,7 @@ interface WriteOptions {
   changesRecords?: boolean;
 }
 
-export interface UploadArgument<Name extends UploadName> {
+interface UploadArgument<Name extends UploadName> {
   file: LocalFile;
   input?: Input<Name>;
   onProgress?: (fraction: number) => void;

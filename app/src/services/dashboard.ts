@@ -1,6 +1,6 @@
 import { baseService, defineQuery, defineTransientQuery } from './baseService';
 
-export const dashboardService = baseService.injectEndpoints({
+const dashboardService = baseService.injectEndpoints({
   endpoints: build => ({
     getDashboard: defineQuery(build, 'getDashboard'),
     getForecast: defineQuery(build, 'getForecast'),

@@ -1,6 +1,6 @@
 import { baseService, defineDownload, defineMutation, defineTransientQuery } from './baseService';
 
-export const deliveryService = baseService.injectEndpoints({
+const deliveryService = baseService.injectEndpoints({
   endpoints: build => ({
     downloadInvoicePdf: defineDownload(build, 'downloadInvoicePdf'),
     getInvoicePages: defineTransientQuery(build, 'getInvoicePages'),

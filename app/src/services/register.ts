@@ -1,6 +1,6 @@
 import { baseService, defineTransientQuery } from './baseService';
 
-export const registerService = baseService.injectEndpoints({
+const registerService = baseService.injectEndpoints({
   endpoints: build => ({
     searchRegister: defineTransientQuery(build, 'searchRegister'),
   }),

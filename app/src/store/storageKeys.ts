@@ -5,9 +5,9 @@ export const SESSION_KEY = 'session/v1';
 export const LANGUAGE_KEY = 'language';
 
 /** `cache` holds copies of server data. `drafts` holds work that may exist nowhere else. */
-export type ScopedArea = 'cache' | 'drafts';
+type ScopedArea = 'cache' | 'drafts';
 
-export interface ScopedKey extends Scope {
+interface ScopedKey extends Scope {
   area: ScopedArea;
 }
 

@@ -6,7 +6,7 @@ import { isPeriodOpen, type JournalRow } from './journal';
 import { listRowAccounts } from './manualEntries';
 import type { Posting } from './postings';
 
-export interface AccountMove {
+interface AccountMove {
   fromAccount: string;
   toAccount: string;
 }

@@ -23,14 +23,14 @@ export interface AccountPair {
   creditAccount: string;
 }
 
-export interface ManualRow extends AccountPair {
+interface ManualRow extends AccountPair {
   /** Includes VAT. */
   amount: Money;
   /** Null is the explicit choice of no VAT, which a row on a revenue account needs. */
   vatRate?: VatRate | null;
 }
 
-export interface PostingContext {
+interface PostingContext {
   company: VatSettings;
   date: CalendarDate;
 }

@@ -1,6 +1,6 @@
 import type { DuplicatePolicy, ImportRow, ImportSummary } from '../contract/contactImport';
 
-export type RowOutcome = 'created' | 'merged' | 'skipped' | 'failed';
+type RowOutcome = 'created' | 'merged' | 'skipped' | 'failed';
 
 export function getRowOutcome(row: ImportRow, onDuplicate: DuplicatePolicy): RowOutcome {
   if (!row.reason) return 'created';

@@ -6,7 +6,7 @@ import type { FieldErrors } from '../errors/fieldErrors';
 import { validateInput } from '../schemas/validate';
 import type { RowInput } from './rowInput';
 
-export interface ValidatedRow {
+interface ValidatedRow {
   /** Null if `invalidValues` fail the row. Otherwise they are left out of the contact. */
   contact: ContactValues | null;
   invalidValues: InvalidValue[];

@@ -6,7 +6,7 @@ import { DEFAULT_LANGUAGE } from '../languages';
 
 export const DEFAULT_PAYMENT_TERM_DAYS = 30;
 
-export type ContactInput = InferType<typeof contactSchema>;
+type ContactInput = InferType<typeof contactSchema>;
 
 export function formatPersonName(person: Pick<ContactInput, 'firstName' | 'lastName'>): string {
   return [person.firstName, person.lastName].filter(Boolean).join(' ');

@@ -49,7 +49,7 @@ export interface Todos extends CompanyOverview {
 }
 
 export const SETUP_STEPS = ['iban', 'logo', 'contact', 'item', 'team'] as const;
-export type SetupStep = (typeof SETUP_STEPS)[number];
+type SetupStep = (typeof SETUP_STEPS)[number];
 
 export const dashboardEndpoints = {
   getDashboard: {

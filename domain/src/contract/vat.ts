@@ -21,7 +21,7 @@ import { declareJson, EMPTY_OUTPUT, FILE_OUTPUT, type Endpoints } from './endpoi
 import { pageFields, type Page } from './pagination';
 import { TABLE_FORMATS } from './reports';
 
-export const VAT_FORMATS = ['xml', ...TABLE_FORMATS] as const;
+const VAT_FORMATS = ['xml', ...TABLE_FORMATS] as const;
 
 /** `changed` is filed with other figures. `overlapping` shares days with another filed period. */
 export type VatReturnStatus = 'running' | 'due' | 'filed' | 'changed' | 'overlapping';

@@ -7,7 +7,7 @@ import type { ExpenseAmount, ExpenseValues } from './expense';
 
 const DEFAULT_PAYMENT_TERM_DAYS = 30;
 
-export type ExpenseInput = Partial<Omit<ExpenseValues, 'amounts'>> & {
+type ExpenseInput = Partial<Omit<ExpenseValues, 'amounts'>> & {
   supplier: string;
   amounts: (Partial<ExpenseAmount> & { gross: Money })[];
 };

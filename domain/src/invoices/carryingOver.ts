@@ -24,7 +24,7 @@ import type { InvoiceTotals, VatGroup } from './totals';
 
 type GrossAmounts = CarriedOverInvoiceInput['grossByRate'];
 
-export interface CarryOverPlan {
+interface CarryOverPlan {
   totals: InvoiceTotals;
   /** What the customer paid in the former system. */
   paidAmount: Money;

@@ -12,7 +12,7 @@ import { createCreditorReference, createQrReference } from '../swiss/reference';
 import { isVatRateValidOn, isVatRegisteredOn } from '../vatRates';
 import { calculateTotals, type InvoiceTotals, type LineAmounts } from './totals';
 
-export interface IssueRequest {
+interface IssueRequest {
   company: Company;
   contact: Pick<Contact, 'email' | 'paymentTermDays'>;
   draft: { issueDate: CalendarDate | null; lines: readonly (LineAmounts & LineTexts)[] };

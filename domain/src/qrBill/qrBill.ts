@@ -24,7 +24,7 @@ export interface QrBill {
   billingInformation: string | null;
 }
 
-export interface QrBillRequest extends Pick<InvoiceSnapshot, 'supplier' | 'customer'> {
+interface QrBillRequest extends Pick<InvoiceSnapshot, 'supplier' | 'customer'> {
   invoice: BilledInvoice & { reference: string | null };
   amount: Money;
   message: string;

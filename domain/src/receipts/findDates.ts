@@ -6,7 +6,7 @@ import { findPrintedDates } from './printedDates';
 import type { ReceiptLine } from './receiptLines';
 import type { Finding } from './suggestion';
 
-export interface LabelledDate {
+interface LabelledDate {
   date: CalendarDate;
   label: string;
   hasTime: boolean;

@@ -12,7 +12,7 @@ import {
   sumVatTable,
 } from './totalChecks';
 
-export interface TotalFinding extends Finding<Money> {
+interface TotalFinding extends Finding<Money> {
   /** The currency printed beside the total, if any. */
   currency: string | null;
 }

@@ -1,7 +1,7 @@
 import { isCalendarDate, type CalendarDate } from '../dates';
 import { foldText } from '../foldText';
 
-export interface PrintedDate {
+interface PrintedDate {
   date: CalendarDate;
   /** The folded text between the previous date on the line, or its start, and this one. */
   precedingText: string;

@@ -16,7 +16,7 @@ import type {
   VatShare,
 } from './suggestion';
 
-export interface SuggestionContext {
+interface SuggestionContext {
   today: CalendarDate;
   company: OwnCompany;
 }

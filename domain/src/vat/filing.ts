@@ -2,12 +2,12 @@ import { ACCOUNTS } from '../books/accounts';
 import { normalizePostings, type Posting } from '../books/postings';
 import type { Company } from '../contract/company';
 import type { VatFiling, VatReturn, VatReturnStatus } from '../contract/vat';
-import type { CalendarDate, DateRange } from '../dates';
+import { isSamePeriod, type CalendarDate, type DateRange } from '../dates';
 import { ApiError } from '../errors/apiError';
 import { subtractMoney, ZERO, type Money } from '../money';
 import { isVatRegisteredOn } from '../vatRates';
 import { VAT_FIGURES, type VatAmounts } from './figures';
-import { findVatPeriodType, isSamePeriod } from './periods';
+import { findVatPeriodType } from './periods';
 
 export type VatSettingsError =
   'vat_not_registered' | 'vat_method_unsupported' | 'vat_basis_unsupported';

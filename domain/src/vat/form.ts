@@ -8,7 +8,7 @@ export interface VatFormLine {
   isTotal: boolean;
 }
 
-export interface VatFormSection {
+interface VatFormSection {
   key: 'turnoverSection' | 'taxSection' | 'inputTaxSection';
   lines: VatFormLine[];
 }

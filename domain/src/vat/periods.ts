@@ -3,12 +3,13 @@ import {
   createDate,
   getMonthNumber,
   getYear,
+  isSamePeriod,
   type CalendarDate,
   type DateRange,
 } from '../dates';
 
 export const VAT_PERIOD_TYPES = ['quarter', 'halfYear', 'year'] as const;
-export type VatPeriodType = (typeof VAT_PERIOD_TYPES)[number];
+type VatPeriodType = (typeof VAT_PERIOD_TYPES)[number];
 
 const MONTH_COUNTS: Record<VatPeriodType, number> = { quarter: 3, halfYear: 6, year: 12 };
 
@@ -31,10 +32,6 @@ export function getVatPeriod(type: VatPeriodType, date: CalendarDate): DateRange
     from: createDate(getYear(date), nextMonthNumber - MONTH_COUNTS[type], 1),
     to: createDate(getYear(date), nextMonthNumber, 0),
   };
-}
-
-export function isSamePeriod(first: DateRange, second: DateRange): boolean {
-  return first.from === second.from && first.to === second.to;
 }
 
 export function findVatPeriodType(range: DateRange): VatPeriodType | undefined {

@@ -2,7 +2,7 @@ import type { ActivityDetails, ActivityType } from '@treuva/domain/activity';
 import type { WriteContext } from '../context';
 import { insertRows } from '../db/insertRows';
 
-export interface NewActivity extends ActivityDetails {
+interface NewActivity extends ActivityDetails {
   type: ActivityType;
   /** Also lists the activity in this invoice's history. */
   invoiceId?: string;

@@ -6,11 +6,12 @@ import { dateSchema, sequenceSchema } from '@treuva/domain/schemas/primitives';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
 import { fetchPage } from '../db/pagination';
+import { assertRecordExists } from '../db/queries';
 import { listVouchers } from '../documents/vouchers';
 import { HASHED_FIELDS } from './hashChain';
 import { getJournalHead } from './ledger';
 
-export type JournalFilter = Omit<Input<'listJournal'>, keyof PageInput>;
+type JournalFilter = Omit<Input<'listJournal'>, keyof PageInput>;
 
 /** Small enough that processing one batch does not hold up other requests. */
 export const JOURNAL_BATCH_SIZE = 500;
@@ -49,14 +50,6 @@ function selectJournalRows({ db, companyId }: CompanyContext, filter: JournalFil
   return query;
 }
 
-async function assertInvoiceExists({ db, companyId }: CompanyContext, id: string): Promise<void> {
-  await db
-    .selectFrom('invoices')
-    .select('id')
-    .where(eb => eb.and({ companyId, id }))
-    .executeTakeFirstOrThrow(createNotFoundError);
-}
-
 async function assertRowsExist(context: CompanyContext, filter: JournalFilter): Promise<void> {
   await selectJournalRows(context, filter).limit(1).executeTakeFirstOrThrow(createNotFoundError);
 }
@@ -65,7 +58,7 @@ async function assertFilterRecordsExist(
   context: CompanyContext,
   { invoiceId, sourceId, entryId, correctsEntryId }: JournalFilter,
 ): Promise<void> {
-  if (invoiceId) await assertInvoiceExists(context, invoiceId);
+  if (invoiceId) await assertRecordExists(context, 'invoices', invoiceId);
   if (sourceId) await assertRowsExist(context, { sourceId });
   if (entryId) await assertRowsExist(context, { entryId });
   if (correctsEntryId) await assertRowsExist(context, { entryId: correctsEntryId });

@@ -1,5 +1,4 @@
 import { ApiError } from '@treuva/domain/errors/apiError';
-import { sql } from 'kysely';
 import { recordActivity } from '../activity/recordActivity';
 import { getCompany } from '../company/queries';
 import {
@@ -8,6 +7,7 @@ import {
   type CompanyContext,
   type MemberContext,
 } from '../context';
+import { tryAdvisoryLock } from '../db/advisoryLocks';
 import type { FileResponse } from '../http/route';
 import { generateFileEntries } from './fileEntries';
 import { generateRecordEntries } from './recordEntries';
@@ -19,18 +19,12 @@ export const MAX_CONCURRENT_EXPORTS = 2;
 const RETRY_AFTER_SECONDS = 60;
 const FILES_PER_PART = 10_000;
 
-async function tryAdvisoryLock({ db }: CompanyContext, key: string): Promise<boolean> {
-  const { rows } = await sql<{ isAcquired: boolean }>`
-    select pg_try_advisory_xact_lock(hashtext('company_export'), hashtext(${key})) as is_acquired
-  `.execute(db);
-  return rows.some(row => row.isAcquired);
-}
-
 /** The locks are released with the transaction, however the export ends. */
-async function acquireExportSlot(snapshot: CompanyContext): Promise<void> {
-  if (!(await tryAdvisoryLock(snapshot, snapshot.companyId))) throw new ApiError('export_running');
+async function acquireExportSlot({ db, companyId }: CompanyContext): Promise<void> {
+  if (!(await tryAdvisoryLock(db, 'company_export', companyId)))
+    throw new ApiError('export_running');
   for (let slot = 0; slot < MAX_CONCURRENT_EXPORTS; slot++) {
-    if (await tryAdvisoryLock(snapshot, `slot ${slot}`)) return;
+    if (await tryAdvisoryLock(db, 'company_export', `slot ${slot}`)) return;
   }
   throw new ApiError('too_many_requests', { retryAfterSeconds: RETRY_AFTER_SECONDS });
 }

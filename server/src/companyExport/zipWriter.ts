@@ -8,7 +8,7 @@ export interface ZipEntry {
   content: Buffer | Readable;
 }
 
-export interface ZipWriter {
+interface ZipWriter {
   output: Readable;
   /** Reads `entries` only as fast as `output` is read. A failure destroys `output`. */
   writeEntries(entries: AsyncIterable<ZipEntry>): Promise<void>;

@@ -14,7 +14,7 @@ export interface ProcessPool<Tasks extends TaskMap> {
   close(): Promise<void>;
 }
 
-export interface ProcessPoolOptions {
+interface ProcessPoolOptions {
   /** A module that calls `workerpool.worker()`. */
   scriptPath: string;
   maxProcesses: number;

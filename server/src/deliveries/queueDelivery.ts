@@ -6,7 +6,7 @@ import { buildEnqueueCall } from '../jobs/job';
 import { deliverDocumentJob } from './deliverDocument';
 import { DELIVERY_COLUMNS } from './queries';
 
-export interface NewDelivery {
+interface NewDelivery {
   invoiceId: string;
   method: DeliveryMethod;
   /** Required if `method` is `email`, and ignored otherwise. */

@@ -3,7 +3,7 @@ import type { CompanyContext, Transactional } from '../context';
 import type { StoredFile } from '../files/tables';
 import { addToIndex } from './search/searchIndex';
 
-export interface IssuedDocument {
+interface IssuedDocument {
   file: StoredFile;
   /** The text printed on the PDF. It is indexed in place of an OCR reading. */
   text: string;

@@ -13,14 +13,14 @@ import { handleError } from './errorHandler';
 import { createGracefulClose } from './gracefulClose';
 import { createRouter } from './router';
 
-export interface ApiOptions {
+interface ApiOptions {
   host: string;
   port: number;
   /** How many reverse proxies' X-Forwarded-For entries to trust. */
   trustedProxyCount?: number;
 }
 
-export interface RunningApi {
+interface RunningApi {
   url: string;
   /** Waits for the requests in progress. */
   stop(): Promise<void>;

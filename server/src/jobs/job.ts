@@ -24,7 +24,7 @@ export interface Job<Payload = unknown> {
   recordFailure?(context: BaseContext, payload: Payload): Promise<void>;
 }
 
-export interface EnqueueOptions {
+interface EnqueueOptions {
   /** A lower value runs first. */
   priority?: number;
   /** Jobs with the same queue name run one at a time. */

@@ -7,7 +7,7 @@ import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, releaseAbandonedJobs } from './
 import { CONCURRENCY_BY_LANE } from './job';
 import { startLane, type RunningLane } from './lane';
 
-export interface RunningWorker {
+interface RunningWorker {
   /** Waits for the jobs in progress. */
   stop(): Promise<void>;
 }

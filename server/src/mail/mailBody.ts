@@ -7,7 +7,7 @@ export type MailBlock =
   | { type: 'highlight'; text: string }
   | { type: 'table'; rows: [label: string, value: string][] };
 
-export interface MailContent {
+interface MailContent {
   language: Language;
   heading: string;
   blocks: MailBlock[];

@@ -5,7 +5,7 @@ import { canManageRole } from '@treuva/domain/team/memberRules';
 import { lockCompany } from '../company/queries';
 import type { WriteContext } from '../context';
 
-export interface LockedTeam {
+interface LockedTeam {
   /** The requesting user's membership as it is now. `context.role` predates the lock. */
   actor: Membership;
   /** Members and invites. */

@@ -1,7 +1,7 @@
-import { isPeriodOpen } from '@treuva/domain/books/journal';
+import { getFirstOpenDate, isPeriodOpen } from '@treuva/domain/books/journal';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { VatReturn } from '@treuva/domain/contract/vat';
-import { addDays, formatPeriod, getLaterDate } from '@treuva/domain/dates';
+import { formatPeriod } from '@treuva/domain/dates';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { assertFileable, createSettlementPostings } from '@treuva/domain/vat/filing';
 import { recordActivity } from '../activity/recordActivity';
@@ -14,7 +14,7 @@ import { calculateVatReturn } from './vatReturn';
 function postSettlement(ledger: LedgerContext, vatReturn: VatReturn, filingId: string) {
   const { lockDate } = ledger.company;
   return postEntry(ledger, {
-    date: lockDate ? getLaterDate(vatReturn.to, addDays(lockDate, 1)) : vatReturn.to,
+    date: getFirstOpenDate(vatReturn.to, lockDate),
     sourceType: 'vat',
     sourceId: filingId,
     note: formatPeriod(vatReturn),

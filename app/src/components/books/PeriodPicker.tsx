@@ -1,4 +1,4 @@
-import { formatPeriod, type DateRange } from '@treuva/domain/dates';
+import { formatPeriod, isSamePeriod, type DateRange } from '@treuva/domain/dates';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -33,8 +33,7 @@ export function PeriodPicker({ value, onChange, onClear }: PeriodPickerProps) {
 
   function getSelectedChoice(): PeriodChoice {
     if (!value) return 'allTime';
-    const isSelected = ({ from, to }: DateRange) => from === value.from && to === value.to;
-    return PERIOD_PRESETS.find(preset => isSelected(presets[preset])) ?? 'custom';
+    return PERIOD_PRESETS.find(preset => isSamePeriod(presets[preset], value)) ?? 'custom';
   }
 
   function selectChoice(choice: PeriodChoice) {

@@ -4,7 +4,7 @@ import { usePrompt } from './Overlay';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   /** Says what will happen. */
   message: string;

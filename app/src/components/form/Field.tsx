@@ -4,7 +4,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Column, Text } from '../common';
 
-export interface FieldLabelProps {
+interface FieldLabelProps {
   label: string;
   /** Shown below the control while there is no error. */
   hint?: string;

@@ -2,7 +2,7 @@ import type { Figures } from '@treuva/domain/dashboard/figures';
 import { useTranslation } from 'react-i18next';
 import { Amount, Column, Divider, Fill, Row, Text } from '../common';
 
-export interface MonthTableRow extends Omit<Figures, 'result'> {
+interface MonthTableRow extends Omit<Figures, 'result'> {
   label: string;
   isTotal?: boolean;
 }

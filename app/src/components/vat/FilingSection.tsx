@@ -2,18 +2,16 @@ import type { VatReturn } from '@treuva/domain/contract/vat';
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import { useLanguage } from '../../i18n/i18n';
 import { useExportVatReturnMutation } from '../../services/vat';
-import { IconTile, ListRow, OfflineHint, RowGroup, Section, Text } from '../common';
+import { IconTile, ListRow, RowGroup, Section, Text } from '../common';
 import { MarkFiledButton } from './MarkFiledButton';
 
 export function FilingSection({ vatReturn }: { vatReturn: VatReturn }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isOnline = useIsOnline();
   const canFile = usePermission('periods.lock');
   const [exportVatReturn] = useExportVatReturnMutation();
   const shareVatReturn = useShareDownload(exportVatReturn);
@@ -26,26 +24,26 @@ export function FilingSection({ vatReturn }: { vatReturn: VatReturn }) {
           title={t('vat.filing.xml')}
           subtitle={isAssigned ? t('vat.filing.xmlHint') : t('errors.vat_reason_missing')}
           leading={<IconTile icon={FileCode} />}
-          disabled={!isOnline || !isAssigned}
+          disabled={!isAssigned}
+          requiresServer
           onPress={() => shareVatReturn({ from, to, format: 'xml' })}
         />
         <ListRow
           title={t('reports.formats.pdf')}
           subtitle={t('vat.filing.pdfHint')}
           leading={<IconTile icon={FileText} />}
-          disabled={!isOnline}
+          requiresServer
           onPress={() => shareVatReturn({ from, to, format: 'pdf', language })}
         />
       </RowGroup>
       {canFile && (status === 'due' || status === 'changed') && (
-        <MarkFiledButton vatReturn={vatReturn} disabled={!isOnline || !isAssigned} />
+        <MarkFiledButton vatReturn={vatReturn} disabled={!isAssigned} />
       )}
       {canFile && (status === 'running' || status === 'filed') && (
         <Text variant="caption" color="secondary">
           {t(`vat.filing.hints.${status}`, { to })}
         </Text>
       )}
-      <OfflineHint />
     </Section>
   );
 }

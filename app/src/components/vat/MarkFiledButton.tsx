@@ -27,6 +27,11 @@ export function MarkFiledButton({ vatReturn, disabled }: MarkFiledButtonProps) {
   }
 
   return (
-    <Button label={t(`vat.filing.${kind}.action`)} disabled={disabled} onPress={confirmFiling} />
+    <Button
+      label={t(`vat.filing.${kind}.action`)}
+      disabled={disabled}
+      requiresServer
+      onPress={confirmFiling}
+    />
   );
 }

@@ -1,13 +1,10 @@
 import { formatTimestamp } from '@treuva/domain/dates';
+import { countUtf8Bytes } from '@treuva/domain/textLength';
 
 const RESERVED_CHARACTERS = /[\p{Cc}"*/:<>?\\|]/gu;
 const EXTENSION = /\.\w{1,10}$/;
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/i;
 const MAX_FILE_NAME_BYTES = 255;
-
-function countUtf8Bytes(text: string): number {
-  return encodeURIComponent(text).replace(/%../g, '_').length;
-}
 
 /** Returns a name that is valid on disk, and in a multipart header, which blob-util does not escape. */
 export function sanitizeFileName(name: string): string {

@@ -1,7 +1,7 @@
 import { createDate, getMonthNumber, getYear, type CalendarDate } from '@treuva/domain/dates';
 import type { DatePickerProps } from '../device';
 
-export interface PickerDates {
+interface PickerDates {
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;

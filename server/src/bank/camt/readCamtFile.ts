@@ -12,7 +12,7 @@ import { readEntry } from './readEntry';
 import { parseDate, readAmount, readCurrency, readDirection, readRequiredText } from './values';
 import { findNodes, findText, parseXml, type XmlNode } from './xml';
 
-export interface CamtFile {
+interface CamtFile {
   messageType: MessageType;
   statements: Statement[];
   hasInvalidCharacters: boolean;

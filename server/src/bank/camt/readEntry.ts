@@ -3,7 +3,7 @@ import { normalizeReference } from '@treuva/domain/swiss/reference';
 import { parseDate, readAmount, readCurrency, readDirection } from './values';
 import { findNodes, findText, findTexts, normalizeText, type XmlNode } from './xml';
 
-export interface StatementHeader {
+interface StatementHeader {
   account: string;
   currency: string | null;
   creationTime: string | null;

@@ -2,7 +2,7 @@ import type { Size } from '../greyImage';
 import { sumBy, type Point } from './textBox';
 
 /** For each pixel in row-major order, the probability that it belongs to text. */
-export interface ProbabilityMap extends Size {
+interface ProbabilityMap extends Size {
   probabilities: Float32Array;
 }
 

@@ -5,7 +5,7 @@ import type { GreyImage } from '../greyImage';
 
 const CHANNEL_COUNT = 3;
 
-export type PaddleModel = (image: GreyImage, inputWidth?: number) => Promise<Float32Array>;
+type PaddleModel = (image: GreyImage, inputWidth?: number) => Promise<Float32Array>;
 
 /** Only the package's data files are used. Its code is never loaded. */
 export function resolvePaddleAsset(fileName: string): string {

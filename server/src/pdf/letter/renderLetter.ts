@@ -8,7 +8,7 @@ import { STYLES } from './styles';
 import { drawTable } from './table';
 import { drawTotals } from './totals';
 
-export interface LetterRequest {
+interface LetterRequest {
   letter: Letter;
   /** The result of scaleLogo(). */
   logo: Buffer | null;
