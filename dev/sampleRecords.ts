@@ -1,5 +1,5 @@
 import type { Input } from '@treuva/domain/contract/endpoints';
-import type { InvoiceLineInput } from '@treuva/domain/contract/invoices';
+import type { InvoiceLineInput } from '@treuva/domain/invoices/schemas';
 import { generateEmail } from './accounts';
 import type { ApiClient } from './apiClient';
 

@@ -1,6 +1,7 @@
-import type { Invoice, InvoiceLineInput } from '@treuva/domain/contract/invoices';
+import type { Invoice } from '@treuva/domain/contract/invoices';
 import type { Item } from '@treuva/domain/contract/items';
 import { addDays, type CalendarDate } from '@treuva/domain/dates';
+import type { InvoiceLineInput } from '@treuva/domain/invoices/schemas';
 import { Decimal, roundToFiveCentimes } from '@treuva/domain/money';
 import { createSeededRandom } from '../seededRandom';
 import type { DemoTeam } from './demoTeam';

@@ -10,7 +10,7 @@ import {
   deleteRecord,
   getRecord,
   matchesSearch,
-  putRecord,
+  upsertRecord,
   toPage,
   type CompanyContext,
   type Handlers,
@@ -21,7 +21,7 @@ export function insertContact(
   values: ContactValues,
   importSource: string | null,
 ): Contact {
-  return putRecord(contacts, {
+  return upsertRecord(contacts, {
     ...values,
     id: crypto.randomUUID(),
     companyId: company.id,
@@ -43,7 +43,7 @@ export const contactHandlers: Handlers = {
   createContact: (context, input) => insertContact(context, completeContact(input), null),
   updateContact({ contacts, now }, { id, archived, ...changes }) {
     const contact = getRecord(contacts, id);
-    return putRecord(contacts, {
+    return upsertRecord(contacts, {
       ...contact,
       ...applyContactChanges(contact, changes),
       archived: archived ?? contact.archived,

@@ -10,7 +10,7 @@ import type { LocalFile } from '../../app/src/device/device';
 import { findCountry } from '../../server/src/contactImport/countries';
 import { readCsv } from '../../server/src/contactImport/readCsv';
 import { insertContact } from './contactHandlers';
-import { putRecord, type CompanyContext, type Handlers } from './records';
+import { upsertRecord, type CompanyContext, type Handlers } from './records';
 
 /** There is no file system, so `file.uri` must be a percent-encoded `data:text/csv,` URI. */
 function readSource(
@@ -40,7 +40,7 @@ export const contactImportHandlers: Handlers = {
   },
   importContacts(context, input, file) {
     const plan = planImport(readSource(context, input, file), input.onDuplicate);
-    for (const contact of plan.mergedContacts) putRecord(context.contacts, contact);
+    for (const contact of plan.mergedContacts) upsertRecord(context.contacts, contact);
     for (const values of plan.newContacts) insertContact(context, values, file.name);
     return plan.summary;
   },

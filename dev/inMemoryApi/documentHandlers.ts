@@ -2,7 +2,7 @@ import {
   deleteRecord,
   getRecord,
   matchesSearch,
-  putRecord,
+  upsertRecord,
   toPage,
   type Handlers,
 } from './records';
@@ -47,7 +47,7 @@ export const documentHandlers: Handlers = {
   },
   getDocument: ({ documents }, { id }) => getRecord(documents, id),
   createDocument: ({ documents, files, company, user, now }, input) =>
-    putRecord(documents, {
+    upsertRecord(documents, {
       ...DOCUMENT_DEFAULTS,
       tags: [],
       voucherEntries: [],
@@ -59,6 +59,6 @@ export const documentHandlers: Handlers = {
       uploadedAt: now,
     }),
   updateDocument: ({ documents }, changes) =>
-    putRecord(documents, { ...getRecord(documents, changes.id), ...changes }),
+    upsertRecord(documents, { ...getRecord(documents, changes.id), ...changes }),
   deleteDocument: ({ documents }, { id }) => deleteRecord(documents, id),
 };

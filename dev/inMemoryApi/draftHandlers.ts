@@ -1,6 +1,7 @@
-import type { Invoice, InvoiceLineInput } from '@treuva/domain/contract/invoices';
+import type { Invoice } from '@treuva/domain/contract/invoices';
 import { assertCurrentDraft } from '@treuva/domain/invoices/drafts';
 import { completeLine } from '@treuva/domain/invoices/lines';
+import type { InvoiceLineInput } from '@treuva/domain/invoices/schemas';
 import {
   calculateLineNet,
   calculateTotals,
@@ -9,7 +10,13 @@ import {
 import { ZERO } from '@treuva/domain/money';
 import { isVatRegisteredOn } from '@treuva/domain/vatRates';
 import { getInvoice } from './invoiceQueries';
-import { deleteRecord, getRecord, putRecord, type CompanyContext, type Handlers } from './records';
+import {
+  deleteRecord,
+  getRecord,
+  upsertRecord,
+  type CompanyContext,
+  type Handlers,
+} from './records';
 
 const DRAFT_DEFAULTS = {
   number: null,
@@ -56,7 +63,7 @@ function storeDraft(
       invoiceId: draft.id,
       lineNet: calculateLineNet(line),
     }));
-  return putRecord(invoices, {
+  return upsertRecord(invoices, {
     ...draft,
     ...calculateTotals(lines, isVatRegisteredOn(company, draft.issueDate ?? today)),
     contactName: getRecord(contacts, draft.contactId).name,

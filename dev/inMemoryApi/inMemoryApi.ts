@@ -52,8 +52,8 @@ export function createInMemoryApi(user: User): InMemoryApi {
     const fault = faults.get(request.name);
     faults.delete(request.name);
     try {
-      const respond = () => processRequest(request);
-      return (fault ? await applyFault(fault, respond) : respond()) as Result;
+      const createResponse = () => processRequest(request);
+      return (fault ? await applyFault(fault, createResponse) : createResponse()) as Result;
     } catch (error) {
       throw error instanceof ApiError ? new RequestError(error.toBody()) : error;
     }

@@ -6,7 +6,7 @@ import {
   deleteRecord,
   getRecord,
   matchesSearch,
-  putRecord,
+  upsertRecord,
   toPage,
   type Handlers,
 } from './records';
@@ -34,7 +34,7 @@ export const itemHandlers: Handlers = {
   getItem: ({ items }, { id }) => getRecord(items, id),
   createItem({ items, company }, input) {
     const id = crypto.randomUUID();
-    return putRecord(items, {
+    return upsertRecord(items, {
       ...ITEM_DEFAULTS,
       imageFileIds: [],
       attachmentFileIds: [],
@@ -46,7 +46,7 @@ export const itemHandlers: Handlers = {
   },
   updateItem({ items }, changes) {
     const item = { ...getRecord(items, changes.id), ...changes };
-    return putRecord(items, { ...item, variants: completeVariants(item.id, item.variants) });
+    return upsertRecord(items, { ...item, variants: completeVariants(item.id, item.variants) });
   },
   deleteItem({ items, invoices }, { id }) {
     const issuedLines = [...invoices.values()].flatMap(invoice =>

@@ -6,7 +6,7 @@ import { planIssue } from '@treuva/domain/invoices/issuing';
 import { planPayment } from '@treuva/domain/payments/payments';
 import { planReminder } from '@treuva/domain/reminders/reminders';
 import { getInvoice } from './invoiceQueries';
-import { getRecord, putRecord, type CompanyContext, type Handlers } from './records';
+import { getRecord, upsertRecord, type CompanyContext, type Handlers } from './records';
 
 function applyChange(
   context: CompanyContext,
@@ -17,7 +17,7 @@ function applyChange(
   context.journal.push(
     ...entry.postings.map(posting => ({ ...posting, ...source, id: crypto.randomUUID() })),
   );
-  return putRecord(context.invoices, {
+  return upsertRecord(context.invoices, {
     ...getInvoice(context, invoice),
     ...invoice,
     ...relatedRecords,

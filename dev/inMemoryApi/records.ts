@@ -56,7 +56,7 @@ export function getRecord<Value>(records: Map<string, Value>, id: string): Value
   return record;
 }
 
-export function putRecord<Value extends { id: string }>(
+export function upsertRecord<Value extends { id: string }>(
   records: Map<string, Value>,
   record: NoInfer<Value>,
 ): Value {

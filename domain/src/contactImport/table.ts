@@ -27,7 +27,7 @@ const EMPTY_VALUE_PATTERN = /^([-–—?`]+|#?N\/A|n\/a|#NV|NULL)$/;
 /** Spreadsheet exports mark a number as text with ="0123" or '+41. */
 const TEXT_MARKER_PATTERN = /^="(.*)"$|^'([-+=@\d].*)$/;
 
-export function cleanCell(cell: string): string {
+export function normalizeCell(cell: string): string {
   const text = cell
     .trim()
     .slice(0, MAX_CELL_LENGTH)

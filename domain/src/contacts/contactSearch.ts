@@ -9,7 +9,7 @@ const MAX_TERM_SCORE = 0.34;
 /** Lets "Meier" also find Meyer, while "Müller" does not also find Keller. */
 const MAX_SCORE_ABOVE_BEST = 0.21;
 
-export function buildSearchText(contact: ContactValues): string {
+export function buildContactSearchText(contact: ContactValues): string {
   const { name, email, uid, phone, address } = contact;
   const phoneDigits = phone?.replace(/\D/g, '');
   const nationalPhoneDigits = phoneDigits?.replace(/^(00)?410?/, '0');
@@ -44,7 +44,7 @@ export function rankContacts<Candidate extends ContactValues>(
   candidates: Candidate[],
   terms: string[],
 ): Candidate[] {
-  const texts = candidates.map(buildSearchText);
+  const texts = candidates.map(buildContactSearchText);
   const scoresByTerm = terms.map(term => scoreTerm(texts, term));
   const matches = candidates
     .map((candidate, index) => ({

@@ -1,39 +1,22 @@
-import { array, boolean, object, type InferType } from 'yup';
+import { boolean, object } from 'yup';
 import type { ActivityDetails, ActivityType } from '../activity';
 import type { CalendarDate, Timestamp } from '../dates';
+import { carriedOverInvoiceSchema, draftSchema } from '../invoices/schemas';
 import { INVOICE_STATUSES, type InvoiceStatus } from '../invoices/status';
 import type { InvoiceTotals, LineAmounts } from '../invoices/totals';
 import type { Money } from '../money';
 import {
-  percentageSchema,
-  positiveMoneySchema,
-  quantitySchema,
-  unitPriceSchema,
-  vatRateSchema,
-} from '../schemas/decimals';
-import {
   createChoiceSchema,
-  createEndDateSchema,
   createIntegerSchema,
-  dateSchema,
   idInputSchema,
   uuidSchema,
 } from '../schemas/primitives';
-import {
-  createNullableTextSchema,
-  createRequiredTextSchema,
-  createTextSchema,
-  transformString,
-} from '../schemas/text';
-import { isCreditorReference, isQrReference, normalizeReference } from '../swiss/reference';
-import { VAT_RATES } from '../vatRates';
+import { createNullableTextSchema, createTextSchema } from '../schemas/text';
 import type { Delivery } from './deliveries';
 import { declareJson, EMPTY_OUTPUT, type Endpoints } from './endpoint';
 import { pageFields, type Page } from './pagination';
 import type { Payment } from './payments';
 import type { Reminder } from './reminders';
-
-export const MAX_INVOICE_LINES = 500;
 
 export const DELIVERY_METHODS = ['email', 'share'] as const;
 export type DeliveryMethod = (typeof DELIVERY_METHODS)[number];
@@ -123,62 +106,6 @@ export interface InvoiceSummary {
   /** Part of `openTotal`. */
   overdueTotal: Money;
 }
-
-export const invoiceLineSchema = object({
-  itemId: uuidSchema.nullable(),
-  variantId: uuidSchema.nullable(),
-  name: createNullableTextSchema(200),
-  variantName: createNullableTextSchema(200),
-  description: createTextSchema(2000, { multiline: true }).when(
-    ['itemId', 'name'],
-    ([itemId, name], schema) => (itemId || name ? schema : schema.required('required')),
-  ),
-  unit: createTextSchema(30),
-  quantity: quantitySchema,
-  unitPrice: unitPriceSchema.when('itemId', ([itemId], schema) =>
-    itemId ? schema : schema.required('required'),
-  ),
-  discountPct: percentageSchema,
-  vatRate: vatRateSchema,
-});
-export type InvoiceLineInput = InferType<typeof invoiceLineSchema>;
-
-export const draftSchema = object({
-  contactId: uuidSchema.required('required'),
-  issueDate: dateSchema.nullable(),
-  serviceDateFrom: dateSchema.nullable(),
-  serviceDateTo: createEndDateSchema('serviceDateFrom').nullable(),
-  message: createNullableTextSchema(2000, { multiline: true }),
-  readyToSend: boolean(),
-  isConflictCopy: boolean(),
-  lines: array(invoiceLineSchema).max(MAX_INVOICE_LINES, 'too_many'),
-});
-
-export const carriedOverInvoiceSchema = object({
-  contactId: uuidSchema.required('required'),
-  number: createRequiredTextSchema(30),
-  issueDate: dateSchema.required('required'),
-  dueDate: createEndDateSchema('issueDate').required('required'),
-  reference: createNullableTextSchema(40)
-    .transform(transformString(normalizeReference))
-    .test(
-      'reference',
-      'invalid_reference',
-      reference => !reference || isQrReference(reference) || isCreditorReference(reference),
-    ),
-  grossByRate: array(
-    object({
-      vatRate: vatRateSchema.required('required'),
-      gross: positiveMoneySchema.required('required'),
-    }),
-  )
-    .required('required')
-    .min(1, 'required')
-    .max(VAT_RATES.length, 'too_many'),
-  /** The total by default. */
-  openAmount: positiveMoneySchema.nullable(),
-});
-export type CarriedOverInvoiceInput = InferType<typeof carriedOverInvoiceSchema>;
 
 export const deliveryMethodSchema = createChoiceSchema(DELIVERY_METHODS);
 

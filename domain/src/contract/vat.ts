@@ -53,7 +53,7 @@ const periodSchema = object({
   from: dateRangeFields.from.required('required'),
   to: dateRangeFields.to.required('required'),
 });
-const reasonSchema = createChoiceSchema(ZERO_RATE_REASONS).required('required');
+const zeroRateReasonSchema = createChoiceSchema(ZERO_RATE_REASONS).required('required');
 
 export const vatEndpoints = {
   getVatReturn: {
@@ -100,7 +100,7 @@ export const vatEndpoints = {
     access: 'books.write',
     summary:
       "Set why an entry's turnover at 0% is not taxed. It applies to the entry's whole invoice.",
-    input: object({ entryId: uuidSchema.required('required'), reason: reasonSchema }),
+    input: object({ entryId: uuidSchema.required('required'), reason: zeroRateReasonSchema }),
     output: EMPTY_OUTPUT,
   },
   assignZeroRateTurnover: {
@@ -108,7 +108,7 @@ export const vatEndpoints = {
     path: '/vat/reasons',
     access: 'books.write',
     summary: "Give one reason to all of a period's turnover at 0% that has none.",
-    input: periodSchema.shape({ reason: reasonSchema }),
+    input: periodSchema.shape({ reason: zeroRateReasonSchema }),
     output: EMPTY_OUTPUT,
   },
   fileVatReturn: {

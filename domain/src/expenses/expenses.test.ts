@@ -6,7 +6,7 @@ import { Decimal, negateMoney, toMoney } from '../money';
 import { VAT_RATES } from '../vatRates';
 import { EXPENSE_CATEGORIES, isPurchaseAccount } from './categories';
 import { calculateInputVat, createExpensePostings } from './postings';
-import { guessAccount, toExpenseValues } from './receiptValues';
+import { inferAccount, toExpenseValues } from './receiptValues';
 import { isSameSupplier } from './suppliers';
 import { resolveExpenseValues, sumGross } from './values';
 
@@ -62,7 +62,7 @@ describe('categories', () => {
     ['Bleifrei 95', '6200'],
     ['Keller AG', null],
   ])('the text "%s" suggests account %s', (text, expected) => {
-    expect(guessAccount(text)).toBe(expected);
+    expect(inferAccount(text)).toBe(expected);
   });
 });
 

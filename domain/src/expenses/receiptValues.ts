@@ -17,7 +17,7 @@ const KEYWORDS_BY_ACCOUNT: [account: string, RegExp][] = [
 ];
 
 /** For a supplier without history. Returns null if no keyword in `text` names a category. */
-export function guessAccount(text: string): string | null {
+export function inferAccount(text: string): string | null {
   const foldedText = foldText(text);
   return KEYWORDS_BY_ACCOUNT.find(([, pattern]) => pattern.test(foldedText))?.[0] ?? null;
 }

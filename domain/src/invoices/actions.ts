@@ -7,25 +7,29 @@ import { isInvoiceOpen } from './changes';
 
 /** Returns, per action, whether the invoice's status and the member's role both allow it. */
 export function getAllowedActions(invoice: InvoiceHeader, member: { role: Role; userId?: string }) {
-  const can = (permission: Permission) => hasPermission(member.role, permission);
+  const isPermitted = (permission: Permission) => hasPermission(member.role, permission);
   const isDraft = invoice.status === 'draft';
   const isOpen = isInvoiceOpen(invoice);
   const isAuthor = invoice.createdBy === member.userId;
   const isRemindable = invoice.status === 'overdue' && invoice.reminderLevel < MAX_REMINDER_LEVEL;
   return {
-    send: isDraft && can('invoices.send'),
-    markReady: isDraft && !invoice.readyToSend && can('drafts.write') && !can('invoices.send'),
-    edit: isDraft && can('drafts.write'),
-    unmarkReady: isDraft && invoice.readyToSend && can('drafts.write'),
-    recordPayment: isOpen && can('payments.record'),
-    applyCredit: isOpen && can('payments.record'),
-    reversePayment: isPositive(invoice.paidAmount) && can('postings.correct'),
-    remind: isRemindable && can('invoices.send'),
-    waiveFees: hasOnlyFeesOpen(invoice) && can('payments.record'),
-    writeOff: isOpen && can('postings.correct'),
-    undoWriteOff: isPositive(invoice.writtenOffAmount) && can('postings.correct'),
-    duplicate: !invoice.isCarriedOver && can('drafts.write'),
-    cancel: isCancellable(invoice) && can('invoices.send'),
-    delete: isDraft && can(isAuthor ? 'drafts.write' : 'drafts.deleteAny'),
+    send: isDraft && isPermitted('invoices.send'),
+    markReady:
+      isDraft &&
+      !invoice.readyToSend &&
+      isPermitted('drafts.write') &&
+      !isPermitted('invoices.send'),
+    edit: isDraft && isPermitted('drafts.write'),
+    unmarkReady: isDraft && invoice.readyToSend && isPermitted('drafts.write'),
+    recordPayment: isOpen && isPermitted('payments.record'),
+    applyCredit: isOpen && isPermitted('payments.record'),
+    reversePayment: isPositive(invoice.paidAmount) && isPermitted('postings.correct'),
+    remind: isRemindable && isPermitted('invoices.send'),
+    waiveFees: hasOnlyFeesOpen(invoice) && isPermitted('payments.record'),
+    writeOff: isOpen && isPermitted('postings.correct'),
+    undoWriteOff: isPositive(invoice.writtenOffAmount) && isPermitted('postings.correct'),
+    duplicate: !invoice.isCarriedOver && isPermitted('drafts.write'),
+    cancel: isCancellable(invoice) && isPermitted('invoices.send'),
+    delete: isDraft && isPermitted(isAuthor ? 'drafts.write' : 'drafts.deleteAny'),
   };
 }

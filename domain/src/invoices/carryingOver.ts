@@ -3,7 +3,6 @@ import { getFirstOpenDate } from '../books/journal';
 import { normalizePostings } from '../books/postings';
 import type { Company } from '../contract/company';
 import type { Contact } from '../contract/contacts';
-import type { CarriedOverInvoiceInput } from '../contract/invoices';
 import type { CalendarDate } from '../dates';
 import { ApiError, createValidationError } from '../errors/apiError';
 import {
@@ -19,6 +18,7 @@ import { isQrReference } from '../swiss/reference';
 import { isVatRegisteredOn, splitGrossAmount, VAT_RATES } from '../vatRates';
 import type { PlannedEntry } from './changes';
 import { formatInvoiceNumber } from './issuing';
+import type { CarriedOverInvoiceInput } from './schemas';
 import { createSnapshot, type InvoiceSnapshot } from './snapshot';
 import type { InvoiceTotals, VatGroup } from './totals';
 

@@ -1,8 +1,9 @@
-import type { InvoiceLineInput, InvoiceLineValues } from '../contract/invoices';
+import type { InvoiceLineValues } from '../contract/invoices';
 import type { Item, ItemVariant } from '../contract/items';
 import { ApiError } from '../errors/apiError';
 import { formatAmount } from '../money';
 import { STANDARD_VAT_RATE } from '../vatRates';
+import type { InvoiceLineInput } from './schemas';
 
 export const FREE_TEXT_LINE: InvoiceLineValues = {
   itemId: null,

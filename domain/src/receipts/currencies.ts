@@ -44,7 +44,7 @@ export function findMainCurrency(texts: string[]): Finding<string> | null {
     ...statedCurrencies,
     ...(inferredCurrency ? [inferredCurrency] : []),
   ]);
-  const best = selectBest(
+  const bestCandidate = selectBest(
     [...currencies].map(value => ({
       value,
       score:
@@ -55,5 +55,10 @@ export function findMainCurrency(texts: string[]): Finding<string> | null {
         }),
     })),
   );
-  return best && { value: best.value, isDoubtful: !statedCurrencies.includes(best.value) };
+  return (
+    bestCandidate && {
+      value: bestCandidate.value,
+      isDoubtful: !statedCurrencies.includes(bestCandidate.value),
+    }
+  );
 }

@@ -82,13 +82,13 @@ export function findIssueDate(
       hasOtherLabel: OTHER_LABEL.test(label),
     }),
   }));
-  const best = selectBest(candidates);
-  if (!best) return null;
+  const bestCandidate = selectBest(candidates);
+  if (!bestCandidate) return null;
 
   const isTied = candidates.some(
-    ({ value, score }) => value !== best.value && score === best.score,
+    ({ value, score }) => value !== bestCandidate.value && score === bestCandidate.score,
   );
-  return { value: best.value, isDoubtful: isTied || best.score < 0 };
+  return { value: bestCandidate.value, isDoubtful: isTied || bestCandidate.score < 0 };
 }
 
 /** Returns the printed due date, or `issueDate` plus a payment term such as `30 Tage netto`. */

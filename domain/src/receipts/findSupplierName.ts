@@ -80,7 +80,7 @@ export function findSupplierName(lines: ReceiptLine[], ownName: string): Finding
     });
     return [{ value: name, score: FIRST_LINE_SCORE * SCORE_DECAY_PER_LINE ** index + signalScore }];
   });
-  const best = selectBest(candidates);
-  if (!best || best.score < MIN_SCORE) return null;
-  return { value: best.value, isDoubtful: best.score < MIN_CONFIDENT_SCORE };
+  const bestCandidate = selectBest(candidates);
+  if (!bestCandidate || bestCandidate.score < MIN_SCORE) return null;
+  return { value: bestCandidate.value, isDoubtful: bestCandidate.score < MIN_CONFIDENT_SCORE };
 }

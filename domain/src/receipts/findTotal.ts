@@ -91,16 +91,19 @@ export function findTotal(
       score: candidate.score - readingIndex,
     })),
   );
-  const best = selectBest(candidates);
-  if (!best) return null;
+  const bestCandidate = selectBest(candidates);
+  if (!bestCandidate) return null;
 
   const isContested = candidates.some(
-    ({ value, score }) => value !== best.value && best.score - score < MIN_CONFIDENT_LEAD,
+    ({ value, score }) =>
+      value !== bestCandidate.value && bestCandidate.score - score < MIN_CONFIDENT_LEAD,
   );
   return {
-    value: best.value,
-    currency: best.line?.currency ?? null,
+    value: bestCandidate.value,
+    currency: bestCandidate.line?.currency ?? null,
     isDoubtful:
-      best.score < MIN_CONFIDENT_SCORE || isContested || hasNegativeAmount(best.line?.text ?? ''),
+      bestCandidate.score < MIN_CONFIDENT_SCORE ||
+      isContested ||
+      hasNegativeAmount(bestCandidate.line?.text ?? ''),
   };
 }

@@ -78,7 +78,7 @@ function getExcerptRange(text: string, match: TextRange): TextRange {
   return { start: start + (cutHead?.[0].length ?? 0), end: end - (cutTail?.[0].length ?? 0) };
 }
 
-function cutSnippet(text: string, anchor: TextRange, terms: QueryTerm[]): Snippet {
+function extractSnippet(text: string, anchor: TextRange, terms: QueryTerm[]): Snippet {
   const { start, end } = getExcerptRange(text, anchor);
   const excerpt =
     (start > 0 ? ELLIPSIS : '') + text.slice(start, end) + (end < text.length ? ELLIPSIS : '');
@@ -91,11 +91,11 @@ function cutSnippet(text: string, anchor: TextRange, terms: QueryTerm[]): Snippe
 /** Cuts the snippet from the first of `texts` that matches the most terms, around the longest one. */
 export function createSnippet(texts: string[], terms: QueryTerm[]): Snippet {
   const longestFirst = [...terms].sort((first, second) => second.word.length - first.word.length);
-  let best: { text: string; matches: TextRange[] } = { text: '', matches: [] };
+  let bestText: { text: string; matches: TextRange[] } = { text: '', matches: [] };
   for (const text of texts) {
     const matches = longestFirst.flatMap(term => findFirstMatch(text, term) ?? []);
-    if (matches.length > best.matches.length) best = { text, matches };
+    if (matches.length > bestText.matches.length) bestText = { text, matches };
     if (matches.length === terms.length) break;
   }
-  return cutSnippet(best.text, best.matches[0] ?? { start: 0, end: 0 }, terms);
+  return extractSnippet(bestText.text, bestText.matches[0] ?? { start: 0, end: 0 }, terms);
 }

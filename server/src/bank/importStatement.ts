@@ -17,8 +17,9 @@ import { saveClosingBalance } from './summary';
 import type { LineRow } from './tables';
 
 function assertOwnAccounts({ iban, qrIban }: Company, statements: readonly Statement[]): void {
-  const other = statements.find(({ account }) => account !== iban && account !== qrIban);
-  if (other) throw new ApiError('other_bank_account', { account: formatIban(other.account) });
+  const foreignStatement = statements.find(({ account }) => account !== iban && account !== qrIban);
+  if (foreignStatement)
+    throw new ApiError('other_bank_account', { account: formatIban(foreignStatement.account) });
 }
 
 /** New details do not make a reopened line or a possible duplicate eligible for automatic booking. */

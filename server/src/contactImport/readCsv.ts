@@ -2,7 +2,7 @@ import {
   assertColumnCount,
   assertRowCount,
   buildTable,
-  cleanCell,
+  normalizeCell,
   countKnownHeadings,
   HEADER_SEARCH_ROW_COUNT,
   type Table,
@@ -18,7 +18,7 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 function scoreDelimiter(text: string, delimiter: string): number {
   const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
   const rowScores = data
-    .map(cells => cells.slice(0, MAX_IMPORT_COLUMNS).map(cleanCell))
+    .map(cells => cells.slice(0, MAX_IMPORT_COLUMNS).map(normalizeCell))
     .map(cells => countKnownHeadings(cells) * MAX_IMPORT_COLUMNS + cells.length);
   return Math.max(...rowScores);
 }
@@ -47,7 +47,7 @@ export function readCsv(text: string): Table {
       }
       assertColumnCount(data.length);
       assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
-      const cells = data.map(cleanCell);
+      const cells = data.map(normalizeCell);
       if (cells.some(Boolean)) rows.push({ rowNumber, cells });
     },
   });

@@ -1,4 +1,4 @@
-import { cleanCell, type Table } from '@treuva/domain/contactImport/table';
+import { normalizeCell, type Table } from '@treuva/domain/contactImport/table';
 import type { ImportField } from '@treuva/domain/contract/contactImport';
 import { parseCards, type VcardProperty } from './vcardProperties';
 
@@ -43,7 +43,7 @@ export function readVcards(text: string): Table {
     headings: Object.keys(readFields([])),
     rows: parseCards(text).map(({ properties, isComplete }, index) => ({
       rowNumber: index + 1,
-      cells: Object.values(readFields(properties)).map((value = '') => cleanCell(value)),
+      cells: Object.values(readFields(properties)).map((value = '') => normalizeCell(value)),
       isMalformed: !isComplete,
     })),
   };

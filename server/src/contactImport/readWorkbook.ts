@@ -2,7 +2,7 @@ import {
   assertColumnCount,
   assertRowCount,
   buildTable,
-  cleanCell,
+  normalizeCell,
   countKnownHeadings,
   HEADER_SEARCH_ROW_COUNT,
   type Table,
@@ -70,7 +70,7 @@ async function readSheets(bytes: Uint8Array) {
 function listFilledRows(data: SheetData): TableRow[] {
   return data.flatMap((values, index) => {
     const cells = values.map(value =>
-      cleanCell(value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '')),
+      normalizeCell(value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '')),
     );
     return cells.some(Boolean) ? [{ rowNumber: index + 1, cells }] : [];
   });

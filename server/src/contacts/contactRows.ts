@@ -1,4 +1,4 @@
-import { buildSearchText } from '@treuva/domain/contacts/contactSearch';
+import { buildContactSearchText } from '@treuva/domain/contacts/contactSearch';
 import type { Contact, ContactValues } from '@treuva/domain/contract/contacts';
 import { normalizeSearchText } from '@treuva/domain/searchText';
 import { truncateCodePoints } from '@treuva/domain/textLength';
@@ -27,5 +27,5 @@ export function buildNewContact(
 /** Adds the derived columns. Every write to `contacts` goes through it. */
 export function toContactRow(contact: Contact): ContactRow {
   const sortName = truncateCodePoints(normalizeSearchText(contact.name), MAX_SORT_NAME_LENGTH);
-  return { ...contact, sortName, searchText: buildSearchText(contact) };
+  return { ...contact, sortName, searchText: buildContactSearchText(contact) };
 }

@@ -8,7 +8,7 @@ import { lockLedger, type LedgerContext } from '../books/ledger';
 import { postAndReadEntry } from '../books/manualEntries';
 import type { WriteContext } from '../context';
 import { attachVoucher } from '../documents/vouchers';
-import { describeSource, updateExpenseRow } from './expenseRows';
+import { toEntrySource, updateExpenseRow } from './expenseRows';
 import { changeProposal, insertProposal } from './proposals';
 
 async function postProposal(
@@ -23,7 +23,7 @@ async function postProposal(
     : proposal.date;
   const postings = createExpensePostings(proposal, company);
   const { id: entryId } = await postAndReadEntry(ledger, [
-    { ...describeSource(proposal, proposal.description), date, postings },
+    { ...toEntrySource(proposal, proposal.description), date, postings },
   ]);
   if (documentId) await attachVoucher(ledger, { documentId, entryId, date });
   await recordActivity(ledger, { type: 'expense_booked', subject: supplier, amount: total, date });

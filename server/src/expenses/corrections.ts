@@ -10,7 +10,7 @@ import { releaseBankLines } from '../bank/releaseLines';
 import { lockLedger, postEntries, postEntry } from '../books/ledger';
 import { findEffectiveRows } from '../books/reversals';
 import type { WriteContext } from '../context';
-import { describeSource, getExpense, updateExpenseRow } from './expenseRows';
+import { toEntrySource, getExpense, updateExpenseRow } from './expenseRows';
 
 export async function undoExpensePayment(
   context: WriteContext,
@@ -21,7 +21,7 @@ export async function undoExpensePayment(
   const rows = await findEffectiveRows(ledger, { sourceId: id });
   const { date, postings } = planPaymentUndo(expense, rows);
   await postEntry(ledger, {
-    ...describeSource(expense, reason),
+    ...toEntrySource(expense, reason),
     date: getCorrectionDate(date, ledger.company.lockDate, ledger.today),
     postings,
   });
@@ -52,7 +52,7 @@ export async function reverseExpense(
 
   const rows = await findEffectiveRows(ledger, { sourceId: id });
   const reversals = [...new Set(rows.map(row => row.date))].map(date => ({
-    ...describeSource(expense, reason),
+    ...toEntrySource(expense, reason),
     date: getCorrectionDate(date, ledger.company.lockDate, ledger.today),
     postings: createReversalPostings(rows.filter(row => row.date === date)),
   }));

@@ -77,7 +77,7 @@ export async function updateExpenseRow(
 }
 
 /** The fields that every journal entry of an expense shares. */
-export function describeSource(
+export function toEntrySource(
   { id, supplier }: Pick<Expense, 'id' | 'supplier'>,
   detail: string | null,
 ): Pick<NewEntry, 'sourceType' | 'sourceId' | 'note'> {

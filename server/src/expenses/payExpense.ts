@@ -4,7 +4,7 @@ import { createPaymentPostings } from '@treuva/domain/expenses/postings';
 import { recordActivity } from '../activity/recordActivity';
 import { lockLedger, postEntry } from '../books/ledger';
 import type { WriteContext } from '../context';
-import { describeSource, getExpense, updateExpenseRow } from './expenseRows';
+import { toEntrySource, getExpense, updateExpenseRow } from './expenseRows';
 
 export async function payExpense(
   context: WriteContext,
@@ -14,7 +14,7 @@ export async function payExpense(
   const expense = await getExpense(ledger, { id });
   const { supplier, total, description } = expense;
   const postings = createPaymentPostings(expense, { date, paymentMethod }, ledger);
-  await postEntry(ledger, { ...describeSource(expense, description), date, postings });
+  await postEntry(ledger, { ...toEntrySource(expense, description), date, postings });
   await recordActivity(ledger, { type: 'expense_paid', subject: supplier, amount: total, date });
   return updateExpenseRow(ledger, id, { status: 'paid', paymentMethod, paidDate: date });
 }

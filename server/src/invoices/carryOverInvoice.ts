@@ -6,7 +6,7 @@ import { recordActivity } from '../activity/recordActivity';
 import { lockLedger, postEntry } from '../books/ledger';
 import { getContact } from '../contacts/queries';
 import type { WriteContext } from '../context';
-import { createSearchText } from './filters';
+import { buildInvoiceSearchText } from './filters';
 import { toTotalColumns } from './invoiceRows';
 import { rethrowAsNumberConflict, setNextInvoiceNo } from './numbering';
 import { getInvoice } from './queries';
@@ -38,7 +38,7 @@ export async function carryOverInvoice(
       openAmount,
       snapshot,
       status: deriveStatus({ status: 'sent', dueDate, paidAmount, openAmount }, today),
-      searchText: createSearchText(number, contact.name),
+      searchText: buildInvoiceSearchText(number, contact.name),
       isCarriedOver: true,
       createdBy: user.id,
       createdAt: now,

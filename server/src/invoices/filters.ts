@@ -50,7 +50,7 @@ export function matchItem({ companyId }: CompanyContext, itemId: string): Condit
   return sql`id in (select invoice_id from invoice_lines where company_id = ${companyId} and item_id = ${itemId})`;
 }
 
-export function createSearchText(number: string, customerName: string): string {
+export function buildInvoiceSearchText(number: string, customerName: string): string {
   return normalizeSearchText(`${number} ${customerName}`);
 }
 

@@ -1,9 +1,6 @@
-import type {
-  InvoiceLine,
-  InvoiceLineInput,
-  InvoiceLineValues,
-} from '@treuva/domain/contract/invoices';
+import type { InvoiceLine, InvoiceLineValues } from '@treuva/domain/contract/invoices';
 import { completeLine } from '@treuva/domain/invoices/lines';
+import type { InvoiceLineInput } from '@treuva/domain/invoices/schemas';
 import { calculateLineNet } from '@treuva/domain/invoices/totals';
 import type { CompanyContext, WriteContext } from '../context';
 import { insertRows } from '../db/insertRows';

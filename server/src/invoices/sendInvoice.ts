@@ -12,7 +12,7 @@ import { lockLedger, postEntry, type LedgerContext } from '../books/ledger';
 import { getContact } from '../contacts/queries';
 import type { WriteContext } from '../context';
 import { queueDelivery } from '../deliveries/queueDelivery';
-import { createSearchText } from './filters';
+import { buildInvoiceSearchText } from './filters';
 import { getInvoiceRow, INVOICE_COLUMNS, toTotalColumns, type InvoiceRow } from './invoiceRows';
 import { listLines } from './lines';
 import { rethrowAsNumberConflict, setNextInvoiceNo } from './numbering';
@@ -39,7 +39,7 @@ async function storeIssuedInvoice(
       status: deriveStatus({ ...draft, status: 'sent', dueDate, openAmount: totals.total }, today),
       openAmount: totals.total,
       snapshot: createSnapshot(company, contact, plan.isVatRegistered),
-      searchText: createSearchText(number, contact.name),
+      searchText: buildInvoiceSearchText(number, contact.name),
       readyToSend: false,
       isConflictCopy: false,
       version: version + 1,

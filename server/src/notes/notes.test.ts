@@ -43,7 +43,7 @@ async function createTarget(targetType, client = owner) {
   return { targetType, targetId: (await targetFactories[targetType](client)).id };
 }
 
-function askQuestion(overrides = {}) {
+function createQuestion(overrides = {}) {
   return operator.call('createNote', {
     targetType: 'company',
     targetId: owner.companyId,
@@ -66,8 +66,8 @@ describe('targets', () => {
     ['company', null],
   ])('lists a note under its %s only', async (targetType, targetName) => {
     const target = await createTarget(targetType);
-    const { id } = await askQuestion(target);
-    await askQuestion(await createTarget('contact'));
+    const { id } = await createQuestion(target);
+    await createQuestion(await createTarget('contact'));
     expect((await owner.call('listNotes', target)).items).toMatchObject([
       { id, targetName, createdByName: 'Operator' },
     ]);
@@ -77,7 +77,7 @@ describe('targets', () => {
     'treats another company’s %s as unknown',
     async targetType => {
       const target = await createTarget(targetType, await createOwner(server));
-      await expect(askQuestion(target)).rejects.toMatchObject(NOT_FOUND);
+      await expect(createQuestion(target)).rejects.toMatchObject(NOT_FOUND);
       await expect(owner.call('listNotes', target)).rejects.toMatchObject(NOT_FOUND);
     },
   );
@@ -88,7 +88,7 @@ describe('targets', () => {
     ['document', 'deleteDocument'],
   ])('deletes notes and replies with their %s', async (targetType, deleteCall) => {
     const target = await createTarget(targetType);
-    const { id } = await askQuestion(target);
+    const { id } = await createQuestion(target);
     await owner.call('replyToQuestion', { id, text: 'Business' });
     await owner.call(deleteCall, { id: target.targetId });
     expect(
@@ -103,7 +103,7 @@ describe('targets', () => {
   it('allows a note on a paid, locked invoice', async () => {
     const { id, number, total } = await createSentInvoice(owner);
     await owner.call('recordPayment', { id, amount: total, date: TEST_DATE });
-    expect(await askQuestion({ targetType: 'invoice', targetId: id })).toMatchObject({
+    expect(await createQuestion({ targetType: 'invoice', targetId: id })).toMatchObject({
       targetName: number,
     });
   });
@@ -111,14 +111,14 @@ describe('targets', () => {
 
 describe('questions', () => {
   it('counts only open questions', async () => {
-    await askQuestion();
-    await askQuestion({ isQuestion: false });
-    await owner.call('updateQuestion', { id: (await askQuestion()).id, isAnswered: true });
+    await createQuestion();
+    await createQuestion({ isQuestion: false });
+    await owner.call('updateQuestion', { id: (await createQuestion()).id, isAnswered: true });
     expect(await getOpenQuestionCount()).toBe(1);
   });
 
   it('stays open after a plain reply', async () => {
-    const { id } = await askQuestion();
+    const { id } = await createQuestion();
     await owner.call('replyToQuestion', { id, text: 'Which receipt?' });
     await operator.call('replyToQuestion', { id, text: 'The lunch' });
     expect((await owner.call('listNotes', { status: 'open' })).items).toMatchObject([
@@ -127,21 +127,21 @@ describe('questions', () => {
   });
 
   it('is closed by a reply that marks it as answered', async () => {
-    const { id } = await askQuestion();
+    const { id } = await createQuestion();
     await owner.call('replyToQuestion', { id, text: 'Business', marksAnswered: true });
     expect((await owner.call('listNotes', { status: 'open' })).items).toEqual([]);
     expect((await owner.call('listNotes', { status: 'answered' })).items).toMatchObject([{ id }]);
   });
 
   it('can be reopened', async () => {
-    const { id } = await askQuestion();
+    const { id } = await createQuestion();
     await owner.call('updateQuestion', { id, isAnswered: true });
     await operator.call('updateQuestion', { id, isAnswered: false });
     expect(await getOpenQuestionCount()).toBe(1);
   });
 
   it.each(['replyToQuestion', 'updateQuestion'])('rejects %s on a plain note', async name => {
-    const { id } = await askQuestion({ isQuestion: false });
+    const { id } = await createQuestion({ isQuestion: false });
     await expect(owner.call(name, { id, text: 'Yes', isAnswered: true })).rejects.toMatchObject({
       code: 'not_a_question',
     });
@@ -150,7 +150,7 @@ describe('questions', () => {
   it.each(['replyToQuestion', 'updateQuestion'])(
     'answers %s from another company with 404',
     async name => {
-      const { id } = await askQuestion();
+      const { id } = await createQuestion();
       const otherOwner = await createOwner(server);
       await expect(
         otherOwner.call(name, { id, text: 'Yes', isAnswered: true }),
@@ -163,7 +163,7 @@ describe('questions', () => {
     ['too_long', 'x'.repeat(4001)],
     ['invalid_characters', 'a\0b'],
   ])('rejects a text as %s', async (code, text) => {
-    await expect(askQuestion({ text })).rejects.toMatchObject({
+    await expect(createQuestion({ text })).rejects.toMatchObject({
       status: 400,
       fields: { text: code },
     });
@@ -173,7 +173,7 @@ describe('questions', () => {
 describe('files', () => {
   it('lets an Operator attach a file that a Viewer can download', async () => {
     const { fileId } = await operator.upload('uploadNoteFile', image);
-    expect(await askQuestion({ fileId })).toMatchObject({ fileName: image.fileName });
+    expect(await createQuestion({ fileId })).toMatchObject({ fileName: image.fileName });
     const viewer = await addMember(server, owner.companyId, 'viewer');
     expect(await viewer.download('downloadFile', { id: fileId })).toEqual(image.bytes);
   });
@@ -181,14 +181,14 @@ describe('files', () => {
   it('creates no note with another company’s file', async () => {
     const otherOwner = await createOwner(server);
     const { fileId } = await otherOwner.upload('uploadNoteFile', image);
-    await expect(askQuestion({ fileId })).rejects.toMatchObject(NOT_FOUND);
+    await expect(createQuestion({ fileId })).rejects.toMatchObject(NOT_FOUND);
     expect(await getOpenQuestionCount()).toBe(0);
   });
 
   it('deletes the file of a deleted note', async () => {
     const target = await createTarget('contact');
     const { fileId } = await operator.upload('uploadNoteFile', image);
-    await askQuestion({ ...target, fileId });
+    await createQuestion({ ...target, fileId });
     await owner.call('deleteContact', { id: target.targetId });
     await waitForJobs(server);
     await expect(owner.download('downloadFile', { id: fileId })).rejects.toMatchObject(NOT_FOUND);

@@ -40,7 +40,7 @@ function measureLine(document: PdfDocument, text: string, style: TextStyle): Tex
 }
 
 /** Breaks between words, and inside a word that is wider than `maxWidth`. */
-function breakLine(document: PdfDocument, line: TextLine, maxWidth: number): TextLine[] {
+function wrapLine(document: PdfDocument, line: TextLine, maxWidth: number): TextLine[] {
   if (line.width <= maxWidth) return [line];
   const measureFragment = (text: string) => measureLine(document, text, line.style);
   const fragments = line.text
@@ -65,7 +65,7 @@ function breakLine(document: PdfDocument, line: TextLine, maxWidth: number): Tex
 export function wrapText(document: PdfDocument, paragraph: Paragraph, maxWidth: number) {
   return toPrintableText(paragraph)
     .split('\n')
-    .flatMap(text => breakLine(document, measureLine(document, text, paragraph.style), maxWidth));
+    .flatMap(text => wrapLine(document, measureLine(document, text, paragraph.style), maxWidth));
 }
 
 export function sumLineHeights(lines: TextLine[]): number {

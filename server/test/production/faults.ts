@@ -58,7 +58,7 @@ async function stopSmtp(deployment) {
 }
 
 /** Permissions do not stop root, so `filesDirectory`, a symlink, is pointed at a regular file. */
-async function breakFilesDirectory(deployment) {
+async function makeFilesDirectoryUnwritable(deployment) {
   const volumePath = await readlink(deployment.filesDirectory);
   const regularFilePath = path.join(deployment.rootDirectory, 'regular-file');
   await writeFile(regularFilePath, '');
@@ -75,5 +75,5 @@ export const FAULTS = {
   'a killed worker': killWorker,
   'dropped database connections': dropConnections,
   'a stopped SMTP server': stopSmtp,
-  'an unwritable file directory': breakFilesDirectory,
+  'an unwritable file directory': makeFilesDirectoryUnwritable,
 };

@@ -25,7 +25,7 @@ export function ContactActions({ contact: { id, name, archived } }: { contact: C
     if (!error) showSuccessToast(t(`contacts.${archiveAction}.done`));
   }
 
-  async function confirmDeletion() {
+  async function confirmAndDelete() {
     const isConfirmed = await confirm({
       title: t('contacts.delete.title'),
       message: t('contacts.delete.message', { name }),
@@ -51,7 +51,7 @@ export function ContactActions({ contact: { id, name, archived } }: { contact: C
       label: t('common.delete'),
       icon: Trash,
       isDestructive: true,
-      onPress: confirmDeletion,
+      onPress: confirmAndDelete,
       requiresServer: true,
     },
   ];

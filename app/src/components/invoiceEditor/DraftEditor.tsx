@@ -26,7 +26,7 @@ export function DraftEditor({ draft, company }: { draft: LocalDraft; company: Co
       title={t('invoiceEditor.title')}
       saveLabel={t('invoiceEditor.saveDraft')}
       worksOffline
-      onSave={actions.save}
+      onSave={actions.saveAndLeave}
       footer={<EditorFooter totals={totals} actions={actions} />}
     >
       {draft.failure && (

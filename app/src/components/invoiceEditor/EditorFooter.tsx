@@ -36,7 +36,7 @@ export function EditorFooter({
           icon={Eye}
           variant="secondary"
           requiresServer
-          onPress={actions.preview}
+          onPress={actions.previewDraft}
         />
         <Fill>
           {canSend ? (
@@ -44,7 +44,7 @@ export function EditorFooter({
               label={t('invoiceEditor.send.action')}
               icon={Send}
               requiresServer
-              onPress={actions.send}
+              onPress={actions.sendDraft}
             />
           ) : (
             <Button label={t('invoiceEditor.markReady')} icon={Check} onPress={actions.markReady} />

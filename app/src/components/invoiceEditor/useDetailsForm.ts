@@ -1,4 +1,4 @@
-import { draftSchema } from '@treuva/domain/contract/invoices';
+import { draftSchema } from '@treuva/domain/invoices/schemas';
 import { useEffect } from 'react';
 import {
   getCurrentValues,

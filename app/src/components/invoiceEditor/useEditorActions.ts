@@ -44,14 +44,14 @@ export function useEditorActions(draft: LocalDraft, form: DetailsForm) {
     });
   }
 
-  const save = createSaveAction(savedDraft => {
+  const saveAndLeave = createSaveAction(savedDraft => {
     const isSynced = !hasUnsyncedChanges(savedDraft);
     const hadConflict = savedDraft.invoiceId !== draft.invoiceId;
     if (!hadConflict) showSuccessToast(t(`invoiceEditor.${isSynced ? 'saved' : 'savedLocally'}`));
     leaveEditor(isSynced ? savedDraft.invoiceId : null);
   });
 
-  const preview = createServerAction(({ id }) =>
+  const previewDraft = createServerAction(({ id }) =>
     navigation.navigate('InvoicePdf', { invoiceId: id, title: t('invoiceEditor.preview') }),
   );
 
@@ -59,17 +59,17 @@ export function useEditorActions(draft: LocalDraft, form: DetailsForm) {
     if ((await sendInvoice(syncedDraft)) !== 'not_issued') leaveEditor(syncedDraft.id);
   });
 
-  function send() {
+  function sendDraft() {
     return lines.length > 0 ? saveAndSend() : showErrorToast(t('invoiceEditor.lines.required'));
   }
 
   function markReady() {
     if (lines.length === 0) return showErrorToast(t('invoiceEditor.lines.required'));
     dispatch(draftActions.editDraft({ localId, changes: { readyToSend: true } }));
-    return save();
+    return saveAndLeave();
   }
 
-  return { save, preview, send, markReady };
+  return { saveAndLeave, previewDraft, sendDraft, markReady };
 }
 
 export type EditorActions = ReturnType<typeof useEditorActions>;

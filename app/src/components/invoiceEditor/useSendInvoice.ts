@@ -20,7 +20,7 @@ export function useSendInvoice(): (draft: SendableDraft) => Promise<SendOutcome>
   const dispatch = useAppDispatch();
   const [sendInvoice] = useSendInvoiceMutation();
   const shareInvoicePdf = useShareInvoicePdf();
-  const { askForDelivery, askForMissingDetail } = useSendPrompts();
+  const { promptForDelivery, promptForMissingDetail } = useSendPrompts();
 
   async function issueDraft(draft: SendableDraft, delivery: DeliveryMethod): Promise<SendOutcome> {
     const { id, version } = draft;
@@ -34,7 +34,7 @@ export function useSendInvoice(): (draft: SendableDraft) => Promise<SendOutcome>
 
     const { code } = toFailure(error);
     const missingDetail = MISSING_DETAIL_CODES.find(detailCode => detailCode === code);
-    if (missingDetail && (await askForMissingDetail(missingDetail))) {
+    if (missingDetail && (await promptForMissingDetail(missingDetail))) {
       return issueDraft(draft, delivery);
     }
     return OUTDATED_CODES.includes(code) ? 'outdated' : 'not_issued';
@@ -46,7 +46,7 @@ export function useSendInvoice(): (draft: SendableDraft) => Promise<SendOutcome>
       showErrorToast(t('invoiceEditor.send.unsyncedChanges'));
       return 'not_issued';
     }
-    const delivery = await askForDelivery(draft);
+    const delivery = await promptForDelivery(draft);
     return delivery ? issueDraft(draft, delivery) : 'not_issued';
   };
 }

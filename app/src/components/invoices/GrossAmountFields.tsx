@@ -1,8 +1,8 @@
+import type { CarriedOverInvoiceInput } from '@treuva/domain/invoices/schemas';
 import { VAT_RATES, type VatRate } from '@treuva/domain/vatRates';
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { CarriedOverInvoiceInput } from '@treuva/domain/contract/invoices';
 import { Button, Fill, Row } from '../common';
 import { SelectField, TextField, VAT_RATE_OPTIONS } from '../form';
 

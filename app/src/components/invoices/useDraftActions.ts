@@ -33,7 +33,7 @@ export function useDraftActions(invoice: Invoice) {
     navigation.navigate('InvoiceEditor', { invoiceId: duplicate.id });
   }
 
-  async function confirmDeletion() {
+  async function confirmAndDelete() {
     const isConfirmed = await confirm({
       title: t('invoices.delete.title'),
       message: t('invoices.delete.message', { name: invoice.contactName }),
@@ -67,7 +67,7 @@ export function useDraftActions(invoice: Invoice) {
       label: t('invoices.delete.action'),
       icon: Trash,
       isDestructive: true,
-      onPress: confirmDeletion,
+      onPress: confirmAndDelete,
     },
   } satisfies Record<string, MenuAction>;
 }

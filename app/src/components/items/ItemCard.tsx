@@ -18,14 +18,18 @@ export function formatItemPrice({ unitPriceChf, unit }: Item): string {
 
 export function ItemCard({ item, onPress }: { item: Item; onPress: () => void }) {
   const { t } = useTranslation();
-  const count = item.variants.length;
+  const variantCount = item.variants.length;
   return (
     <RowGroup>
       <ListRow
         title={item.name}
         subtitle={formatItemPrice(item)}
         leading={<ItemPicture item={item} size={44} />}
-        trailing={count > 0 ? <Chip label={t('items.variants.count', { count })} /> : undefined}
+        trailing={
+          variantCount > 0 ? (
+            <Chip label={t('items.variants.count', { count: variantCount })} />
+          ) : undefined
+        }
         onPress={onPress}
       />
     </RowGroup>

@@ -13,7 +13,7 @@ import { useLanguage } from '../../i18n/i18n';
 import { useAppDispatch } from '../../store/hooks';
 import { applyLanguage } from '../../store/sessionThunks';
 
-const Masthead = styled.View`
+const BrandHeader = styled.View`
   align-items: center;
   gap: 8px;
   padding: 56px 24px 20px;
@@ -30,7 +30,7 @@ export function SignInScreen() {
 
   return (
     <ScreenFrame>
-      <Masthead>
+      <BrandHeader>
         <Logo />
         <Text role="heading" variant="display">
           Treuva
@@ -38,7 +38,7 @@ export function SignInScreen() {
         <Text color="secondary" align="center">
           {t('auth.tagline')}
         </Text>
-      </Masthead>
+      </BrandHeader>
       {progress.isCodeSent ? (
         <CodeCard
           email={progress.email}

@@ -11,7 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetAgedReceivablesInfiniteQuery } from '../../services/reports';
 
-function CustomerCard({ customer }: { customer: AgedCustomer }) {
+function AgedCustomerCard({ customer }: { customer: AgedCustomer }) {
   const navigation = useAppNavigation();
   const buckets = AGE_BUCKETS.filter(bucket => !isZero(customer[bucket]));
   return (
@@ -46,7 +46,7 @@ export function AgedReceivablesScreen() {
             />
           )
         }
-        renderItem={customer => <CustomerCard customer={customer} />}
+        renderItem={customer => <AgedCustomerCard customer={customer} />}
         emptyState={
           <EmptyState
             icon={CircleCheck}

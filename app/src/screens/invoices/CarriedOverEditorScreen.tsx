@@ -1,6 +1,6 @@
 import type { Contact } from '@treuva/domain/contract/contacts';
-import { carriedOverInvoiceSchema } from '@treuva/domain/contract/invoices';
 import { selectSlipIban } from '@treuva/domain/invoices/carryingOver';
+import { carriedOverInvoiceSchema } from '@treuva/domain/invoices/schemas';
 import { normalizeReference } from '@treuva/domain/swiss/reference';
 import { STANDARD_VAT_RATE } from '@treuva/domain/vatRates';
 import { useState } from 'react';

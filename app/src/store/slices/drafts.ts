@@ -66,7 +66,7 @@ export const draftsSlice = createSlice({
       applyChanges(draft, changes),
     ),
     /** Replaces the line with the same key, or appends it. */
-    putLine: createLinesReducer<{ line: DraftLine }>((lines, { line }) =>
+    upsertLine: createLinesReducer<{ line: DraftLine }>((lines, { line }) =>
       lines.some(({ key }) => key === line.key)
         ? lines.map(current => (current.key === line.key ? line : current))
         : [...lines, line],

@@ -12,7 +12,7 @@ function getPixel({ pixels, width, height }: GreyImage, column: number, row: num
   return pixels[clampedRow * width + clampedColumn] ?? 0;
 }
 
-function interpolate(from: number, to: number, fraction: number): number {
+function interpolateLinearly(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
@@ -21,9 +21,13 @@ function sampleBilinear(image: GreyImage, x: number, y: number): number {
   const column = Math.floor(x - 0.5);
   const row = Math.floor(y - 0.5);
   const xFraction = x - 0.5 - column;
-  return interpolate(
-    interpolate(getPixel(image, column, row), getPixel(image, column + 1, row), xFraction),
-    interpolate(getPixel(image, column, row + 1), getPixel(image, column + 1, row + 1), xFraction),
+  return interpolateLinearly(
+    interpolateLinearly(getPixel(image, column, row), getPixel(image, column + 1, row), xFraction),
+    interpolateLinearly(
+      getPixel(image, column, row + 1),
+      getPixel(image, column + 1, row + 1),
+      xFraction,
+    ),
     y - 0.5 - row,
   );
 }

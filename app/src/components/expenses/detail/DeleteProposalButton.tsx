@@ -17,7 +17,7 @@ export function DeleteProposalButton({ proposal }: { proposal: Expense }) {
   const [deleteExpense] = useDeleteExpenseMutation();
   if (!profile || !canDeleteProposal(proposal, role, profile.user.id)) return null;
 
-  async function deleteProposal() {
+  async function confirmAndDelete() {
     const isConfirmed = await confirm({
       title: t('expenses.delete.title'),
       message: t('expenses.delete.message'),
@@ -37,7 +37,7 @@ export function DeleteProposalButton({ proposal }: { proposal: Expense }) {
       color="danger"
       label={t('expenses.delete.action')}
       requiresServer
-      onPress={deleteProposal}
+      onPress={confirmAndDelete}
     />
   );
 }

@@ -5,7 +5,7 @@ import type { CalendarDate } from '@treuva/domain/dates';
 import type { Document } from '@treuva/domain/documents/document';
 import { DEFAULT_EXPENSE_ACCOUNT } from '@treuva/domain/expenses/categories';
 import { isBooked, type Expense, type ExpenseValues } from '@treuva/domain/expenses/expense';
-import { guessAccount, toExpenseValues } from '@treuva/domain/expenses/receiptValues';
+import { inferAccount, toExpenseValues } from '@treuva/domain/expenses/receiptValues';
 import { HOME_CURRENCY } from '@treuva/domain/receipts/currencies';
 import { STANDARD_VAT_RATE, type VatRate } from '@treuva/domain/vatRates';
 import type { UseFormReturn } from 'react-hook-form';
@@ -59,7 +59,7 @@ export function applyDocument(
     documentId: id,
     supplier: suggestedContactName ?? (supplier || values.supplier),
     contactId: suggestedContactId,
-    account: hasCategory ? values.account : (guessAccount(ocrText ?? '') ?? values.account),
+    account: hasCategory ? values.account : (inferAccount(ocrText ?? '') ?? values.account),
     amounts: amounts.length > 0 ? amounts : [{ gross: '', vatRate: null }],
   };
 }

@@ -1,5 +1,6 @@
-import { MAX_INVOICE_LINES, type InvoiceLineValues } from '@treuva/domain/contract/invoices';
+import type { InvoiceLineValues } from '@treuva/domain/contract/invoices';
 import { FREE_TEXT_LINE } from '@treuva/domain/invoices/lines';
+import { MAX_INVOICE_LINES } from '@treuva/domain/invoices/schemas';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function AddLineButtons({ localId, lineCount, showsVat }: AddLineButtonsP
   const lineSheet = useDisclosure();
 
   function addLine(values: InvoiceLineValues) {
-    dispatch(draftActions.putLine({ localId, line: { ...values, key: device.createUuid() } }));
+    dispatch(draftActions.upsertLine({ localId, line: { ...values, key: device.createUuid() } }));
   }
 
   if (lineCount >= MAX_INVOICE_LINES) {

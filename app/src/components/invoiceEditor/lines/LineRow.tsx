@@ -57,7 +57,7 @@ export const LineRow = memo(function LineRow({ localId, line, showsVat, onEdit }
           lineTitle={title}
           quantity={line.quantity}
           onChange={quantity =>
-            dispatch(draftActions.putLine({ localId, line: { ...line, quantity } }))
+            dispatch(draftActions.upsertLine({ localId, line: { ...line, quantity } }))
           }
         />
       </Column>

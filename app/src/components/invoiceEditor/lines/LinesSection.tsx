@@ -66,7 +66,7 @@ export const LinesSection = memo(function LinesSection({
         <LineSheet
           line={editedLine}
           showsVat={showsVat}
-          onSave={line => dispatch(draftActions.putLine({ localId, line }))}
+          onSave={line => dispatch(draftActions.upsertLine({ localId, line }))}
           onRemove={() => dispatch(draftActions.removeLine({ localId, key: editedLine.key }))}
           onClose={() => setEditedLine(null)}
         />

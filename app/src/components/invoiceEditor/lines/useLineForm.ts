@@ -1,4 +1,5 @@
-import { invoiceLineSchema, type InvoiceLineValues } from '@treuva/domain/contract/invoices';
+import type { InvoiceLineValues } from '@treuva/domain/contract/invoices';
+import { invoiceLineSchema } from '@treuva/domain/invoices/schemas';
 import { calculateLineNet } from '@treuva/domain/invoices/totals';
 import type { Money } from '@treuva/domain/money';
 import { percentageSchema, quantitySchema, unitPriceSchema } from '@treuva/domain/schemas/decimals';

@@ -21,18 +21,18 @@ export function useSendPrompts() {
     dispatch(contactService.endpoints.getContact.initiate({ id }, FRESH_READ)).unwrap();
 
   /** Resolves to null if the user does not confirm. */
-  async function askForDelivery(draft: SendableDraft): Promise<DeliveryMethod | null> {
+  async function promptForDelivery(draft: SendableDraft): Promise<DeliveryMethod | null> {
     const [company, contact] = await Promise.all([fetchCompany(), fetchContact(draft.contactId)]);
     const answer = await showPrompt<SendAnswer>(onAnswer => (
       <SendSheet draft={draft} company={company} contact={contact} onAnswer={onAnswer} />
     ));
     if (answer !== 'complete_customer') return answer;
     await showPrompt<void>(onClose => <CustomerDetailsSheet contact={contact} onClose={onClose} />);
-    return askForDelivery(draft);
+    return promptForDelivery(draft);
   }
 
   /** Resolves to true once the detail is saved in the company's settings. */
-  async function askForMissingDetail(code: MissingDetailCode): Promise<boolean> {
+  async function promptForMissingDetail(code: MissingDetailCode): Promise<boolean> {
     const company = await fetchCompany();
     const DetailSheet = MISSING_DETAIL_SHEETS[code];
     return showPrompt<boolean>(onAnswer => (
@@ -47,5 +47,5 @@ export function useSendPrompts() {
     ));
   }
 
-  return { askForDelivery, askForMissingDetail };
+  return { promptForDelivery, promptForMissingDetail };
 }
