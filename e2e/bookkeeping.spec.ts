@@ -5,7 +5,7 @@ import {
   expectText,
   fillFields,
   getButton,
-  openTab,
+  openFromMore,
   selectOption,
   tapButton,
   tapOption,
@@ -20,8 +20,7 @@ async function selectAccount(page, label, account) {
 
 test.beforeEach(async ({ page, server, openApp }) => {
   await openApp(await createOwner(server));
-  await openTab(page, 'More');
-  await tapButton(page, 'Books');
+  await openFromMore(page, 'Books');
 });
 
 test('a manual entry reaches the income statement and its PDF, and the books verify', async ({

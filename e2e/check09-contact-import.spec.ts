@@ -5,7 +5,7 @@ import {
   expectToast,
   getButton,
   getText,
-  openTab,
+  openFromMore,
   tapButton,
   tapOption,
 } from './support/actions';
@@ -30,8 +30,7 @@ test.beforeEach(async ({ page, server, openApp }) => {
   const owner = await createOwner(server);
   await owner.call('createContact', { name: 'Keller Bau GmbH', email: 'info@keller.example' });
   await openApp(owner);
-  await openTab(page, 'More');
-  await tapButton(page, 'Contacts');
+  await openFromMore(page, 'Contacts');
   await tapButton(page, 'Import');
 });
 

@@ -1,6 +1,6 @@
 import { createOwner } from '../dev/accounts';
 import { createSentInvoice } from '../dev/sampleRecords';
-import { getButton, openTab, tapButton, tapOption } from './support/actions';
+import { getButton, openFromMore, tapButton, tapOption } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test("acceptance check 12: an item's Invoices tab lists both of its invoices", async ({
@@ -15,8 +15,7 @@ test("acceptance check 12: an item's Invoices tab lists both of its invoices", a
   await createSentInvoice(owner);
   await openApp(owner);
 
-  await openTab(page, 'More');
-  await tapButton(page, /^Items/);
+  await openFromMore(page, /^Items/);
   await tapButton(page, /Audit/);
   await tapOption(page, 'Invoices');
   await expect(getButton(page, /RE-\d+/)).toHaveText([/RE-00002/, /RE-00001/]);

@@ -3,15 +3,14 @@ import { unzipSync } from 'fflate';
 import { createOwner } from '../dev/accounts';
 import { extractText } from '../dev/pdfInspection';
 import { createSentInvoice } from '../dev/sampleRecords';
-import { openTab, tapButton } from './support/actions';
+import { openFromMore, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('an Owner exports all data as one ZIP file', async ({ page, server, openApp }) => {
   const owner = await createOwner(server);
   const { issueDate } = await createSentInvoice(owner);
   await openApp(owner);
-  await openTab(page, 'More');
-  await tapButton(page, 'Export all data');
+  await openFromMore(page, 'Export all data');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     tapButton(page, 'Export and share'),

@@ -6,22 +6,13 @@ import {
   fillFields,
   getButton,
   getField,
-  openTab,
+  openFromMore,
+  runMenuAction,
   tapButton,
   tapFilter,
   tapOption,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-async function openContacts(page) {
-  await openTab(page, 'More');
-  await tapButton(page, 'Contacts');
-}
-
-async function runMenuAction(page, name) {
-  await tapButton(page, 'More actions');
-  await tapButton(page, name);
-}
 
 test('a company is created from the register, edited, archived and restored', async ({
   page,
@@ -29,7 +20,7 @@ test('a company is created from the register, edited, archived and restored', as
   openApp,
 }) => {
   await openApp(await createOwner(server));
-  await openContacts(page);
+  await openFromMore(page, 'Contacts');
   await getButton(page, 'New contact').first().click();
   await tapButton(page, 'Look up in the register');
   await fillFields(page, { 'Company name or UID': 'CHE-123.456.789' });
@@ -80,7 +71,7 @@ test('only a contact without invoices can be deleted', async ({ page, server, op
   await createSentInvoice(owner);
   await createCustomer(owner, { name: 'Zimmermann AG' });
   await openApp(owner);
-  await openContacts(page);
+  await openFromMore(page, 'Contacts');
 
   await tapButton(page, /Keller Bau/);
   await runMenuAction(page, 'Delete');
@@ -104,7 +95,7 @@ test('a Member can edit a contact but not archive or delete it', async ({
   const owner = await createOwner(server);
   await createCustomer(owner);
   await openApp(await addMember(server, owner.companyId, 'member'));
-  await openContacts(page);
+  await openFromMore(page, 'Contacts');
   await tapButton(page, /Keller Bau/);
   await expect(getButton(page, 'Edit')).toBeVisible();
   await expect(getButton(page, 'More actions')).toBeHidden();

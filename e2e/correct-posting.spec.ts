@@ -6,15 +6,14 @@ import {
   expectToast,
   fillFields,
   getButton,
-  openTab,
+  openFromMore,
   selectOption,
   tapButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function openJournal(page) {
-  await openTab(page, 'More');
-  await tapButton(page, 'Books');
+  await openFromMore(page, 'Books');
   await tapButton(page, 'Journal');
 }
 

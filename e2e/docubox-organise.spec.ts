@@ -7,6 +7,7 @@ import {
   fillFields,
   getButton,
   openTab,
+  runMenuAction,
   tapButton,
   tapFilter,
   tapOption,
@@ -67,8 +68,7 @@ test('a document is moved into a nested folder', async ({ page, openApp }) => {
 test('a renamed document is shared under its new name', async ({ page, openApp }) => {
   await openApp(owner);
   await openReceipt(page);
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Rename');
+  await runMenuAction(page, 'Rename');
   await fillFields(page, { Name: 'Einkauf' });
   await tapButton(page, 'Save');
 
@@ -135,8 +135,7 @@ test('"Not a receipt" takes a document off the receipts to book', async ({ page,
 test('a deleted document is no longer found', async ({ page, openApp }) => {
   await openApp(owner);
   await openReceipt(page);
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Delete');
+  await runMenuAction(page, 'Delete');
   await tapButton(page, 'Delete document');
 
   await page.getByRole('searchbox').fill('papier');
@@ -150,8 +149,7 @@ test('an issued invoice says why it cannot be deleted', async ({ page, openApp }
   await openTab(page, 'DocuBox');
   await tapButton(page, 'Issued invoices, 1 document');
   await tapButton(page, /Issued$/);
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Delete');
+  await runMenuAction(page, 'Delete');
   await expectText(page, /must be kept until 31\.12\.\d{4}/);
 });
 

@@ -9,18 +9,14 @@ import {
   fillFields,
   getButton,
   getField,
-  openTab,
+  openFromMore,
+  runMenuAction,
   selectOption,
   tapButton,
   tapFilter,
   tapOption,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-async function openExpenses(page) {
-  await openTab(page, 'More');
-  await tapButton(page, 'Expenses');
-}
 
 test('a bill with two VAT rates is entered unpaid and paid later', async ({
   page,
@@ -29,7 +25,7 @@ test('a bill with two VAT rates is entered unpaid and paid later', async ({
 }) => {
   const owner = await createOwner(server);
   await openApp(owner);
-  await openExpenses(page);
+  await openFromMore(page, 'Expenses');
   await tapButton(page, 'Enter by hand');
   await tapButton(page, 'Add a rate');
   await fillFields(page, { 'Amount 1': '108.10', 'Amount 2': '207.60', Supplier: 'Hotel Seerose' });
@@ -52,14 +48,14 @@ test('a Member proposes an expense and the Operator books it', async ({
 }) => {
   const owner = await createOwner(server);
   await openApp(await addMember(server, owner.companyId, 'member'));
-  await openExpenses(page);
+  await openFromMore(page, 'Expenses');
   await tapButton(page, 'Enter by hand');
   await fillFields(page, { Amount: '54.05', Supplier: 'Taxi Frei' });
   await tapButton(page, 'Propose');
   await expectToast(page, 'Proposed for booking');
 
   await openApp(await addMember(server, owner.companyId, 'operator'));
-  await openExpenses(page);
+  await openFromMore(page, 'Expenses');
   await tapFilter(page, /To book/);
   await tapButton(page, /Taxi Frei/);
   await tapButton(page, 'Book');
@@ -75,10 +71,9 @@ test('a wrong expense is reversed and entered again from its values', async ({
   const owner = await createOwner(server);
   await createExpense(owner);
   await openApp(owner);
-  await openExpenses(page);
+  await openFromMore(page, 'Expenses');
   await tapButton(page, /Papeterie Müller/);
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Reverse expense');
+  await runMenuAction(page, 'Reverse expense');
   await fillFields(page, { Reason: 'Wrong amount' });
   await tapButton(page, 'Reverse expense');
 
@@ -97,7 +92,7 @@ test('a likely duplicate is booked only after a confirmation', async ({
   const owner = await createOwner(server);
   await createExpense(owner);
   await openApp(owner);
-  await openExpenses(page);
+  await openFromMore(page, 'Expenses');
   await tapButton(page, 'New expense');
   await tapButton(page, 'Enter by hand');
   await tapButton(page, 'Papeterie Müller AG');
@@ -123,7 +118,7 @@ test('a receipt from a locked period is picked from DocuBox and posted today', a
   });
   await owner.call('lockPeriod', { lockDate: '2026-03-31' });
   await openApp(owner);
-  await openExpenses(page);
+  await openFromMore(page, 'Expenses');
   await tapButton(page, 'Enter by hand');
   await tapButton(page, 'From DocuBox');
   await tapButton(page, /^Quittung\.pdf/);
@@ -144,7 +139,7 @@ test('a Viewer reads an unpaid bill and is offered no action', async ({
   const owner = await createOwner(server);
   await createExpense(owner, { paymentMethod: 'unpaid' });
   await openApp(await addMember(server, owner.companyId, 'viewer'));
-  await openExpenses(page);
+  await openFromMore(page, 'Expenses');
   await expectText(page, '1 bill to pay');
   await expect(getButton(page, 'New expense')).toHaveCount(0);
   await tapButton(page, /Papeterie Müller/);

@@ -3,6 +3,7 @@ import {
   expectText,
   expectToast,
   getButton,
+  openFromMore,
   openTab,
   signInWithCode,
   tapButton,
@@ -31,8 +32,7 @@ test('an expired invite says so, and works again once it is resent', async ({
   await expectText(inviteePage, 'Your invite to Muster AG expired on 15.03.2025.');
 
   await openApp(owner);
-  await openTab(page, 'More');
-  await tapButton(page, 'Team');
+  await openFromMore(page, 'Team');
   await tapButton(page, /Expired/);
   await tapButton(page, 'Resend invite');
   await expectToast(page, 'is on its way');

@@ -6,7 +6,8 @@ import {
   expectToast,
   fillFields,
   getField,
-  openTab,
+  openFromMore,
+  runMenuAction,
   tapButton,
   tapFilter,
   tapOption,
@@ -61,11 +62,9 @@ test('an archived item moves to the Archived filter', async ({ page, server, ope
   await owner.call('createItem', { name: 'Fax service', unitPriceChf: '20' });
   await openApp(owner);
 
-  await openTab(page, 'More');
-  await tapButton(page, 'Items');
+  await openFromMore(page, 'Items');
   await tapButton(page, /Fax service/);
-  await tapButton(page, 'More actions');
-  await tapButton(page, /^Archive/);
+  await runMenuAction(page, /^Archive/);
   await expectText(page, 'Archived');
   await tapButton(page, 'Back');
 

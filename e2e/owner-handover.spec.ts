@@ -1,13 +1,12 @@
 import { addMember, createOwner, generateEmail } from '../dev/accounts';
-import { expectText, expectToast, getButton, openTab, tapButton } from './support/actions';
+import { expectText, expectToast, getButton, openFromMore, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('the only Owner can leave after appointing another one', async ({ page, server, openApp }) => {
   const owner = await createOwner(server);
   const successor = await addMember(server, owner.companyId, 'admin', generateEmail('nina.graf'));
   await openApp(owner);
-  await openTab(page, 'More');
-  await tapButton(page, 'Team');
+  await openFromMore(page, 'Team');
 
   await tapButton(page, /Anna Meier.*You/);
   await expectText(page, 'You are the only Owner');
@@ -27,8 +26,7 @@ test('the only Owner can leave after appointing another one', async ({ page, ser
   await expectText(page, 'Set up your company');
 
   await openApp(successor);
-  await openTab(page, 'More');
-  await tapButton(page, 'Activity');
+  await openFromMore(page, 'Activity');
   await expectText(page, 'Admin → Owner');
   await expectText(page, 'Anna Meier left the team');
 });

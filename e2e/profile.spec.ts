@@ -3,15 +3,14 @@ import {
   expectText,
   fillFields,
   getButton,
-  openTab,
+  openFromMore,
   tapButton,
   tapOption,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function openProfile(page) {
-  await openTab(page, 'More');
-  await tapButton(page, /Anna Meier/);
+  await openFromMore(page, /Anna Meier/);
 }
 
 test('the user changes their name and language', async ({ page, server, openApp }) => {

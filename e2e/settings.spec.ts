@@ -1,13 +1,8 @@
 import { createOwner } from '../dev/accounts';
 import { createSampleImage } from '../dev/sampleImage';
 import { createSentInvoice } from '../dev/sampleRecords';
-import { chooseFiles, expectText, fillFields, openTab, tapButton } from './support/actions';
+import { chooseFiles, expectText, fillFields, openFromMore, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-async function openSettings(page) {
-  await openTab(page, 'More');
-  await tapButton(page, 'Settings');
-}
 
 test('a new logo is on the next PDF but not on earlier ones', async ({ page, server, openApp }) => {
   const owner = await createOwner(server);
@@ -15,7 +10,7 @@ test('a new logo is on the next PDF but not on earlier ones', async ({ page, ser
   const { bytes } = await createSampleImage();
   await openApp(owner);
 
-  await openSettings(page);
+  await openFromMore(page, 'Settings');
   await tapButton(page, 'Add logo');
   await chooseFiles(page, 'Choose a file', {
     name: 'logo.png',
@@ -32,7 +27,7 @@ test('a new logo is on the next PDF but not on earlier ones', async ({ page, ser
 
 test('a QR-IBAN is told apart from an IBAN', async ({ page, server, openApp }) => {
   await openApp(await createOwner(server));
-  await openSettings(page);
+  await openFromMore(page, 'Settings');
   await tapButton(page, 'Edit Bank account');
   await fillFields(page, { IBAN: 'ch4431999123000889012' });
   await tapButton(page, 'Save');
@@ -50,7 +45,7 @@ test('saving the reminder fee keeps a number that advanced meanwhile', async ({
 }) => {
   const owner = await createOwner(server);
   await openApp(owner);
-  await openSettings(page);
+  await openFromMore(page, 'Settings');
   await tapButton(page, 'Edit Invoicing');
   await fillFields(page, { 'Reminder fee': '20' });
   await createSentInvoice(owner);

@@ -3,6 +3,7 @@ import {
   expectText,
   expectToast,
   fillFields,
+  openFromMore,
   openTab,
   selectOption,
   signInWithCode,
@@ -27,8 +28,7 @@ test('an invited person signs in, works, and loses the company when removed', as
 
   await test.step('the Owner invites', async () => {
     await openApp(owner);
-    await openTab(page, 'More');
-    await tapButton(page, 'Team');
+    await openFromMore(page, 'Team');
     await tapButton(page, 'Invite someone');
     await expectText(page, 'wages included');
     await fillFields(page, { 'E-mail address': email });

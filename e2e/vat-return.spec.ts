@@ -7,18 +7,13 @@ import {
   expectText,
   expectToast,
   getButton,
-  openTab,
+  openFromMore,
   tapButton,
   tapOption,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const endedQuarter = getPreviousVatPeriod(getVatPeriod('quarter', toZurichDate(new Date())));
-
-async function openVatReturn(page) {
-  await openTab(page, 'More');
-  await tapButton(page, 'VAT');
-}
 
 test('an Owner assigns an export, downloads the file and marks the return as filed', async ({
   page,
@@ -28,7 +23,7 @@ test('an Owner assigns an export, downloads the file and marks the return as fil
   const owner = await createOwner(server);
   await sendInvoiceWithRates(owner, endedQuarter.to, ['270', '8.1'], ['3000', '0']);
   await openApp(owner);
-  await openVatReturn(page);
+  await openFromMore(page, 'VAT');
   await expectText(page, 'CHF 21.87');
   await expect(getButton(page, 'Mark as filed')).toBeDisabled();
 
@@ -60,7 +55,7 @@ test('a Viewer opens the postings behind a figure but cannot file', async ({
   const owner = await createOwner(server);
   await sendInvoiceWithRates(owner, endedQuarter.to, ['270', '8.1']);
   await openApp(await addMember(server, owner.companyId, 'viewer'));
-  await openVatReturn(page);
+  await openFromMore(page, 'VAT');
   await expectText(page, 'Effective method, agreed consideration');
   await expect(getButton(page, 'Mark as filed')).toBeHidden();
 
@@ -74,6 +69,6 @@ test('a company on net tax rates is told that no return is prepared', async ({
   openApp,
 }) => {
   await openApp(await createOwner(server, { vatMethod: 'net_tax_rate' }));
-  await openVatReturn(page);
+  await openFromMore(page, 'VAT');
   await expectText(page, 'Your company uses net tax rates.');
 });

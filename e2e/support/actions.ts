@@ -40,6 +40,16 @@ export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
+export async function openFromMore(page: Page, rowName: Name) {
+  await openTab(page, 'More');
+  await tapButton(page, rowName);
+}
+
+export async function runMenuAction(page: Page, name: Name) {
+  await tapButton(page, 'More actions');
+  await tapButton(page, name);
+}
+
 export async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel))
     await getField(page, label).fill(value);

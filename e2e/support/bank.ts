@@ -1,15 +1,14 @@
 import type { Page } from '@playwright/test';
 import { toZurichDate } from '@treuva/domain/dates';
 import { createCamtFile, type CamtEntry } from '../../dev/camtFile';
-import { chooseFiles, openTab, tapButton } from './actions';
+import { chooseFiles, openFromMore } from './actions';
 
 export function createStatement(entries: CamtEntry[], options = {}) {
   return createCamtFile(entries, { date: toZurichDate(new Date()), ...options });
 }
 
 export async function openBank(page: Page) {
-  await openTab(page, 'More');
-  await tapButton(page, /^Bank/);
+  await openFromMore(page, /^Bank/);
 }
 
 export function chooseStatement(page: Page, entries: CamtEntry[], options = {}) {

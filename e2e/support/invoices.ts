@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addDays, toZurichDate } from '@treuva/domain/dates';
 import { createSentInvoice } from '../../dev/sampleRecords';
-import { openTab, tapButton } from './actions';
+import { openTab, runMenuAction, tapButton } from './actions';
 
 /** Creates an invoice that is 15 days late on the default payment terms. */
 export function createOverdueInvoice(client, overrides = {}) {
@@ -16,6 +16,5 @@ export async function openInvoice(page: Page, text: string) {
 }
 
 export async function tapMenuAction(page: Page, name: string | RegExp) {
-  await tapButton(page, 'More actions');
-  await tapButton(page, name);
+  await runMenuAction(page, name);
 }

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 import type { ApiClient } from '../../dev/apiClient';
+import { uploadDocument } from '../../dev/sampleDocuments';
+import { createBlankPng } from '../../dev/sampleImage';
 
 /** Parses `1020/3200 108.10 8.1` into a manual row. Without a rate, the row has no VAT. */
 export function parseRow(text: string) {
@@ -24,8 +26,5 @@ export async function readBalances(client: ApiClient, range = {}) {
 }
 
 export async function uploadReceipt(client: ApiClient) {
-  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } });
-  const file = { fileName: 'receipt.png', bytes: await image.png().toBuffer() };
-  const { fileId } = await client.upload('uploadFile', file);
-  return client.call('createDocument', { fileId });
+  return uploadDocument(client, { fileName: 'receipt.png', bytes: await createBlankPng(8) });
 }

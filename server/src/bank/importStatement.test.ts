@@ -5,7 +5,7 @@ import { createCamtFile } from '../../../dev/camtFile';
 import { createCustomer, createSentInvoice } from '../../../dev/sampleRecords';
 import { importEntries, importLine, listLines, STATEMENT_DATE } from '../../test/bank';
 import { readBalances } from '../../test/books';
-import { expectRejection } from '../../test/invoiceAssertions';
+import { expectRejection } from '../../test/assertions';
 import { startTestServer } from '../../test/testServer';
 
 const server = await startTestServer();

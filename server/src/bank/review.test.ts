@@ -3,7 +3,7 @@ import { addMember, createOwner } from '../../../dev/accounts';
 import { createCustomer, createSentInvoice } from '../../../dev/sampleRecords';
 import { importEntries, importLine, STATEMENT_DATE } from '../../test/bank';
 import { parseRow, postManualEntry, readBalances } from '../../test/books';
-import { expectRejection } from '../../test/invoiceAssertions';
+import { expectRejection } from '../../test/assertions';
 import { startTestServer } from '../../test/testServer';
 
 const server = await startTestServer();

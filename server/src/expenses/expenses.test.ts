@@ -5,6 +5,7 @@ import { STATIONERY_RECEIPT, uploadDocument } from '../../../dev/sampleDocuments
 import { createCustomer } from '../../../dev/sampleRecords';
 import { createSeededRandom } from '../../../dev/seededRandom';
 import { waitForJobs } from '../../../dev/waitForJobs';
+import { expectRejection } from '../../test/assertions';
 import { readBalances } from '../../test/books';
 import { createExpense } from '../../test/expenses';
 import { startTestServer, TEST_DATE } from '../../test/testServer';
@@ -20,10 +21,6 @@ beforeEach(async () => {
   owner = await createOwner(server);
   member = await addMember(server, owner.companyId, 'member');
 });
-
-function expectRejection(request, code) {
-  return expect(request).rejects.toMatchObject({ code });
-}
 
 async function uploadReadReceipt(client = owner) {
   const { id } = await uploadDocument(client, receipt);

@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { createOwner } from '../../../dev/accounts';
 import { renderReceiptImage, renderReceiptPdf, renderScannedPdf } from '../../../dev/receiptImage';
 import { uploadDocument } from '../../../dev/sampleDocuments';
+import { createBlankPng } from '../../../dev/sampleImage';
 import { listStoredKeys } from '../../test/storedFileKeys';
 import { startTestServer } from '../../test/testServer';
 import { getFileKey } from './storedFiles';
@@ -18,11 +19,6 @@ const heic = await readFile(new URL('fixtures/receipt.heic', import.meta.url));
 
 function uploadBytes(bytes, client = owner) {
   return client.upload('uploadFile', { fileName: 'Büro.txt', bytes });
-}
-
-function createBlankPng(sidePixels) {
-  const create = { width: sidePixels, height: sidePixels, channels: 3, background: 'white' };
-  return sharp({ create }).png({ compressionLevel: 1 }).toBuffer();
 }
 
 describe('upload', () => {

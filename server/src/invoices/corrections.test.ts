@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createOwner } from '../../../dev/accounts';
 import { createCustomer, createDraft, createSentInvoice } from '../../../dev/sampleRecords';
-import { expectRejection, listJournalRows, sumJournalRows } from '../../test/invoiceAssertions';
+import { expectRejection, listJournalRows, sumJournalRows } from '../../test/assertions';
 import { startTestServer } from '../../test/testServer';
 
 const server = await startTestServer();

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
 import { createOwner } from '../../../dev/accounts';
 import { createCustomer, createSentInvoice } from '../../../dev/sampleRecords';
-import { listJournalRows, sumJournalRows } from '../../test/invoiceAssertions';
+import { listJournalRows, sumJournalRows } from '../../test/assertions';
 import { startTestServer, TEST_DATE } from '../../test/testServer';
 import { cases } from './fixtures/lifecycle-cases.json';
 

@@ -1,7 +1,7 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { createOwner } from '../../../dev/accounts';
 import { createCustomer, createDraft, createSentInvoice } from '../../../dev/sampleRecords';
-import { expectRejection } from '../../test/invoiceAssertions';
+import { expectRejection } from '../../test/assertions';
 import { startTestServer, TEST_DATE } from '../../test/testServer';
 import { createBaseContext } from '../context';
 import { markOverdueJob } from './overdueJob';

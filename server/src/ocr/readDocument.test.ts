@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import workerpool from 'workerpool';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { renderReceiptImage, renderReceiptPdf, renderScannedPdf } from '../../../dev/receiptImage';
+import { createBlankPng } from '../../../dev/sampleImage';
 import { MAX_PAGES } from './limits';
 import { createOcrPool } from './ocrPool';
 import { readDocument } from './readDocument';
@@ -35,12 +36,6 @@ function createPdf(pageCount, options = {}) {
   for (let number = 1; number <= pageCount; number++) document.addPage().text(`Seite ${number}`);
   document.end();
   return buffer(document);
-}
-
-function createBlankPng(width, height) {
-  return sharp({ create: { width, height, channels: 3, background: 'white' } })
-    .png()
-    .toBuffer();
 }
 
 describe('pictures', () => {

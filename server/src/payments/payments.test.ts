@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createOwner } from '../../../dev/accounts';
 import { createDraft, createSentInvoice } from '../../../dev/sampleRecords';
-import { expectRejection, sumJournalRows } from '../../test/invoiceAssertions';
+import { expectRejection, sumJournalRows } from '../../test/assertions';
 import { startTestServer, TEST_DATE } from '../../test/testServer';
 import { lockLedger } from '../books/ledger';
 import { createBaseContext, runInTransaction } from '../context';

@@ -2,7 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { createOwner } from '../../../dev/accounts';
 import { createCustomer, createDraft, createSentInvoice } from '../../../dev/sampleRecords';
 import { waitForJobs } from '../../../dev/waitForJobs';
-import { expectRejection, sumJournalRows } from '../../test/invoiceAssertions';
+import { expectRejection, sumJournalRows } from '../../test/assertions';
 import { startTestServer, TEST_DATE } from '../../test/testServer';
 
 const server = await startTestServer({ runsJobs: true });

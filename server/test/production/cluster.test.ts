@@ -10,7 +10,7 @@ import { STATIONERY_RECEIPT, uploadDocument } from '../../../dev/sampleDocuments
 import { createSampleImage } from '../../../dev/sampleImage';
 import { createSentInvoice } from '../../../dev/sampleRecords';
 import { waitForJobs } from '../../../dev/waitForJobs';
-import { expectGaplessNumbers } from '../invoiceAssertions';
+import { expectGaplessNumbers } from '../assertions';
 import { createDeployment } from './deployment';
 
 const INVOICE_COUNT = 30;

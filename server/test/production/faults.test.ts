@@ -8,7 +8,7 @@ import { createOwner, selectCompany } from '../../../dev/accounts';
 import { createCustomer } from '../../../dev/sampleRecords';
 import { createSeededRandom } from '../../../dev/seededRandom';
 import { waitUntil } from '../../../dev/waitUntil';
-import { expectGaplessNumbers, sumJournalRows } from '../invoiceAssertions';
+import { expectGaplessNumbers, sumJournalRows } from '../assertions';
 import { createDeployment } from './deployment';
 import { FAULTS } from './faults';
 import { createWorkload } from './workload';
