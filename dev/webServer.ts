@@ -50,5 +50,7 @@ export async function startWebBuildServer(
   config.build = { ...config.build, outDir: outputDirectory, emptyOutDir: true };
   await build(config);
   const { httpServer } = await preview(config);
+  // The server ends with the calling process and does not keep it alive.
+  httpServer.unref();
   return `http://${HOST}:${(httpServer.address() as AddressInfo).port}`;
 }

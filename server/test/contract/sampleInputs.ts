@@ -11,7 +11,8 @@ const lastQuarter = { from: '2026-10-01', to: '2026-12-31' };
 async function requestSignInCode(server) {
   const email = generateEmail();
   await createApiClient(server.url).call('requestCode', { email });
-  return { email, code: /\d{6}/.exec(server.getMailsTo(email)[0].text)[0] };
+  const { text } = server.mailCatcher.mails.find(mail => mail.recipients.includes(email));
+  return { email, code: /\d{6}/.exec(text)[0] };
 }
 
 const buildAccountInputs = (ids, server) => ({
