@@ -7,6 +7,7 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { sumMoney } from '@treuva/domain/money';
 import { formatIban } from '@treuva/domain/swiss/iban';
+import { recordActivity } from '../activity/recordActivity';
 import { lockLedger, type LedgerContext } from '../books/ledger';
 import type { WriteContext } from '../context';
 import type { UploadedFile } from '../http/route';
@@ -62,7 +63,7 @@ async function importLines(ledger: LedgerContext, plans: readonly EntryPlan[]): 
 export async function importBankStatement(
   context: WriteContext,
   { acceptOtherAccount }: Input<'importBankStatement'>,
-  { bytes }: UploadedFile,
+  { bytes, fileName }: UploadedFile,
 ): Promise<BankImportSummary> {
   const file = await context.services.compute.run('readCamtFile', bytes);
   const { messageType, statements, hasInvalidCharacters } = file;
@@ -81,6 +82,11 @@ export async function importBankStatement(
   await saveEntries(ledger, plans);
   const lines = await importLines(ledger, plans);
   for (const statement of statements) await saveClosingBalance(ledger, statement);
+  await recordActivity(ledger, {
+    type: 'statement_imported',
+    subject: fileName,
+    count: lines.length,
+  });
 
   const matched = lines.filter(line => line.status === 'booked').length;
   return {

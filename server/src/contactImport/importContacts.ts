@@ -1,6 +1,7 @@
 import type { ImportPreview, ImportSummary } from '@treuva/domain/contract/contactImport';
 import type { Contact } from '@treuva/domain/contract/contacts';
 import type { Input } from '@treuva/domain/contract/endpoints';
+import { recordActivity } from '../activity/recordActivity';
 import { buildNewContact, toContactRow } from '../contacts/contactRows';
 import { selectContacts } from '../contacts/queries';
 import type { WriteContext } from '../context';
@@ -75,5 +76,10 @@ export async function importContacts(
     const rows = batch.map(values => toContactRow(buildNewContact(context, values, fileName)));
     await insertRows(context.db, 'contacts', rows);
   }
+  await recordActivity(context, {
+    type: 'contacts_imported',
+    subject: fileName,
+    count: plan.summary.imported,
+  });
   return plan.summary;
 }
