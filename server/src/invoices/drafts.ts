@@ -28,7 +28,7 @@ export async function createInvoice(
     .insertInto('invoices')
     .values({ id, companyId, ...fields, ...totals, createdBy: user.id, createdAt: now })
     // A client that lost the response retries with the same id and must not create a copy.
-    .onConflict(conflict => conflict.columns(['companyId', 'id']).doNothing())
+    .onConflict(conflict => conflict.doNothing())
     .returning(INVOICE_COLUMNS)
     .executeTakeFirst();
   if (!inserted) return getInvoice(context, { id });

@@ -3,7 +3,8 @@ import { sql, type Kysely } from 'kysely';
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create table invoices (
-      id uuid not null,
+      -- Unique on its own because clients choose it.
+      id uuid not null unique,
       company_id uuid not null references companies,
       contact_id uuid not null,
       number text,
