@@ -10,6 +10,8 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Pick<
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
   isDestructive?: boolean;
+  /** Input that `form` does not hold, such as a picked file. */
+  hasOtherInput?: boolean;
   /** True if `onSubmit` needs no server. Otherwise the button is disabled offline and says why. */
   worksOffline?: boolean;
   /** As in createSubmitAction(). It must close the sheet when it succeeds. */
@@ -21,6 +23,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   form,
   submitLabel,
   isDestructive,
+  hasOtherInput = false,
   worksOffline = false,
   onSubmit,
   onClose,
@@ -30,7 +33,8 @@ export function FormSheet<Values extends FieldValues, Output>({
   const confirmDiscard = useConfirmDiscard();
 
   async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
+    const hasInput = isDirty || hasOtherInput;
+    if (!hasInput || (await confirmDiscard())) onClose();
   }
 
   const footer = (

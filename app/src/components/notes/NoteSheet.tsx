@@ -33,6 +33,7 @@ export function NoteSheet({ target, onSaved, onClose }: NoteSheetProps) {
     <FormSheet
       title={t('notes.newNote')}
       form={form}
+      hasOtherInput={attachment.file !== null}
       submitLabel={t('notes.save')}
       onSubmit={saveNote}
       onClose={onClose}

@@ -23,6 +23,7 @@ export function ReplySheet({ question, onClose }: { question: Note; onClose: () 
     <FormSheet
       title={t('notes.replyTo', { name: question.createdByName })}
       form={form}
+      hasOtherInput={attachment.file !== null}
       submitLabel={t('notes.sendReply')}
       onSubmit={sendReply}
       onClose={onClose}
