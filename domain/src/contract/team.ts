@@ -17,6 +17,8 @@ export interface Membership {
   status: MembershipStatus;
   invitedAt: Timestamp;
   acceptedAt: Timestamp | null;
+  /** Set when the latest invite's mail was rejected or ran out of attempts. */
+  mailFailedAt: Timestamp | null;
 }
 
 export interface TeamMember extends Membership {

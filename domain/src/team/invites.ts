@@ -1,3 +1,4 @@
+import type { Membership } from '../contract/team';
 import {
   addSeconds,
   countDaysBetween,
@@ -26,4 +27,8 @@ export function isInviteExpired(invitedAt: Timestamp, now: Timestamp): boolean {
 /** A user who already has a company is told about an expired invite only for a while. */
 export function isRecentExpiry(expiryDate: CalendarDate, today: CalendarDate): boolean {
   return countDaysBetween(expiryDate, today) <= EXPIRY_NOTICE_DAYS;
+}
+
+export function hasInviteMailFailed({ status, mailFailedAt }: Membership): boolean {
+  return status === 'invited' && mailFailedAt !== null;
 }

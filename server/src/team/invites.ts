@@ -24,6 +24,7 @@ async function sendInvite(
     userId: null,
     invitedAt: now,
     acceptedAt: null,
+    mailFailedAt: null,
   } as const;
   const invite = await db
     .insertInto('memberships')
@@ -32,7 +33,10 @@ async function sendInvite(
     .returningAll()
     .executeTakeFirstOrThrow();
   const { legalName } = await getCompany(context);
-  await queueTeamMail(db, createInviteMail(invite, user, legalName));
+  await queueTeamMail(db, createInviteMail(invite, user, legalName), {
+    id: invite.id,
+    invitedAt: now,
+  });
   return getMember(context, invite.id);
 }
 

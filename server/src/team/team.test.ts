@@ -36,6 +36,14 @@ function createInvite(role = 'member', email = generateEmail('invitee')) {
   return owner.call('inviteMember', { email, role });
 }
 
+async function createRejectedInvite() {
+  server.mailCatcher.setRejectionCode(550);
+  onTestFinished(() => server.mailCatcher.setRejectionCode(null));
+  const invite = await createInvite();
+  await waitForJobs(server);
+  return invite;
+}
+
 async function getMembershipId(client) {
   const { memberships } = await client.call('getProfile');
   return memberships.find(({ companyId }) => companyId === client.companyId).id;
@@ -81,6 +89,17 @@ describe('invites', () => {
       select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())
     `.execute(server.db);
     expect(await getDeliveredMails(email)).toHaveLength(1);
+  });
+
+  it('is marked when the mail server rejects its address', async () => {
+    const { id } = await createRejectedInvite();
+    const { items } = await owner.call('listMembers', {});
+    expect(items.filter(member => member.mailFailedAt !== null)).toMatchObject([{ id }]);
+  });
+
+  it('loses the mail failure mark when it is resent', async () => {
+    const { id } = await createRejectedInvite();
+    expect(await owner.call('resendInvite', { id })).toMatchObject({ mailFailedAt: null });
   });
 
   it('is accepted by signing in, whatever the letter case', async () => {

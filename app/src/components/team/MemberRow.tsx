@@ -1,4 +1,5 @@
 import type { TeamMember } from '@treuva/domain/contract/team';
+import { hasInviteMailFailed } from '@treuva/domain/team/invites';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +41,9 @@ export function MemberRow({ member, onPress }: { member: TeamMember; onPress: ()
                 label={isExpired ? t('team.expired') : t('team.expiresOn', { expiryDate })}
                 tone={inviteTone}
               />
+            )}
+            {hasInviteMailFailed(member) && (
+              <Chip label={t('deliveries.statuses.failed')} tone="danger" />
             )}
           </Row>
         </Fill>

@@ -1,4 +1,5 @@
 import type { TeamMember } from '@treuva/domain/contract/team';
+import { hasInviteMailFailed } from '@treuva/domain/team/invites';
 import { isLastOwner, listMemberActions, type MemberAction } from '@treuva/domain/team/memberRules';
 import Crown from 'lucide-react-native/icons/crown';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -51,6 +52,7 @@ export function MemberSheet({ member, team, onClose }: MemberSheetProps) {
         <RoleChip role={member.role} />
       </Row>
       <Text color="secondary">{t(`team.roleDescriptions.${member.role}`)}</Text>
+      {hasInviteMailFailed(member) && <Notice tone="danger" message={t('team.mailFailed')} />}
       {member.isExpired && (
         <Notice tone="attention" message={t('team.expiredOn', { expiryDate: member.expiryDate })} />
       )}

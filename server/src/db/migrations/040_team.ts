@@ -11,6 +11,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       status text not null check (status in ('invited', 'active', 'removed')),
       invited_at timestamptz not null,
       accepted_at timestamptz,
+      mail_failed_at timestamptz,
       unique (email, company_id),
       check (status <> 'active' or user_id is not null)
     );
