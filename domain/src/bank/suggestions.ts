@@ -14,7 +14,7 @@ const SCORES = { reference: 4, amount: 2, name: 1 };
 const CRITERIA = ['reference', 'amount', 'name'] as const;
 
 export interface Candidate {
-  /** An existing journal entry, an open invoice or an unpaid expense. */
+  /** An existing journal entry, an invoice or an unpaid expense. */
   type: 'entry' | 'invoice' | 'expense';
   id: string;
   sourceType: SourceType;
@@ -22,6 +22,7 @@ export interface Candidate {
   invoiceNumber: string | null;
   reference: string | null;
   date: CalendarDate;
+  /** An invoice's open amount. If it is zero, the payment becomes customer credit. */
   amount: Money;
 }
 

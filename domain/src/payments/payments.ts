@@ -31,6 +31,8 @@ export interface Transfer {
 
 export interface PaymentRequest extends Transfer {
   acceptOverpayment?: boolean;
+  /** A bank statement proves the payment, so a paid or cancelled invoice takes it as credit. */
+  isOnStatement?: boolean;
 }
 
 export interface PaymentPlan extends InvoiceChange {
@@ -65,13 +67,20 @@ export function calculateExcess(invoice: Pick<InvoiceState, 'openAmount'>, amoun
   return subtractMoney(amount, getMinMoney(amount, invoice.openAmount));
 }
 
+function assertPayable(invoice: InvoiceState, { isOnStatement }: PaymentRequest): void {
+  // Money for a written-off invoice is not credit: the write-off must be undone first.
+  const acceptsCredit = invoice.number !== null && !isPositive(invoice.writtenOffAmount);
+  if (isOnStatement && acceptsCredit) return;
+  assertInvoiceOpen(invoice);
+}
+
 export function planPayment(
   invoice: InvoiceState,
   request: PaymentRequest,
   today: CalendarDate,
 ): PaymentPlan {
   const { amount, date = today, note = null } = request;
-  assertInvoiceOpen(invoice);
+  assertPayable(invoice, request);
   assertNotInFuture(date, today);
   const excess = calculateExcess(invoice, amount);
   if (isPositive(excess) && !request.acceptOverpayment)

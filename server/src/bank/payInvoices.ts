@@ -26,7 +26,7 @@ function findReferencedInvoices(
 }
 
 export function toPaymentRequest(line: LineRow, invoiceId: string): NewPayment {
-  return { invoiceId, amount: line.amount, date: line.postingDate };
+  return { invoiceId, amount: line.amount, date: line.postingDate, isOnStatement: true };
 }
 
 /** Records the payments that need no review. Returns each line, booked or with a review reason. */

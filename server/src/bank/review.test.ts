@@ -227,3 +227,44 @@ describe('the summary', () => {
     });
   });
 });
+
+describe.each([
+  {
+    status: 'paid',
+    closeInvoice: async () => assignLine(await importLine(operator, { amount: '291.85' })),
+  },
+  { status: 'cancelled', closeInvoice: () => owner.call('cancelInvoice', { id: invoice.id }) },
+])('a payment for a $status invoice', ({ status, closeInvoice }) => {
+  let line;
+  beforeEach(async () => {
+    await closeInvoice();
+    line = await importLine(operator, { amount: '100.00', reference: invoice.reference });
+  });
+
+  async function getCreditBalance() {
+    return (await owner.call('getCredit', { id: invoice.contactId })).balance;
+  }
+
+  it('suggests that invoice', async () => {
+    expect(await listSuggestions(line)).toMatchObject([{ id: invoice.id, amount: '0.00' }]);
+  });
+
+  it('needs the overpayment to be accepted', async () => {
+    await expect(assignLine(line)).rejects.toMatchObject({ code: 'overpayment' });
+  });
+
+  it('becomes customer credit', async () => {
+    await assignLine(line, { acceptOverpayment: true });
+    expect(await getCreditBalance()).toBe('100.00');
+    expect(await owner.call('getInvoice', { id: invoice.id })).toMatchObject({ status });
+    expect(await owner.call('verifyBooks', {})).toMatchObject({ difference: null });
+  });
+
+  it('withdraws the credit when it is reopened', async () => {
+    const previousBalances = await readBalances(owner);
+    await assignLine(line, { acceptOverpayment: true });
+    await operator.call('reopenBankLine', { id: line.id, reason });
+    expect(await getCreditBalance()).toBe('0.00');
+    expect(await readBalances(owner)).toEqual(previousBalances);
+  });
+});

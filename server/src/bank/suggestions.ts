@@ -11,6 +11,7 @@ import { ACCOUNTS } from '@treuva/domain/books/accounts';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { Page } from '@treuva/domain/contract/pagination';
 import { addDays } from '@treuva/domain/dates';
+import { ZERO } from '@treuva/domain/money';
 import { HOME_CURRENCY } from '@treuva/domain/receipts/currencies';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
@@ -56,27 +57,37 @@ async function findEntries(context: CompanyContext, line: BankLine): Promise<Can
   );
 }
 
-async function findOpenInvoices(
-  { db, companyId }: CompanyContext,
-  line: BankLine,
-): Promise<Candidate[]> {
+function selectInvoiceCandidates({ db, companyId }: CompanyContext) {
+  return db
+    .selectFrom('invoices')
+    .select(['id', 'customerName as name', 'number as invoiceNumber', 'reference'])
+    .select(['sortDate as date', 'openAmount as amount'])
+    .where('companyId', '=', companyId);
+}
+
+/** Open invoices, and the paid or cancelled one that the line's reference names. */
+async function findInvoices(context: CompanyContext, line: BankLine): Promise<Candidate[]> {
   const namePatterns = listNameWords(line).map(word => `%${word}%`);
   const criteria = [
     sql<boolean>`(reference = ${line.reference} or strpos(${line.text}, number) > 0) is true`,
     sql<boolean>`open_amount = ${line.amount}`,
     sql<boolean>`search_text like any(${namePatterns})`,
   ];
-  const rows = await db
-    .selectFrom('invoices')
-    .select(['id', 'customerName as name', 'number as invoiceNumber', 'reference'])
-    .select(['sortDate as date', 'openAmount as amount'])
-    .where('companyId', '=', companyId)
+  const openRows = await selectInvoiceCandidates(context)
     .where(IS_OPEN)
     .where(eb => eb.or(criteria))
     .orderBy(sql`(${sql.join(criteria)})`, 'desc')
     .limit(MAX_CANDIDATES)
     .execute();
-  return rows.map(row => ({ ...row, type: 'invoice', sourceType: 'invoice' }));
+  const closedRows = await selectInvoiceCandidates(context)
+    .where('reference', '=', line.reference)
+    .where(eb => eb.and({ openAmount: ZERO, writtenOffAmount: ZERO }))
+    .execute();
+  return [...openRows, ...closedRows].map(row => ({
+    ...row,
+    type: 'invoice',
+    sourceType: 'invoice',
+  }));
 }
 
 async function findUnpaidExpenses(context: CompanyContext, line: BankLine): Promise<Candidate[]> {
@@ -97,10 +108,7 @@ export async function listBankSuggestions(
   if (line.status !== 'review' || line.currency !== HOME_CURRENCY) {
     return { items: [], nextCursor: null };
   }
-  const findOpenItems = line.direction === 'credit' ? findOpenInvoices : findUnpaidExpenses;
-  const candidates = [
-    ...(await findEntries(context, line)),
-    ...(await findOpenItems(context, line)),
-  ];
+  const findRecords = line.direction === 'credit' ? findInvoices : findUnpaidExpenses;
+  const candidates = [...(await findEntries(context, line)), ...(await findRecords(context, line))];
   return { items: rankSuggestions(line, candidates), nextCursor: null };
 }

@@ -1,6 +1,7 @@
 import type { Suggestion } from '@treuva/domain/bank/suggestions';
 import { getEntryLabel } from '@treuva/domain/books/descriptions';
 import { formatDate } from '@treuva/domain/dates';
+import { isZero } from '@treuva/domain/money';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
@@ -20,6 +21,7 @@ function SuggestionCard({ suggestion, isBest, onAccept }: SuggestionCardProps) {
   const language = useLanguage();
   const { type, sourceType, name, invoiceNumber, date, amount, matchedBy } = suggestion;
   const source = [getEntryLabel(sourceType, language), invoiceNumber].filter(Boolean).join(' ');
+  const isClosedInvoice = type === 'invoice' && isZero(amount);
   return (
     <Card>
       <Column $gap={2}>
@@ -29,7 +31,11 @@ function SuggestionCard({ suggestion, isBest, onAccept }: SuggestionCardProps) {
         <Text variant="caption" color="secondary">{`${source} · ${formatDate(date)}`}</Text>
       </Column>
       <Row $justify="space-between" $wrap>
-        <Amount value={amount} />
+        {isClosedInvoice ? (
+          <Chip label={t('reports.nothingOpenTitle')} />
+        ) : (
+          <Amount value={amount} />
+        )}
         <Row $gap={4} $wrap>
           {matchedBy.map(criterion => (
             <Chip
@@ -42,7 +48,9 @@ function SuggestionCard({ suggestion, isBest, onAccept }: SuggestionCardProps) {
         </Row>
       </Row>
       <Button
-        label={t(`bank.suggestions.accept.${type}`)}
+        label={
+          isClosedInvoice ? t('payments.overpayment.confirm') : t(`bank.suggestions.accept.${type}`)
+        }
         variant={isBest ? 'primary' : 'secondary'}
         requiresServer
         onPress={() => onAccept(suggestion)}

@@ -9,7 +9,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       sequence bigint generated always as identity,
       method text not null check (method in ('bank', 'credit')),
       amount chf not null,
-      applied_amount chf not null check (applied_amount > 0 and applied_amount <= amount),
+      applied_amount chf not null check (applied_amount >= 0 and applied_amount <= amount),
       date date not null,
       note text,
       reversed_at timestamptz,
