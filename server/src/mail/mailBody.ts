@@ -15,13 +15,15 @@ interface MailContent {
 
 const STYLES = {
   body: 'margin:0;padding:24px 12px;background:#F5F7FF;color:#111827;font:15px/22px Inter,Arial,sans-serif',
-  card: 'max-width:520px;margin:0 auto;padding:24px;background:#FFFFFF;border-radius:16px;overflow-wrap:anywhere',
+  card: 'max-width:520px;margin:0 auto;padding:24px 16px;background:#FFFFFF;border-radius:16px;overflow-wrap:anywhere',
   heading: 'margin:0 0 16px;font-size:20px;line-height:28px;color:#1E5BAC',
   highlight:
     'padding:16px;background:#EFF6FF;border-radius:12px;font-size:28px;line-height:36px;font-weight:700;letter-spacing:4px;text-align:center',
-  table: 'width:100%;padding:8px 16px;background:#F5F7FF;border-radius:12px',
-  label: 'padding:4px 12px 4px 0;color:#4B5563;white-space:nowrap;vertical-align:top',
-  value: 'padding:4px 0;font-weight:600;text-align:right',
+  table: 'width:100%;padding:8px 12px;background:#F5F7FF;border-radius:12px',
+  row: 'padding:4px 0',
+  label: 'margin-right:12px;color:#4B5563',
+  // A floated value that does not fit beside its label, such as an IBAN, moves to its own line.
+  value: 'float:right;font-weight:600;text-align:right',
 };
 
 function renderTextBlock(block: MailBlock): string {
@@ -30,8 +32,9 @@ function renderTextBlock(block: MailBlock): string {
 }
 
 function renderHtmlRow([label, value]: [string, string]): string {
-  const labelCell = `<td style="${STYLES.label}">${escapeHtml(label)}</td>`;
-  return `<tr>${labelCell}<td style="${STYLES.value}">${escapeHtml(value)}</td></tr>`;
+  const labelHtml = `<span style="${STYLES.label}">${escapeHtml(label)}</span>`;
+  const valueHtml = `<span style="${STYLES.value}">${escapeHtml(value)}</span>`;
+  return `<tr><td style="${STYLES.row}">${labelHtml} ${valueHtml}</td></tr>`;
 }
 
 function renderHtmlBlock(block: MailBlock): string {
