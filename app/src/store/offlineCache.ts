@@ -5,6 +5,8 @@ import { buildScopedKey } from './storageKeys';
 /** Raise it when a cached response changes shape. Older entries are then ignored and evicted. */
 const FORMAT_VERSION = 'v1';
 const MAX_ENTRIES_PER_SCOPE = 600;
+/** These entries are far from eviction, so a refetch of one need not rewrite the index. */
+const RECENT_ENTRY_COUNT = 100;
 
 /** Stores the latest response per URL, for use while the server is unreachable. */
 export function createOfflineCache(storage: KeyValueStorage) {
@@ -21,9 +23,11 @@ export function createOfflineCache(storage: KeyValueStorage) {
     const key = buildKey(scope, FORMAT_VERSION + url);
     const indexKey = buildKey(scope, 'index');
     const previousKeys = ((await readJson(indexKey)) ?? []) as string[];
+    await storage.setItem(key, JSON.stringify(data));
+    if (previousKeys.slice(0, RECENT_ENTRY_COUNT).includes(key)) return;
+
     const keys = [key, ...previousKeys.filter(previousKey => previousKey !== key)];
     const evictedKeys = keys.splice(MAX_ENTRIES_PER_SCOPE);
-    await storage.setItem(key, JSON.stringify(data));
     await storage.setItem(indexKey, JSON.stringify(keys));
     if (evictedKeys.length > 0) await storage.removeMany(evictedKeys);
   }

@@ -3,6 +3,7 @@ import type { Activity } from '@treuva/domain/contract/activity';
 import { formatTimestamp } from '@treuva/domain/dates';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useAppNavigation } from '../../navigation/routes';
 import { Avatar, Card, Fill, IconTile, Row, Text, Touchable } from '../common';
@@ -16,7 +17,7 @@ const SENSITIVE_TYPES: ActivityType[] = [
   'company_exported',
 ];
 
-export function ActivityCard({ activity }: { activity: Activity }) {
+export const ActivityCard = memo(function ActivityCard({ activity }: { activity: Activity }) {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const getActivityText = useActivityText();
@@ -49,4 +50,4 @@ export function ActivityCard({ activity }: { activity: Activity }) {
       {card}
     </Touchable>
   );
-}
+});

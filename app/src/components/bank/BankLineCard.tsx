@@ -1,11 +1,12 @@
 import type { BankLine } from '@treuva/domain/bank/line';
 import { formatDate } from '@treuva/domain/dates';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { Card, Column, Row, Text, Touchable } from '../common';
 import { LineAmount } from './LineAmount';
 
-export function BankLineCard({ line }: { line: BankLine }) {
+export const BankLineCard = memo(function BankLineCard({ line }: { line: BankLine }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [title, message] = [line.counterparty, line.text].filter(Boolean);
@@ -31,4 +32,4 @@ export function BankLineCard({ line }: { line: BankLine }) {
       </Card>
     </Touchable>
   );
-}
+});

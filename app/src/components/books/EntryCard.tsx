@@ -1,4 +1,5 @@
 import { describeEntry } from '@treuva/domain/books/descriptions';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -44,7 +45,7 @@ export function EntryContent({ rows }: Pick<EntryRows, 'rows'>) {
   );
 }
 
-export function EntryCard({ entry }: { entry: EntryRows }) {
+export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryRows }) {
   const navigation = useAppNavigation();
   return (
     <Touchable onPress={() => navigation.push('JournalEntry', { entryId: entry.id })}>
@@ -53,4 +54,4 @@ export function EntryCard({ entry }: { entry: EntryRows }) {
       </Card>
     </Touchable>
   );
-}
+});

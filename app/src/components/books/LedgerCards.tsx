@@ -3,6 +3,7 @@ import { getCounterAccount, getSignedAmount } from '@treuva/domain/books/posting
 import type { LedgerRow } from '@treuva/domain/contract/reports';
 import { formatAmount, subtractMoney } from '@treuva/domain/money';
 import type { AccountMovement } from '@treuva/domain/reports/balances';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { Amount, Card, Column, DetailRow, Divider, Fill, Row, Text, Touchable } from '../common';
@@ -36,7 +37,13 @@ export function LedgerSummaryCard({
   );
 }
 
-export function LedgerRowCard({ account, row }: { account: string; row: LedgerRow }) {
+export const LedgerRowCard = memo(function LedgerRowCard({
+  account,
+  row,
+}: {
+  account: string;
+  row: LedgerRow;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getAccountLabel = useAccountLabel();
@@ -67,4 +74,4 @@ export function LedgerRowCard({ account, row }: { account: string; row: LedgerRo
       </Card>
     </Touchable>
   );
-}
+});

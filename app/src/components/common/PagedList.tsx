@@ -22,7 +22,10 @@ export interface ListQueryResult<Item> extends QueryResult<Pages<Item>> {
 
 interface PagedListProps<Item> {
   query: ListQueryResult<Item>;
-  /** Rows are recycled, so they must not hold state of their own. */
+  /**
+   * Rows are recycled, so they must not hold state of their own. It runs for every visible row
+   * when a fetch starts or ends, so wrap the row's component in memo().
+   */
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the list. */
   header?: ReactNode;

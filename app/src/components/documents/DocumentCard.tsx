@@ -4,6 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Receipt from 'lucide-react-native/icons/receipt-text';
 import Send from 'lucide-react-native/icons/send';
 import Tag from 'lucide-react-native/icons/tag';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useAppNavigation } from '../../navigation/routes';
@@ -32,7 +33,11 @@ function getStatus({ ocrStatus, awaitsBooking, origin }: DocumentHeader) {
   return origin === 'issued' ? origin : null;
 }
 
-export function DocumentCard({ document }: { document: DocumentListItem }) {
+export const DocumentCard = memo(function DocumentCard({
+  document,
+}: {
+  document: DocumentListItem;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = getStatus(document);
@@ -64,4 +69,4 @@ export function DocumentCard({ document }: { document: DocumentListItem }) {
       </CompactCard>
     </Touchable>
   );
-}
+});

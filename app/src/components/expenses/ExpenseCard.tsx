@@ -1,5 +1,6 @@
 import { formatDate } from '@treuva/domain/dates';
 import type { Expense } from '@treuva/domain/expenses/expense';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useAppNavigation } from '../../navigation/routes';
@@ -13,7 +14,7 @@ const Surface = styled(Card)`
   padding: 12px;
 `;
 
-export function ExpenseCard({ expense }: { expense: Expense }) {
+export const ExpenseCard = memo(function ExpenseCard({ expense }: { expense: Expense }) {
   const { id, status, supplier, description, account, date, dueDate, total } = expense;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -52,4 +53,4 @@ export function ExpenseCard({ expense }: { expense: Expense }) {
       </Surface>
     </Touchable>
   );
-}
+});

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { formatAddressLines } from '@treuva/domain/address';
 import type { Contact } from '@treuva/domain/contract/contacts';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGetContactQuery } from '../../services/contacts';
@@ -16,7 +17,7 @@ interface CustomerCardProps extends Pick<DraftValues, 'contact'> {
 }
 
 /** Opens the picker by itself if the draft has no customer yet. */
-export function CustomerCard({ localId, contact }: CustomerCardProps) {
+export const CustomerCard = memo(function CustomerCard({ localId, contact }: CustomerCardProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const picker = useDisclosure(contact === null);
@@ -54,4 +55,4 @@ export function CustomerCard({ localId, contact }: CustomerCardProps) {
       )}
     </>
   );
-}
+});

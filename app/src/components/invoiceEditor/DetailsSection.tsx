@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from '@treuva/domain/dates';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday';
@@ -11,7 +12,10 @@ interface DetailsSectionProps {
   lockDate: CalendarDate | null;
 }
 
-export function DetailsSection({ control, lockDate }: DetailsSectionProps) {
+export const DetailsSection = memo(function DetailsSection({
+  control,
+  lockDate,
+}: DetailsSectionProps) {
   const { t } = useTranslation();
   const today = useToday();
   const serviceDateFrom = useWatch({ control, name: 'serviceDateFrom' });
@@ -54,4 +58,4 @@ export function DetailsSection({ control, lockDate }: DetailsSectionProps) {
       </Card>
     </Section>
   );
-}
+});

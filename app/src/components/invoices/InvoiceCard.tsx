@@ -2,13 +2,14 @@ import type { InvoiceHeader } from '@treuva/domain/contract/invoices';
 import { formatDate } from '@treuva/domain/dates';
 import { isInvoiceOpen } from '@treuva/domain/invoices/changes';
 import { isGreaterThan } from '@treuva/domain/money';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { Amount, Card, Column, Fill, Row, Text, Touchable } from '../common';
 import { DueText } from './DueText';
 import { StatusChips } from './StatusChips';
 
-export function InvoiceCard({ invoice }: { invoice: InvoiceHeader }) {
+export const InvoiceCard = memo(function InvoiceCard({ invoice }: { invoice: InvoiceHeader }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { number, issueDate, total } = invoice;
@@ -45,4 +46,4 @@ export function InvoiceCard({ invoice }: { invoice: InvoiceHeader }) {
       </Card>
     </Touchable>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type { InvoiceTotals } from '@treuva/domain/invoices/totals';
 import { formatAmount, formatPercentage, isZero, type Money } from '@treuva/domain/money';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Column, DetailRow } from '../common';
 
@@ -12,7 +13,7 @@ export function AmountRow({ label, amount }: { label: string; amount: Money }) {
   );
 }
 
-export function TotalRows({ totals }: { totals: InvoiceTotals }) {
+export const TotalRows = memo(function TotalRows({ totals }: { totals: InvoiceTotals }) {
   const { t } = useTranslation();
   const { subtotal, vatByRate, roundingDifference, total } = totals;
   return (
@@ -32,4 +33,4 @@ export function TotalRows({ totals }: { totals: InvoiceTotals }) {
       </DetailRow>
     </Column>
   );
-}
+});

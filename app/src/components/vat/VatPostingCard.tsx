@@ -1,5 +1,6 @@
 import type { VatPosting } from '@treuva/domain/contract/vat';
 import { formatPercentage } from '@treuva/domain/money';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
@@ -8,7 +9,7 @@ import { EntryHeading } from '../books/EntryCard';
 import { Amount, Card, Column, Fill, Row, Text, Touchable } from '../common';
 import { ReasonButton } from './ReasonButton';
 
-export function VatPostingCard({ posting }: { posting: VatPosting }) {
+export const VatPostingCard = memo(function VatPostingCard({ posting }: { posting: VatPosting }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canAssign = usePermission('books.write');
@@ -41,4 +42,4 @@ export function VatPostingCard({ posting }: { posting: VatPosting }) {
       )}
     </Card>
   );
-}
+});

@@ -9,11 +9,10 @@ import {
   IconButton,
   NoResults,
   PagedList,
-  RowGroup,
   Screen,
   SearchBar,
 } from '../../components/common';
-import { ContactRow } from '../../components/contacts/ContactRow';
+import { ContactListCard } from '../../components/contacts/ContactListCard';
 import { NoContacts } from '../../components/contacts/NoContacts';
 import { usePermission } from '../../hooks/usePermission';
 import { useSearchText } from '../../hooks/useSearchText';
@@ -80,14 +79,7 @@ export function ContactsScreen() {
     <Screen title={t('contacts.title')} actions={actions} toolbar={toolbar} layout="list">
       <PagedList
         query={query}
-        renderItem={contact => (
-          <RowGroup>
-            <ContactRow
-              contact={contact}
-              onPress={() => navigation.navigate('ContactDetail', { contactId: contact.id })}
-            />
-          </RowGroup>
-        )}
+        renderItem={contact => <ContactListCard contact={contact} />}
         emptyState={search.q || filter ? <NoResults /> : <NoContacts>{firstSteps}</NoContacts>}
       />
     </Screen>

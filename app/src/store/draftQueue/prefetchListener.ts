@@ -1,4 +1,4 @@
-import { isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { MAX_PAGE_SIZE } from '@treuva/domain/contract/pagination';
 import { hasPermission } from '@treuva/domain/roles';
 import { companyService } from '../../services/company';
@@ -9,7 +9,7 @@ import { invoiceService } from '../../services/invoices';
 import { itemService } from '../../services/items';
 import { selectIsOnline } from '../slices/connectivity';
 import { selectMembership, updateSession } from '../slices/session';
-import type { StartListening } from '../store';
+import type { AppDispatch, StartListening } from '../store';
 
 const MAX_PAGE_COUNT = 10;
 const DEBOUNCE_MS = 200;
@@ -21,13 +21,13 @@ const ITEMS_INPUT = { limit: MAX_PAGE_SIZE };
 const { listContacts, createContact, updateContact, deleteContact } = contactService.endpoints;
 const { listItems, createItem, updateItem, deleteItem } = itemService.endpoints;
 
-/** The session is updated at start, on reconnecting and on each return to the foreground. */
-const triggersPrefetch = isAnyOf(
-  updateSession,
+const changesContacts = isAnyOf(
   createContact.matchFulfilled,
   updateContact.matchFulfilled,
   deleteContact.matchFulfilled,
   contactImportService.endpoints.importContacts.matchFulfilled,
+);
+const changesItems = isAnyOf(
   createItem.matchFulfilled,
   updateItem.matchFulfilled,
   deleteItem.matchFulfilled,
@@ -50,20 +50,34 @@ async function fetchPages(fetchPage: PageFetcher): Promise<void> {
 
 /** Fills the offline cache with what the editor needs, even if no screen has shown it yet. */
 export function addPrefetchListener(startListening: StartListening): void {
-  startListening({
-    matcher: triggersPrefetch,
-    async effect(_action, { dispatch, getState, cancelActiveListeners, delay }) {
-      cancelActiveListeners();
-      await delay(DEBOUNCE_MS);
-      const role = selectMembership(getState())?.role;
-      if (!role || !hasPermission(role, 'drafts.write') || !selectIsOnline(getState())) return;
-      await Promise.all([
-        dispatch(companyService.endpoints.getCompany.initiate(undefined, FRESH_READ)),
-        fetchPages(options => dispatch(listContacts.initiate(CUSTOMERS_INPUT, options))),
-        fetchPages(options => dispatch(listItems.initiate(ITEMS_INPUT, options))),
-        // An offline Save opens the invoice list.
-        dispatch(invoiceService.endpoints.listInvoices.initiate({}, { subscribe: false })),
-      ]);
-    },
-  });
+  function addPrefetch(
+    predicate: (action: UnknownAction) => boolean,
+    prefetch: (dispatch: AppDispatch) => Promise<unknown>,
+  ) {
+    startListening({
+      predicate,
+      async effect(_action, { dispatch, getState, cancelActiveListeners, delay }) {
+        cancelActiveListeners();
+        await delay(DEBOUNCE_MS);
+        const role = selectMembership(getState())?.role;
+        if (!role || !hasPermission(role, 'drafts.write') || !selectIsOnline(getState())) return;
+        await prefetch(dispatch);
+      },
+    });
+  }
+
+  // The session is updated at start, on reconnecting and on each return to the foreground.
+  addPrefetch(updateSession.match, dispatch =>
+    Promise.all([
+      dispatch(companyService.endpoints.getCompany.initiate(undefined, FRESH_READ)),
+      // An offline Save opens the invoice list.
+      dispatch(invoiceService.endpoints.listInvoices.initiate({}, { subscribe: false })),
+    ]),
+  );
+  addPrefetch(isAnyOf(updateSession, changesContacts), dispatch =>
+    fetchPages(options => dispatch(listContacts.initiate(CUSTOMERS_INPUT, options))),
+  );
+  addPrefetch(isAnyOf(updateSession, changesItems), dispatch =>
+    fetchPages(options => dispatch(listItems.initiate(ITEMS_INPUT, options))),
+  );
 }
