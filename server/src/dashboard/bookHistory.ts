@@ -3,6 +3,7 @@ import { calculateFigures, type FiguresByMonth } from '@treuva/domain/dashboard/
 import type { BookHistory } from '@treuva/domain/dashboard/forecast';
 import type { Company } from '@treuva/domain/contract/company';
 import {
+  countDaysBetween,
   getMonthRange,
   toMonth,
   toZurichDate,
@@ -11,7 +12,10 @@ import {
 } from '@treuva/domain/dates';
 import type { Money } from '@treuva/domain/money';
 import { sql } from 'kysely';
+import { getAccountBalances } from '../books/balances';
 import type { CompanyContext } from '../context';
+
+const HALF_MONTH_DAYS = 15;
 
 /** The balance of one account class in one month. `account` is the class digit. */
 export interface ClassBalance {
@@ -56,23 +60,20 @@ export async function listClassBalances(
   return rows;
 }
 
-/** Returns the balances from the first of the month up to `date`, for class 3 and above. */
-export async function listMonthToDateBalances(
-  { db, companyId }: CompanyContext,
-  date: CalendarDate,
-) {
-  const month = toMonth(date);
-  // Naming the accounts lets the account indexes skip the month's other rows.
+/**
+ * Returns the balances from the first of the month up to `to`, from at most half a month of journal
+ * rows: early in the month it adds those up to `to`, later getAccountBalances() subtracts the rest.
+ */
+export async function listMonthToDateBalances(context: CompanyContext, to: CalendarDate) {
+  const { from } = getMonthRange(toMonth(to));
+  if (countDaysBetween(from, to) >= HALF_MONTH_DAYS)
+    return getAccountBalances(context, { from, to });
+
   const { rows } = await sql<{ account: string; balance: Money }>`
-    select account, (
-      select coalesce(sum(debit - credit), 0.00) from account_rows
-      where company_id = ${companyId} and account = accounts.account collate "default"
-        and date between ${getMonthRange(month).from} and ${date}
-    ) as balance
-    from account_months as accounts
-    where company_id = ${companyId} and month = ${month} and account >= ${REVENUE_CLASS}
+    select account, sum(debit - credit) as balance from account_rows
+    where company_id = ${context.companyId} and date between ${from} and ${to}
     group by account
-  `.execute(db);
+  `.execute(context.db);
   return rows;
 }
 

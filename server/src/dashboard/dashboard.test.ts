@@ -58,6 +58,14 @@ describe('a fiscal year that starts in July', async () => {
     expect((await owner.call('getDashboard')).previous.revenue).toBe('100.00');
   });
 
+  it.each([
+    ['2027-06-29', '300.00'],
+    ['2027-06-30', '700.00'],
+  ])('compares up to the same day late in a month, on %s', async (today, expectedRevenue) => {
+    server.clock.setDate(today);
+    expect((await owner.call('getDashboard')).previous.revenue).toBe(expectedRevenue);
+  });
+
   it('switches to an earlier year', async () => {
     expect(await owner.call('getDashboard', { year: 2025 })).toMatchObject({
       revenue: '700.00',
