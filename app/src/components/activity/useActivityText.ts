@@ -3,6 +3,8 @@ import { formatDate } from '@treuva/domain/dates';
 import { formatChf } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface DescribedActivity {
   type: ActivityType;
   details: ActivityDetails;
@@ -33,7 +35,7 @@ export function useActivityText(): (activity: DescribedActivity) => ActivityText
       subject,
       roles.join(' → '),
       count !== undefined && t('activity.recordCount', { count }),
-      amount && formatChf(amount),
+      amount && formatChf(amount).replace(' ', NO_BREAK_SPACE),
       date && formatDate(date),
     ];
     const reasonLine = reason && t('activity.reason', { reason });

@@ -15,6 +15,9 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
+/** A longer title, such as a file name, is set smaller so that two lines fit the bar. */
+const MAX_ONE_LINE_TITLE_LENGTH = 28;
+
 const Bar = styled.View<{ $hasBackButton: boolean }>`
   flex-direction: row;
   align-items: center;
@@ -30,7 +33,11 @@ export function ScreenHeader({ title, actions, onBack }: HeaderProps & { onBack?
         <IconButton icon={ArrowLeft} label={t('common.back')} color="default" onPress={onBack} />
       )}
       <Fill>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_ONE_LINE_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={2}
+        >
           {title}
         </Text>
       </Fill>

@@ -6,6 +6,7 @@ import {
   isPositive,
   type Money,
 } from '@treuva/domain/money';
+import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -27,11 +28,24 @@ interface FigureCardProps {
 /** The most characters that fit a half-width card, by text variant. */
 const HALF_WIDTH_CAPACITY = { title: 10, heading: 13 };
 
+/** A larger change only says that last year's figure was small, so that figure is shown instead. */
+const MAX_SHOWN_PERCENT = 200;
+
 const Surface = styled(Card)`
   flex-grow: 1;
   gap: 6px;
   padding: 12px;
 `;
+
+function describeChange(t: TFunction, value: Money, previousValue: Money): string | null {
+  const percent = calculateChangePercent(value, previousValue);
+  if (percent === null) return null;
+  if (Math.abs(Number(percent)) > MAX_SHOWN_PERCENT) {
+    return t('home.lastYear', { amount: formatAmount(previousValue) });
+  }
+  const sign = isPositive(percent) ? '+' : '';
+  return t('home.changeOnLastYear', { change: sign + formatPercentage(percent) });
+}
 
 export function FigureCard({
   label,
@@ -43,12 +57,7 @@ export function FigureCard({
   onPress,
 }: FigureCardProps) {
   const { t } = useTranslation();
-  const percent = previousValue ? calculateChangePercent(value, previousValue) : null;
-  const change =
-    percent &&
-    t('home.changeOnLastYear', {
-      change: (isPositive(percent) ? '+' : '') + formatPercentage(percent),
-    });
+  const change = previousValue && describeChange(t, value, previousValue);
   // A short amount counts as a long one, so that large text moves every card to its own row.
   const scaledLength =
     Math.max(formatAmount(value).length, HALF_WIDTH_CAPACITY.title) *

@@ -30,7 +30,7 @@ export function HomeHeader() {
       <Text role="heading" variant="display" numberOfLines={2}>
         {t('home.greeting', { name: firstName })}
       </Text>
-      <Row $justify="space-between" $gap={0} $wrap>
+      <Row $justify="space-between" $gap={12}>
         <Touchable
           aria-label={t('home.companies.switch', { companyName })}
           style={{ flexShrink: 1 }}

@@ -1,5 +1,6 @@
 import type { Figures } from '@treuva/domain/dashboard/figures';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { Amount, Column, Divider, Fill, Row, Text } from '../common';
 
 interface MonthTableRow extends Omit<Figures, 'result'> {
@@ -8,6 +9,11 @@ interface MonthTableRow extends Omit<Figures, 'result'> {
 }
 
 const COLUMNS = ['revenue', 'expenses'] as const;
+
+/** Fits a negative seven-figure amount. */
+const AmountCell = styled.View`
+  min-width: 100px;
+`;
 
 export function MonthTable({ rows }: { rows: MonthTableRow[] }) {
   const { t } = useTranslation();
@@ -20,11 +26,11 @@ export function MonthTable({ rows }: { rows: MonthTableRow[] }) {
           </Text>
         </Fill>
         {COLUMNS.map(name => (
-          <Fill key={name}>
+          <AmountCell key={name}>
             <Text variant="caption" color="secondary" align="right">
               {t(`home.figures.${name}`)}
             </Text>
-          </Fill>
+          </AmountCell>
         ))}
       </Row>
       <Divider />
@@ -36,9 +42,9 @@ export function MonthTable({ rows }: { rows: MonthTableRow[] }) {
               <Text variant={variant}>{row.label}</Text>
             </Fill>
             {COLUMNS.map(name => (
-              <Fill key={name}>
+              <AmountCell key={name}>
                 <Amount value={row[name]} variant={variant} align="right" showsCurrency={false} />
-              </Fill>
+              </AmountCell>
             ))}
           </Row>
         );

@@ -1,7 +1,7 @@
 import type { Item } from '@treuva/domain/contract/items';
 import { formatChf } from '@treuva/domain/money';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Package from 'lucide-react-native/icons/package';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { Chip, IconTile, ListRow, RowGroup } from '../common';
 import { FileThumbnail } from '../files/FileThumbnail';
@@ -9,7 +9,7 @@ import { FileThumbnail } from '../files/FileThumbnail';
 export function ItemPicture({ item, size }: { item: Item; size: number }) {
   const [fileId] = item.imageFileIds;
   if (fileId) return <FileThumbnail fileId={fileId} size={size} />;
-  return <IconTile icon={item.type === 'product' ? Package : Wrench} size={size} />;
+  return <IconTile icon={item.type === 'product' ? Package : Briefcase} size={size} />;
 }
 
 export function formatItemPrice({ unitPriceChf, unit }: Item): string {

@@ -6,6 +6,7 @@ import { HomeHeader } from '../../components/home/HomeHeader';
 import { OperatorCard } from '../../components/home/OperatorCard';
 import { ScanReceiptCard } from '../../components/home/ScanReceiptCard';
 import { SetupChecklist } from '../../components/home/SetupChecklist';
+import { SwitchoverSection } from '../../components/home/SwitchoverSection';
 import { TodoSection } from '../../components/home/TodoSection';
 import { WelcomeCard } from '../../components/home/WelcomeCard';
 import { usePermission } from '../../hooks/usePermission';
@@ -35,6 +36,7 @@ export function HomeScreen() {
           <WelcomeCard />
           <TodoSection />
           {canSetUp && <SetupChecklist />}
+          {canSetUp && <SwitchoverSection />}
           <OperatorCard />
         </FadeIn>
       )}

@@ -1,10 +1,20 @@
 import type { InvoiceSummary } from '@treuva/domain/contract/invoices';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { Amount, Card, Column, EmptyState, PagedList, Screen, Text } from '../../components/common';
+import {
+  Amount,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  PagedList,
+  Screen,
+  Text,
+} from '../../components/common';
 import { InvoiceCard } from '../../components/invoices/InvoiceCard';
 import { OverdueStrip } from '../../components/invoices/OverdueStrip';
-import type { ScreenProps } from '../../navigation/routes';
+import { usePermission } from '../../hooks/usePermission';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useGetInvoiceSummaryQuery, useListInvoicesInfiniteQuery } from '../../services/invoices';
 
 function ListSum({ filter, summary }: { filter: 'open' | 'overdue'; summary: InvoiceSummary }) {
@@ -22,7 +32,7 @@ function ListSum({ filter, summary }: { filter: 'open' | 'overdue'; summary: Inv
           />
         </Column>
       </Card>
-      <OverdueStrip overdueCount={summary.counts.overdue} />
+      {!isOverdue && <OverdueStrip overdueCount={summary.counts.overdue} />}
     </>
   );
 }
@@ -30,12 +40,17 @@ function ListSum({ filter, summary }: { filter: 'open' | 'overdue'; summary: Inv
 export function InvoiceListScreen({ route }: ScreenProps<'InvoiceList'>) {
   const { filter } = route.params;
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canRemind = usePermission('invoices.send');
   const { currentData: summary } = useGetInvoiceSummaryQuery({});
   const listQuery = useListInvoicesInfiniteQuery({ status: filter });
   const hasSum = filter === 'open' || filter === 'overdue';
+  const remindButton = filter === 'overdue' && canRemind && Boolean(summary?.counts.overdue) && (
+    <Button label={t('reminders.batch.title')} onPress={() => navigation.navigate('RemindAll')} />
+  );
 
   return (
-    <Screen title={t(`invoices.list.${filter}.title`)} layout="list">
+    <Screen footer={remindButton} title={t(`invoices.list.${filter}.title`)} layout="list">
       <PagedList
         query={listQuery}
         header={

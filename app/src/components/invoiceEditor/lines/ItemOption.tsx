@@ -1,6 +1,6 @@
 import type { Item, ItemVariant } from '@treuva/domain/contract/items';
 import { createLineFromItem } from '@treuva/domain/invoices/lines';
-import Wrench from 'lucide-react-native/icons/wrench';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Package from 'lucide-react-native/icons/package';
 import styled from 'styled-components/native';
 import { Amount, Column, IconTile, ListRow, Text } from '../../common';
@@ -33,7 +33,7 @@ export function ItemOption({ item, onSelect }: ItemOptionProps) {
     <>
       <ListRow
         title={item.name}
-        leading={<IconTile icon={item.type === 'service' ? Wrench : Package} />}
+        leading={<IconTile icon={item.type === 'service' ? Briefcase : Package} />}
         trailing={<UnitPrice item={item} />}
         onPress={() => onSelect(item)}
       />
