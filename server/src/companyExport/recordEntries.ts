@@ -56,22 +56,13 @@ async function listColumns({ db }: CompanyContext, query: Expression<Row>): Prom
   return rows.flatMap(row => Object.keys(row)).filter(column => !OMITTED_COLUMNS.has(column));
 }
 
-function toCell(value: unknown): unknown {
-  return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
-}
-
 async function createCsvEntry(
   context: CompanyContext,
   name: string,
   query: Expression<Row>,
 ): Promise<ZipEntry> {
   const columns = await listColumns(context, query);
-  async function* readRecords() {
-    for await (const rows of readBatches(context, query)) {
-      yield rows.map(row => Object.fromEntries(columns.map(key => [key, toCell(row[key])])));
-    }
-  }
-  return { path: `records/${name}.csv`, content: streamCsv(columns, readRecords()) };
+  return { path: `records/${name}.csv`, content: streamCsv(columns, readBatches(context, query)) };
 }
 
 async function createAccountsEntry(context: CompanyContext): Promise<ZipEntry> {
