@@ -1,7 +1,14 @@
 import { addMonths, getMonthRange, toMonth, toZurichDate } from '@treuva/domain/dates';
 import { createOwner } from '../dev/accounts';
 import { createSentInvoice } from '../dev/sampleRecords';
-import { expectText, getText, tapButton, tapOption } from './support/actions';
+import {
+  expectText,
+  expectToast,
+  fillFields,
+  getText,
+  tapButton,
+  tapOption,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 function getFirstOfMonth(monthOffset) {
@@ -35,6 +42,22 @@ test('three months of books give a forecast with its explanation', async ({
   await tapButton(page, 'How this is worked out');
   await expectText(page, 'The last three complete months');
   await expectText(page, 'CHF 90.00');
+});
+
+test('a company that starts mid-year is led from opening balances to its open invoices', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await openApp(await createOwner(server, { vatRegistered: false }));
+
+  await tapButton(page, 'Opening balances');
+  await fillFields(page, { Balance: '12500' });
+  await tapButton(page, 'Post');
+  await expectToast(page, 'Posted');
+  await page.reload();
+  await tapButton(page, 'Carry over an open invoice');
+  await expectText(page, 'Invoice number');
 });
 
 for (const isOffline of [false, true]) {

@@ -54,7 +54,7 @@ test('cancelling reverses the revenue', async () => {
   const { id } = await sendInvoice();
   await company.call('cancelInvoice', { id });
 
-  expect(await company.call('getDashboard')).toMatchObject({ revenue: '0.00', hasPostings: true });
+  expect(await company.call('getDashboard')).toMatchObject({ revenue: '0.00', hasFigures: true });
 });
 
 test("a Viewer's write is forbidden", async () => {

@@ -52,7 +52,7 @@ export const dashboardHandlers: Handlers = {
       overdueTotal,
       months: listMonthFigures(history.actuals, toMonth(today), 12),
       firstForecastMonth: findFirstForecastMonth(history),
-      hasPostings: journal.length > 0,
+      hasFigures: journal.length > 0,
     };
   },
   getForecast(context) {

@@ -23,7 +23,8 @@ export interface Dashboard extends Figures, DateRange {
   months: MonthFigures[];
   /** The first month in which there is a forecast. Null while the books are empty. */
   firstForecastMonth: Month | null;
-  hasPostings: boolean;
+  /** False until there is revenue, an expense or an open invoice. */
+  hasFigures: boolean;
 }
 
 export interface ForecastExplanation extends ForecastBasis {

@@ -45,3 +45,14 @@ export function calculateChangePercent(current: Money, previous: Money): string 
   const change = new Decimal(current).minus(previous).dividedBy(new Decimal(previous).abs());
   return change.times(100).round().toFixed(0);
 }
+
+/** Balance sheet accounts alone, as after opening balances, leave every card at zero. */
+export function hasFigures(
+  balances: readonly { account: string }[],
+  openReceivables: Money,
+): boolean {
+  return (
+    !isZero(openReceivables) ||
+    balances.some(({ account }) => isRevenueAccount(account) || isExpenseAccount(account))
+  );
+}

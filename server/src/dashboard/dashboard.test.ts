@@ -26,12 +26,25 @@ function postRent(client, date, amount) {
 it('returns zeros and twelve empty months for a new company', async () => {
   const dashboard = await (await createOwner(server)).call('getDashboard');
   expect(dashboard).toMatchObject({
-    hasPostings: false,
+    hasFigures: false,
     result: '0.00',
     openReceivables: '0.00',
     availableYears: [2027],
   });
   expect(dashboard.months.map(month => month.result)).toEqual(Array(12).fill('0.00'));
+});
+
+it('has no figures after opening balances alone', async () => {
+  const owner = await createOwner(server);
+  const balances = [{ account: '1020', balance: '12500.00' }];
+  await owner.call('setOpeningBalances', { date: '2027-01-01', balances });
+  expect(await owner.call('getDashboard')).toMatchObject({ hasFigures: false });
+});
+
+it('has figures after the first expense', async () => {
+  const owner = await createOwner(server);
+  await postRent(owner, '2024-03-01', '750.50');
+  expect(await owner.call('getDashboard')).toMatchObject({ hasFigures: true });
 });
 
 describe('a fiscal year that starts in July', async () => {

@@ -1,6 +1,6 @@
 import type { Dashboard } from '@treuva/domain/contract/dashboard';
 import type { Input } from '@treuva/domain/contract/endpoints';
-import { calculateFigures, listMonthFigures } from '@treuva/domain/dashboard/figures';
+import { calculateFigures, hasFigures, listMonthFigures } from '@treuva/domain/dashboard/figures';
 import { findFirstForecastMonth } from '@treuva/domain/dashboard/forecast';
 import { getMonthRange, toMonth } from '@treuva/domain/dates';
 import { getFiscalYear, getFiscalYearRange, subtractYear } from '@treuva/domain/fiscalYear';
@@ -55,6 +55,6 @@ export async function getDashboard(
     overdueTotal: invoiceSummary.overdueTotal,
     months: listMonthFigures(history.actuals, toMonth(today), CHART_MONTH_COUNT),
     firstForecastMonth: findFirstForecastMonth(history),
-    hasPostings: balances.length > 0,
+    hasFigures: hasFigures(balances, invoiceSummary.openTotal),
   };
 }

@@ -30,10 +30,10 @@ export function HomeHeader() {
       <Text role="heading" variant="display" numberOfLines={2}>
         {t('home.greeting', { name: firstName })}
       </Text>
-      <Row $justify="space-between" $gap={12}>
+      <Row $gap={12}>
         <Touchable
           aria-label={t('home.companies.switch', { companyName })}
-          style={{ flexShrink: 1 }}
+          style={{ flex: 1 }}
           onPress={companySheet.open}
         >
           <CompanyName>

@@ -48,14 +48,14 @@ function DueInvoicesSection({ dueInvoices, hasMoreDueInvoices }: ForecastExplana
               onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: id })}
             />
           ))}
-          {hasMoreDueInvoices && (
-            <Button
-              label={t('home.forecast.allOpenInvoices')}
-              variant="link"
-              onPress={() => navigation.navigate('InvoiceList', { filter: 'open' })}
-            />
-          )}
         </RowGroup>
+      )}
+      {(hasMoreDueInvoices || dueInvoices.length === 0) && (
+        <Button
+          label={t('home.forecast.allOpenInvoices')}
+          variant="link"
+          onPress={() => navigation.navigate('InvoiceList', { filter: 'open' })}
+        />
       )}
     </Section>
   );

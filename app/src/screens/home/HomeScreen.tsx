@@ -31,7 +31,7 @@ export function HomeScreen() {
     <ScreenFrame pullsToRefresh>
       <HomeHeader />
       {!dashboard && <QueryFallback query={query} />}
-      {dashboard?.hasPostings === false && (
+      {dashboard?.hasFigures === false && (
         <FadeIn>
           <WelcomeCard />
           <TodoSection />
@@ -40,7 +40,7 @@ export function HomeScreen() {
           <OperatorCard />
         </FadeIn>
       )}
-      {dashboard?.hasPostings && (
+      {dashboard?.hasFigures && (
         <FadeIn>
           <FigureSection dashboard={dashboard} onYearChange={value => void changeYear(value)} />
           <ChartSection dashboard={dashboard} />
