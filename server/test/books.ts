@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import type { ApiClient } from '../../dev/apiClient';
 import { uploadDocument } from '../../dev/sampleDocuments';
 import { createBlankPng } from '../../dev/sampleImage';

@@ -1,4 +1,4 @@
-import { boolean, object } from 'yup';
+import { object } from 'yup';
 import type { ActivityDetails, ActivityType } from '../activity';
 import type { CalendarDate, Timestamp } from '../dates';
 import { carriedOverInvoiceSchema, draftSchema } from '../invoices/schemas';

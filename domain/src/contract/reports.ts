@@ -26,7 +26,6 @@ export const TABLE_FORMATS = ['pdf', 'xlsx'] as const;
 export type TableFormat = (typeof TABLE_FORMATS)[number];
 
 export const JOURNAL_FORMATS = ['csv', 'xlsx', 'hledger'] as const;
-type JournalFormat = (typeof JOURNAL_FORMATS)[number];
 
 export const AGE_BUCKETS = [
   'notDue',

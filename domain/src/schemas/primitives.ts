@@ -5,10 +5,6 @@ import { convertEmptyToNull, convertToLowerCase } from './text';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
-function isUuid(value: string): boolean {
-  return UUID_PATTERN.test(value);
-}
-
 export const uuidSchema = string().transform(convertToLowerCase).matches(UUID_PATTERN, 'invalid');
 
 /** The input of an endpoint that takes nothing. */

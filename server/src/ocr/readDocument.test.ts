@@ -1,6 +1,5 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import sharp from 'sharp';
 import workerpool from 'workerpool';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { renderReceiptImage, renderReceiptPdf, renderScannedPdf } from '../../../dev/receiptImage';

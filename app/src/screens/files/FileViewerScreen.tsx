@@ -1,4 +1,3 @@
-import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ViewerScreen } from '../../components/files/ViewerScreen';

@@ -50,7 +50,7 @@ export function openDraft(invoiceId?: string, contactId?: string): AppThunk<stri
       pendingRequest: null,
       failure: null,
     };
-    dispatch(draftActions.putDraft({ ...draft, isOpen: true }));
+    dispatch(draftActions.upsertDraft({ ...draft, isOpen: true }));
     return draft.localId;
   };
 }

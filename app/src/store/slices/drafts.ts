@@ -50,7 +50,7 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    putDraft(state, { payload }: PayloadAction<LocalDraft>) {
+    upsertDraft(state, { payload }: PayloadAction<LocalDraft>) {
       state[payload.localId] = payload;
     },
     /** What was typed when the app stopped counts as saved. */
