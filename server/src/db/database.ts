@@ -7,6 +7,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { adaptPool } from './adaptPool';
 import { createPreparingPool } from './preparedStatements';
 import type { Database } from './schema';
 
@@ -64,7 +65,7 @@ export function createDatabaseHandles(databaseUrl: string, logger: Logger): Data
     max: MAX_CONNECTIONS,
     types: createTypeParsers(),
   });
-  return { db: createKysely(pool), preparedDb: createKysely(createPreparingPool(pool)) };
+  return { db: createKysely(adaptPool(pool)), preparedDb: createKysely(createPreparingPool(pool)) };
 }
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Db {

@@ -1,5 +1,6 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import type { PostgresPool } from 'kysely';
 import type pg from 'pg';
+import { adaptPool } from './adaptPool';
 
 /** Bounds the plans that each connection keeps in PostgreSQL's memory. */
 const MAX_STATEMENTS = 500;
@@ -21,18 +22,6 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
     return namesByText.get(text);
   }
 
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]) =>
-        client.query({ name: getStatementName(text, values.length), text, values });
-      return {
-        // Kysely's other overload takes a cursor, which this dialect is not configured with.
-        query: query as unknown as PostgresPoolClient['query'],
-        release: shouldDestroy => client.release(shouldDestroy),
-      };
-    },
-    // The owner of `pool` ends it.
-    end: () => Promise.resolve(),
-  };
+  // The owner of `pool` ends it.
+  return { ...adaptPool(pool, getStatementName), end: () => Promise.resolve() };
 }
