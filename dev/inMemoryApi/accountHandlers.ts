@@ -27,6 +27,7 @@ function createCompany({ user, companies, now }: UserContext, input: Input<'crea
       status: 'active',
       invitedAt: now,
       acceptedAt: now,
+      mailFailedAt: null,
     },
     invitesByEmail: new Map(),
     contacts: new Map(),

@@ -27,6 +27,7 @@ export const teamHandlers: Handlers = {
       status: 'invited',
       invitedAt: now,
       acceptedAt: null,
+      mailFailedAt: null,
       expiryDate: getInviteExpiryDate(now),
       isExpired: false,
     };
