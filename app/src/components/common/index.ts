@@ -1,5 +1,6 @@
 export * from './ActionMenu';
 export * from './Amount';
+export * from './ArchiveMenu';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
