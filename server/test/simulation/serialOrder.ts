@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ApiClient } from '../../../dev/apiClient';
-import { assertRecordsMatch } from './assertions';
+import { assertCompanyMatches } from './assertions';
 import type { Model } from './model/model';
 import { applyExchange, describeExchange, type Exchange } from './requests';
 
@@ -31,10 +31,10 @@ export async function applyConcurrentExchanges(
   }
   if (candidates.length === 1) return candidates[0];
 
-  // Several orders give these responses, so the stored records decide.
+  // Several orders give these responses, so the stored records and postings decide.
   for (const candidate of candidates) {
     try {
-      await assertRecordsMatch(client, candidate);
+      await assertCompanyMatches(client, candidate);
       return candidate;
     } catch (error) {
       errors.push(error);

@@ -1,5 +1,5 @@
 import { payExpense } from '../model/expenses';
-import { getClosedInvoiceErrors, isOpen } from '../model/invoices';
+import { getBankPaymentErrors, isOpen } from '../model/invoices';
 import { getFirstUnlockedDate, postEntry } from '../model/ledger';
 import type { BankLine, Model } from '../model/model';
 import { addPayment, listUnmatchedPayments } from '../model/payments';
@@ -38,7 +38,7 @@ export async function drawLineAssignment(
     input: { id, invoiceId, acceptOverpayment: true },
     getErrors: model => ({
       ...getBookingErrors(model, text),
-      ...getClosedInvoiceErrors(model.invoices[invoiceId]),
+      ...getBankPaymentErrors(model.invoices[invoiceId]),
       bank_line_mismatch: amount < 0,
     }),
     applyTo(model) {

@@ -61,6 +61,13 @@ export function getClosedInvoiceErrors(invoice: Invoice) {
   return { invoice_not_issued: isDraft, invoice_locked: !isDraft && !isOpen(invoice) };
 }
 
+/** A paid or cancelled invoice takes a bank line as credit, unless it was written off. */
+export function getBankPaymentErrors(invoice: Invoice) {
+  const errors = getClosedInvoiceErrors(invoice);
+  const acceptsCredit = invoice.number !== null && !invoice.writeOffs[1100];
+  return { ...errors, invoice_locked: errors.invoice_locked && !acceptsCredit };
+}
+
 /** Returns the fields that the API must show. */
 export function describeInvoice(invoice: Invoice, today: string) {
   return {
