@@ -33,9 +33,9 @@ export function createPool(databaseUrl: string, logger: Logger, options: pg.Pool
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any of our queries.
-    options: '-c jit=off',
     ...options,
+    // JIT compilation takes longer than any of our queries.
+    options: `-c jit=off ${options.options ?? ''}`,
   });
   // Without these listeners, a dropped connection is an uncaught exception.
   const logConnectionError = (error: Error) => logger.warn({ error }, 'database connection lost');

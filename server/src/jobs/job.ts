@@ -3,7 +3,7 @@ import type { BaseContext } from '../context';
 import type { Db } from '../db/database';
 
 /** Each lane has its own workers, so an OCR backlog cannot delay mail. */
-export const CONCURRENCY_BY_LANE = { default: 6, ocr: 3 };
+export const CONCURRENCY_BY_LANE = { default: 3, ocr: 3 };
 export type Lane = keyof typeof CONCURRENCY_BY_LANE;
 
 export interface JobContext extends BaseContext {

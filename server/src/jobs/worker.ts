@@ -12,6 +12,8 @@ interface RunningWorker {
   stop(): Promise<void>;
 }
 
+const QUEUE_CONNECTION_COUNT = 6;
+
 const jobs = features.flatMap(feature => feature.jobs ?? []);
 
 /** An idle lane sends no heartbeat, which frees a job that it locked but never received. */
@@ -27,7 +29,11 @@ async function maintainQueue(services: Services, lanes: RunningLane[]): Promise<
 }
 
 export async function startWorker(services: Services, databaseUrl: string): Promise<RunningWorker> {
-  const pgPool = createPool(databaseUrl, services.logger, { max: CONCURRENCY_BY_LANE.default });
+  const pgPool = createPool(databaseUrl, services.logger, {
+    max: QUEUE_CONNECTION_COUNT,
+    // This pool only locks and completes jobs. Losing that in a database crash repeats a job.
+    options: '-c synchronous_commit=off',
+  });
   const lanes = await Promise.all(
     Object.entries(CONCURRENCY_BY_LANE).map(([lane, concurrency]) =>
       startLane(services, { pgPool, concurrency, jobs: jobs.filter(job => job.lane === lane) }),

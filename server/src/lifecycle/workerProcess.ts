@@ -6,8 +6,8 @@ import type { Logger } from 'pino';
 
 const RESTART_DELAY_MS = 1_000;
 
-/** Under contention the API gets twice the CPU share of a worker process. */
-const WORKER_NICENESS = 3;
+/** Under contention the API gets about nine times the CPU share of a worker process. */
+const WORKER_NICENESS = 10;
 
 /** Child processes that start afterwards inherit the priority. */
 export function lowerProcessPriority(): void {

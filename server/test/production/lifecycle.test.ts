@@ -93,8 +93,8 @@ describe('a server with its own worker', () => {
     workerPid = (await server.waitForLog('worker started')).pid;
   });
 
-  test('runs the worker at a niceness of at least 3', () => {
-    expect(getPriority(workerPid)).toBe(Math.max(3, getPriority(server.pid)));
+  test('runs the worker at a niceness of at least 10', () => {
+    expect(getPriority(workerPid)).toBe(Math.max(10, getPriority(server.pid)));
   });
 
   test("logs a request's error under the id in its response", async () => {
