@@ -12,14 +12,17 @@ export interface MailCatcher {
   url: string;
   /** Oldest first. */
   mails: CaughtMail[];
+  /** Also counts when `keepsMail` is false. */
+  getMailCount(): number;
   /** Rejects every recipient with this SMTP code. Null accepts mail again. */
   setRejectionCode(code: number | null): void;
   stop(): Promise<void>;
 }
 
 /** A real SMTP server on loopback that keeps mail in memory instead of delivering it. */
-export async function startMailCatcher(port = 0): Promise<MailCatcher> {
+export async function startMailCatcher(port = 0, { keepsMail = true } = {}): Promise<MailCatcher> {
   const mails: CaughtMail[] = [];
+  let mailCount = 0;
   let responseCode: number | null = null;
 
   const smtp = new SMTPServer({
@@ -34,6 +37,8 @@ export async function startMailCatcher(port = 0): Promise<MailCatcher> {
     },
     onData(stream, session, callback) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
+      stream.once('end', () => mailCount++);
+      if (!keepsMail) return void stream.once('end', callback).resume();
       simpleParser(stream).then(mail => {
         mails.push({ ...mail, recipients });
         callback();
@@ -47,6 +52,7 @@ export async function startMailCatcher(port = 0): Promise<MailCatcher> {
   return {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     mails,
+    getMailCount: () => mailCount,
     setRejectionCode(code) {
       responseCode = code;
     },
