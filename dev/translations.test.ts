@@ -27,7 +27,9 @@ function findKeyPatterns() {
     .filter(file => /(?<!\.test)\.tsx?$/.test(file))
     .map(file => readFileSync(path.join(SOURCE_DIRECTORY, file), 'utf8'))
     .join('\n');
-  const literals = new Set(source.match(/(?<=['"`])\w+\.(?:[\w.]|\$\{[^}]+\})+(?=['"`])/g));
+  const literals = new Set(
+    source.match(/(?<=['"`])(?:\w+|(?<=\bt\(`)\$\{\w+\})\.(?:[\w.]|\$\{[^}]+\})+(?=['"`])/g),
+  );
   return [...literals].map(literal => {
     const fixedParts = literal.split(/\$\{[^}]+\}/).map(part => part.replaceAll('.', '\\.'));
     return new RegExp(`^${fixedParts.join('\\w+')}(_one|_other)?$`);
