@@ -59,14 +59,17 @@ async function sendRequest(
   return result;
 }
 
-/** Repeating a write that got no response reuses its key, so the server applies it only once. */
+/** Repeating a write of unknown outcome reuses its key, so the server applies it only once. */
 async function sendWrite(request: ServiceRequest, store: BaseQueryApi): Promise<Result> {
   const { device, unansweredWrites } = store.extra as ThunkExtra;
   const fingerprint = JSON.stringify([selectScope(store.getState() as State), request]);
   const idempotencyKey = unansweredWrites.get(fingerprint) ?? device.createUuid();
   unansweredWrites.set(fingerprint, idempotencyKey);
   const result = await sendRequest(request, store, idempotencyKey);
-  if (!result.error || !isConnectionFailure(result.error)) unansweredWrites.delete(fingerprint);
+  // A 500 can follow a commit whose acknowledgement the server did not receive.
+  const mayHaveCommitted =
+    result.error && (isConnectionFailure(result.error) || result.error.code === 'internal_error');
+  if (!mayHaveCommitted) unansweredWrites.delete(fingerprint);
   return result;
 }
 
