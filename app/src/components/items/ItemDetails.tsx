@@ -1,8 +1,8 @@
 import type { Item } from '@treuva/domain/contract/items';
 import { formatPercentage } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
-import { useGetCompanyQuery } from '../../services/company';
 import { Card, Chip, DetailRow, Fill, Row, RowGroup, Section, Text } from '../common';
+import { useIsVatRegistered } from '../company/useIsVatRegistered';
 import { formatItemPrice, ItemPicture } from './ItemCard';
 import { ItemFileRow } from './ItemFileRow';
 import { VariantRow } from './VariantRow';
@@ -30,7 +30,7 @@ export function ItemHeaderCard({ item }: { item: Item }) {
 
 export function ItemDetails({ item }: { item: Item }) {
   const { t } = useTranslation();
-  const { data: company } = useGetCompanyQuery();
+  const isVatRegistered = useIsVatRegistered();
   return (
     <>
       <Card>
@@ -39,7 +39,7 @@ export function ItemDetails({ item }: { item: Item }) {
           {formatPercentage(item.discountPct)}
         </DetailRow>
         <DetailRow label={t('common.vatRate')}>
-          {company?.vatRegistered && formatPercentage(item.vatRate)}
+          {isVatRegistered && formatPercentage(item.vatRate)}
         </DetailRow>
       </Card>
       {item.variants.length > 0 && (

@@ -1,13 +1,13 @@
 import { ITEM_TYPES } from '@treuva/domain/contract/items';
 import { useTranslation } from 'react-i18next';
-import { useGetCompanyQuery } from '../../services/company';
 import { Fill, Row } from '../common';
+import { useIsVatRegistered } from '../company/useIsVatRegistered';
 import { SegmentedField, SelectField, TextField, VAT_RATE_OPTIONS } from '../form';
 import type { ItemFormControl } from './useItemForm';
 
 export function ItemFields({ control }: { control: ItemFormControl }) {
   const { t } = useTranslation();
-  const { data: company } = useGetCompanyQuery();
+  const isVatRegistered = useIsVatRegistered();
   return (
     <>
       <SegmentedField
@@ -47,7 +47,7 @@ export function ItemFields({ control }: { control: ItemFormControl }) {
           />
         </Fill>
         <Fill>
-          {company?.vatRegistered && (
+          {isVatRegistered && (
             <SelectField
               control={control}
               name="vatRate"

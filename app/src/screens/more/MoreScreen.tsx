@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '../../components/auth/useSignOut';
 import { IconTile, ListRow, RowGroup, Screen, Section } from '../../components/common';
+import { useIsVatRegistered } from '../../components/company/useIsVatRegistered';
 import { LanguageRow } from '../../components/more/LanguageRow';
 import { MenuRow } from '../../components/more/MenuRow';
 import { ProfileCard } from '../../components/more/ProfileCard';
@@ -12,6 +13,7 @@ export function MoreScreen() {
   const { t } = useTranslation();
   const canReadTeam = usePermission('team.read');
   const canExport = usePermission('company.export');
+  const isVatRegistered = useIsVatRegistered();
   const signOut = useSignOut();
   return (
     <Screen title={t('common.tabs.More')}>
@@ -28,7 +30,7 @@ export function MoreScreen() {
           <MenuRow route="Books" />
           <MenuRow route="Expenses" />
           <MenuRow route="Bank" />
-          <MenuRow route="Vat" />
+          {isVatRegistered && <MenuRow route="Vat" />}
         </RowGroup>
       </Section>
       <Section title={t('more.groups.company')}>

@@ -6,6 +6,7 @@ import { formatReference } from '@treuva/domain/swiss/reference';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, DetailRow, Row, Section, Text } from '../../common';
+import { useIsVatRegistered } from '../../company/useIsVatRegistered';
 import { formatTotal } from '../formatting';
 
 function formatValues(suggestion: ReceiptSuggestion) {
@@ -26,7 +27,8 @@ function formatValues(suggestion: ReceiptSuggestion) {
 /** The values read from the document. Doubtful ones are marked. */
 export function SuggestionSection({ suggestion }: { suggestion: ReceiptSuggestion }) {
   const { t } = useTranslation();
-  const values = formatValues(suggestion);
+  const isVatRegistered = useIsVatRegistered();
+  const values = formatValues(suggestion).filter(({ field }) => isVatRegistered || field !== 'vat');
   if (values.length === 0) return null;
   return (
     <Section
