@@ -1,9 +1,6 @@
 import { proposeMapping } from '@treuva/domain/contactImport/headings';
-import {
-  planImport,
-  previewRows,
-  type ImportSource,
-} from '@treuva/domain/contactImport/planImport';
+import { parseRows } from '@treuva/domain/contactImport/parseRows';
+import { planImport, previewRows } from '@treuva/domain/contactImport/planImport';
 import { describeColumns } from '@treuva/domain/contactImport/table';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { LocalFile } from '../../app/src/device/device';
@@ -13,33 +10,27 @@ import { insertContact } from './contactHandlers';
 import { upsertRecord, type CompanyContext, type Handlers } from './records';
 
 /** There is no file system, so `file.uri` must be a percent-encoded `data:text/csv,` URI. */
-function readSource(
-  { contacts }: CompanyContext,
-  { mapping, language }: Input<'importContacts'>,
-  file: LocalFile,
-): ImportSource {
+function parseFile({ language, ...input }: Input<'importContacts'>, file: LocalFile) {
   const table = readCsv(decodeURIComponent(file.uri.replace('data:text/csv,', '')));
-  return {
-    table,
-    mapping: mapping ?? proposeMapping(table.headings),
-    existingContacts: [...contacts.values()],
-    language,
-    findCountry,
-  };
+  const mapping = input.mapping ?? proposeMapping(table.headings);
+  const parsedRows = parseRows({ table, mapping, language, findCountry });
+  return { columns: describeColumns(table), mapping, parsedRows };
 }
 
 export const contactImportHandlers: Handlers = {
   previewContactImport(context, input, file) {
-    const source = readSource(context, input, file);
-    return {
-      format: 'csv',
-      columns: describeColumns(source.table),
-      mapping: source.mapping,
-      rows: previewRows(source),
-    };
+    const { parsedRows, ...layout } = parseFile(input, file);
+    const existingContacts = [...context.contacts.values()];
+    const existingNames = existingContacts.map(({ name }) => name);
+    const rows = previewRows({ parsedRows, existingContacts, existingNames });
+    return { format: 'csv', ...layout, rows };
   },
   importContacts(context, input, file) {
-    const plan = planImport(readSource(context, input, file), input.onDuplicate);
+    const plan = planImport({
+      parsedRows: parseFile(input, file).parsedRows,
+      existingContacts: [...context.contacts.values()],
+      onDuplicate: input.onDuplicate,
+    });
     for (const contact of plan.mergedContacts) upsertRecord(context.contacts, contact);
     for (const values of plan.newContacts) insertContact(context, values, file.name);
     return plan.summary;

@@ -54,6 +54,17 @@ function listNeighbourPairs(entries: NameEntry[], getSortKey: (key: string) => s
   );
 }
 
+/** Drops known names that differ at both ends from every new one, so a short file sorts few. */
+function listRelevantEntries(knownNames: string[], newNames: string[]): NameEntry[] {
+  const entries = [...knownNames, ...newNames].map(createEntry);
+  const newKeys = entries.slice(knownNames.length).map(({ key }) => key);
+  const firstCharacters = new Set(newKeys.map(key => key.at(0)));
+  const lastCharacters = new Set(newKeys.map(key => key.at(-1)));
+  return entries.filter(
+    ({ key }) => firstCharacters.has(key.at(0)) || lastCharacters.has(key.at(-1)),
+  );
+}
+
 /**
  * Returns, for each of `newNames`, a similar known or earlier name. Comparing every pair is
  * quadratic, so a name meets only its neighbours in sorted order. A second pass sorts by the
@@ -62,7 +73,7 @@ function listNeighbourPairs(entries: NameEntry[], getSortKey: (key: string) => s
 export function findSimilarNames(knownNames: string[], newNames: string[]): (string | null)[] {
   const similarNameByIndex = new Map<number, string>();
   const firstEntryByKey = new Map<string, NameEntry>();
-  for (const entry of [...knownNames, ...newNames].map(createEntry)) {
+  for (const entry of listRelevantEntries(knownNames, newNames)) {
     const firstEntry = firstEntryByKey.get(entry.key);
     if (firstEntry) similarNameByIndex.set(entry.index, firstEntry.name);
     else firstEntryByKey.set(entry.key, entry);

@@ -93,6 +93,16 @@ it('previews a similar name as a hint, not as a duplicate', async () => {
   ]);
 });
 
+it.each(['Cimmermann', 'Zimmermanm'])(
+  'hints at the name that %s misspells at one end',
+  async name => {
+    const owner = await createOwner(server);
+    await owner.call('createContact', { name: 'Zimmermann' });
+    const { rows } = await owner.upload('previewContactImport', createCsv('Name', name));
+    expect(rows).toMatchObject([{ similarName: 'Zimmermann' }]);
+  },
+);
+
 it('saves nothing in a preview', async () => {
   const owner = await createOwner(server);
   await owner.upload('previewContactImport', createCsv('Name', 'Keller AG'));

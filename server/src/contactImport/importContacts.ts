@@ -3,11 +3,11 @@ import type { Contact } from '@treuva/domain/contract/contacts';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import { recordActivity } from '../activity/recordActivity';
 import { buildNewContact, toContactRow } from '../contacts/contactRows';
-import { selectContacts } from '../contacts/queries';
 import type { WriteContext } from '../context';
 import { acquireAdvisoryLock } from '../db/advisoryLocks';
 import { insertRows } from '../db/insertRows';
 import type { UploadedFile } from '../http/route';
+import { listContactNames, selectDuplicatedContacts } from './queries';
 
 /** Rows are prepared on the request thread, which serves other requests between batches. */
 const BATCH_SIZE = 500;
@@ -16,11 +16,6 @@ function splitIntoBatches<Item>(items: Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
     items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
   );
-}
-
-/** Of several contacts with one identifier, a row matches the oldest that is not archived. */
-function selectExistingContacts(context: WriteContext) {
-  return selectContacts(context).orderBy('archived').orderBy('createdAt').orderBy('id');
 }
 
 /** An upsert finds each row by its key. An UPDATE with a join depends on fresh statistics. */
@@ -49,29 +44,38 @@ export async function previewContactImport(
   input: Input<'previewContactImport'>,
   { bytes }: UploadedFile,
 ): Promise<ImportPreview> {
-  const existingContacts = await selectExistingContacts(context).execute();
-  return context.services.compute.run('previewContactFile', { ...input, bytes, existingContacts });
+  const { compute } = context.services;
+  const { parsedRows, ...layout } = await compute.run('parseContactFile', { ...input, bytes });
+  const rows = await compute.run('previewContactRows', {
+    parsedRows,
+    existingContacts: await selectDuplicatedContacts(context, parsedRows).execute(),
+    existingNames: await listContactNames(context),
+  });
+  return { ...layout, rows };
 }
 
 export async function importContacts(
   context: WriteContext,
-  input: Input<'importContacts'>,
+  { onDuplicate, ...input }: Input<'importContacts'>,
   { bytes, fileName }: UploadedFile,
 ): Promise<ImportSummary> {
+  const { compute } = context.services;
+  const { parsedRows } = await compute.run('parseContactFile', { ...input, bytes });
   // Serializes the company's imports without blocking its postings.
   await acquireAdvisoryLock(context.db, 'contact_import', context.companyId);
-  const existingContacts = await selectExistingContacts(context)
-    // Otherwise a merge could overwrite an edit that is saved while the file is read.
-    .$if(input.onDuplicate === 'merge', query => query.forNoKeyUpdate())
+  const existingContacts = await selectDuplicatedContacts(context, parsedRows)
+    // Otherwise a merge could overwrite an edit that is saved while the plan is computed.
+    .$if(onDuplicate === 'merge', query => query.forNoKeyUpdate())
     .execute();
-  const plan = await context.services.compute.run('planContactImport', {
-    ...input,
-    bytes,
+  const plan = await compute.run('planContactImport', {
+    parsedRows,
     existingContacts,
+    onDuplicate,
   });
 
-  for (const batch of splitIntoBatches(plan.mergedContacts))
+  for (const batch of splitIntoBatches(plan.mergedContacts)) {
     await saveMergedContacts(context, batch);
+  }
   for (const batch of splitIntoBatches(plan.newContacts)) {
     const rows = batch.map(values => toContactRow(buildNewContact(context, values, fileName)));
     await insertRows(context.db, 'contacts', rows);

@@ -25,10 +25,9 @@ async function readRecords(content) {
 }
 
 async function planImport(...lines) {
-  return contactImportTasks.planContactImport({
-    bytes: Buffer.from(lines.join('\n')),
-    existingContacts: [],
-  });
+  const bytes = Buffer.from(lines.join('\n'));
+  const { parsedRows } = await contactImportTasks.parseContactFile({ bytes });
+  return contactImportTasks.planContactImport({ parsedRows, existingContacts: [] });
 }
 
 function createCard(version, ...lines) {
