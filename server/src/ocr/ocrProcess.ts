@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import workerpool from 'workerpool';
-import { MAX_RESIDENT_BYTES } from './limits';
 import { lowerProcessPriority } from '../lifecycle/workerProcess';
+import { MAX_RESIDENT_BYTES } from './limits';
 import { enforceMemoryLimit } from './memoryLimit';
 import { readPage } from './readPage';
 

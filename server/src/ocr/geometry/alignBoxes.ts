@@ -1,12 +1,6 @@
-import {
-  expandBox,
-  findPrincipalAngle,
-  fitBox,
-  reverseBox,
-  sumBy,
-  type Point,
-  type TextBox,
-} from './textBox';
+import { findPrincipalAngle, type Point } from './points';
+import { averageAngles } from './statistics';
+import { expandBox, fitBox, reverseBox, type TextBox } from './textBox';
 
 /** The principal axis of a shorter region, such as one digit, says nothing about its direction. */
 const MIN_LINE_ASPECT_RATIO = 4;
@@ -17,9 +11,7 @@ function isLine(box: TextBox): boolean {
 
 /** Averages doubled angles, so that opposite directions count as the same axis. */
 function findDominantAxis(boxes: TextBox[]): number {
-  const sin = sumBy(boxes, box => box.width ** 2 * Math.sin(2 * box.angle));
-  const cos = sumBy(boxes, box => box.width ** 2 * Math.cos(2 * box.angle));
-  return Math.atan2(sin, cos) / 2;
+  return averageAngles(boxes.map(box => ({ angle: 2 * box.angle, weight: box.width ** 2 }))) / 2;
 }
 
 /**

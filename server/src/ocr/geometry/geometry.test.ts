@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { fitAlignedBoxes } from './alignBoxes';
 import { cropBox } from './cropBox';
+import { findPrincipalAngle, rotatePoint } from './points';
 import { groupIntoRows } from './readingOrder';
-import { findPrincipalAngle, fitBox, reverseBox, rotatePoint } from './textBox';
+import { fitBox, reverseBox } from './textBox';
 import { findTextRegions } from './textRegions';
 
 /** Returns a grid of points that fills a rectangle around the origin. */

@@ -1,4 +1,6 @@
-import { rotatePoint, subtractPoints, sumBy, type Point, type TextBox } from './textBox';
+import { rotatePoint, subtractPoints, type Point } from './points';
+import { averageAngles } from './statistics';
+import type { TextBox } from './textBox';
 
 /** Two boxes share a row if their centers are offset by less than this many box heights. */
 const MAX_ROW_OFFSET = 0.5;
@@ -19,22 +21,18 @@ interface Row<Box extends TextBox> {
   boxes: Box[];
 }
 
-function averageAngles(boxes: TextBox[], getWeight: (box: TextBox) => number): number {
-  const sin = sumBy(boxes, box => getWeight(box) * Math.sin(box.angle));
-  const cos = sumBy(boxes, box => getWeight(box) * Math.cos(box.angle));
-  return Math.atan2(sin, cos);
-}
-
 /** Perspective and creases vary the slope across a photo. Long, close lines show it best. */
 function estimateLocalAngle(target: TextBox, boxes: TextBox[]): number {
-  return averageAngles(boxes, box => {
+  const samples = boxes.map(box => {
     const offset = rotatePoint(subtractPoints(box.center, target.center), -target.angle);
-    return box.width ** 2 / (offset.y ** 2 + (2 * target.height) ** 2);
+    const weight = box.width ** 2 / (offset.y ** 2 + (2 * target.height) ** 2);
+    return { angle: box.angle, weight };
   });
+  return averageAngles(samples);
 }
 
 function toCells<Box extends TextBox>(boxes: Box[]): Cell<Box>[] {
-  const pageAngle = averageAngles(boxes, box => box.width);
+  const pageAngle = averageAngles(boxes.map(box => ({ angle: box.angle, weight: box.width })));
   const levelBoxes = boxes.filter(
     box => Math.cos(box.angle - pageAngle) > Math.cos(MAX_SLOPE_RADIANS),
   );

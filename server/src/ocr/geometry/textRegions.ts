@@ -1,5 +1,6 @@
 import type { Size } from '../greyImage';
-import { sumBy, type Point } from './textBox';
+import type { Point } from './points';
+import { sumBy } from './statistics';
 
 /** For each pixel in row-major order, the probability that it belongs to text. */
 interface ProbabilityMap extends Size {
