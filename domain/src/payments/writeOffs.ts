@@ -1,6 +1,11 @@
 import { ACCOUNTS } from '../books/accounts';
 import { createReversalPostings } from '../books/journal';
-import { reversePosting, type Posting } from '../books/postings';
+import {
+  getSignedAmount,
+  normalizePostings,
+  reversePosting,
+  type Posting,
+} from '../books/postings';
 import type { WriteOffAccount } from '../contract/payments';
 import type { CalendarDate } from '../dates';
 import { ApiError } from '../errors/apiError';
@@ -13,7 +18,21 @@ import {
   type InvoiceState,
 } from '../invoices/changes';
 import { createChargePostings } from '../invoices/vatShares';
-import { isPositive, isZero, sumMoney, ZERO, type Money } from '../money';
+import {
+  isNegative,
+  isPositive,
+  isZero,
+  subtractMoney,
+  sumMoney,
+  ZERO,
+  type Money,
+} from '../money';
+
+interface WriteOffRequest {
+  rows: readonly EffectiveRow[];
+  account?: WriteOffAccount;
+  reason?: string | null;
+}
 
 export function getDefaultWriteOffAccount(invoice: InvoiceState): WriteOffAccount {
   return isPositive(invoice.paidAmount) ? ACCOUNTS.discounts : ACCOUNTS.badDebts;
@@ -27,18 +46,60 @@ export function createWriteOffPostings(
   return createChargePostings(invoice, { kind: 'write_off', account, amount }).map(reversePosting);
 }
 
+/** Mirrors each fee row on `account`, because the VAT of every fee was rounded separately. */
+function createFeeWriteOffPostings(rows: readonly EffectiveRow[], account: WriteOffAccount) {
+  return normalizePostings(
+    selectRowsWithVat(rows, 'fee').map(row => ({
+      kind: row.kind === 'vat' ? 'vat' : 'write_off',
+      debitAccount: row.kind === 'vat' ? ACCOUNTS.vatOwed : account,
+      creditAccount: ACCOUNTS.receivables,
+      amount: getSignedAmount(row, ACCOUNTS.receivables),
+      vatRate: row.vatRate,
+      vatAmount: row.vatAmount,
+    })),
+  );
+}
+
+/** Payments settle the invoice before its fees, so `writtenOffAmount` covers the fees first. */
+function createLossPostings(
+  invoice: InvoiceState,
+  rows: readonly EffectiveRow[],
+  account: WriteOffAccount,
+): Posting[] {
+  const { writtenOffAmount, feeTotal } = invoice;
+  const amountWithoutFees = subtractMoney(writtenOffAmount, feeTotal);
+  if (isNegative(amountWithoutFees)) {
+    return createWriteOffPostings(invoice, account, writtenOffAmount);
+  }
+  return [
+    ...createWriteOffPostings(invoice, account, amountWithoutFees),
+    ...createFeeWriteOffPostings(rows, account),
+  ];
+}
+
+function createWriteOffReversals(rows: readonly EffectiveRow[]) {
+  return createReversalPostings(selectRowsWithVat(rows, 'write_off'));
+}
+
+/**
+ * A reversed payment can reopen a written-off invoice. The next write-off then replaces the first,
+ * so that the VAT of the whole loss is rounded once.
+ */
 export function planWriteOff(
   invoice: InvoiceState,
-  request: { account?: WriteOffAccount; reason?: string | null },
+  { rows, account = getDefaultWriteOffAccount(invoice), reason }: WriteOffRequest,
   today: CalendarDate,
 ): InvoiceChange {
-  const { account = getDefaultWriteOffAccount(invoice), reason } = request;
   assertInvoiceOpen(invoice);
   const amount = invoice.openAmount;
   const writtenOffAmount = sumMoney([invoice.writtenOffAmount, amount]);
-  const postings = createWriteOffPostings(invoice, account, amount);
+  const writtenOff = changeInvoice(invoice, { writtenOffAmount }, today);
+  const postings = [
+    ...createLossPostings(writtenOff, rows, account),
+    ...createWriteOffReversals(rows),
+  ];
   return {
-    invoice: changeInvoice(invoice, { writtenOffAmount }, today),
+    invoice: writtenOff,
     entry: { date: today, sourceType: 'invoice', note: reason, postings },
     activity: { type: 'invoice_written_off', amount, reason: reason ?? undefined },
   };
@@ -50,7 +111,7 @@ export function planWriteOffReversal(
   today: CalendarDate,
 ): InvoiceChange {
   if (isZero(invoice.writtenOffAmount)) throw new ApiError('not_written_off');
-  const postings = createReversalPostings(selectRowsWithVat(rows, 'write_off'));
+  const postings = createWriteOffReversals(rows);
   return {
     invoice: changeInvoice(invoice, { writtenOffAmount: ZERO }, today),
     entry: { date: today, sourceType: 'invoice', postings },

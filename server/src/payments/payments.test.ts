@@ -198,6 +198,13 @@ describe('a write-off', () => {
     expect(await sumJournalRows(server, owner)).toEqual({ 3200: '-270.00', 3805: '270.00' });
   });
 
+  it('in two parts reclaims exactly the VAT charged', async () => {
+    await payInvoice('280.00');
+    await reverseLastPayment(await owner.call('writeOffInvoice', { id }));
+    await owner.call('writeOffInvoice', { id });
+    expect(await sumJournalRows(server, owner)).toEqual({ 3200: '-270.00', 3805: '270.00' });
+  });
+
   it('can be undone', async () => {
     await owner.call('writeOffInvoice', { id });
     expect((await owner.call('undoWriteOff', { id })).status).toBe('sent');

@@ -6,9 +6,11 @@ import { adjustInvoice } from '../invoices/adjustInvoice';
 
 export function writeOffInvoice(
   context: WriteContext,
-  input: Input<'writeOffInvoice'>,
+  { id, account, reason }: Input<'writeOffInvoice'>,
 ): Promise<Invoice> {
-  return adjustInvoice(context, input.id, invoice => planWriteOff(invoice, input, context.today));
+  return adjustInvoice(context, id, (invoice, rows) =>
+    planWriteOff(invoice, { rows, account, reason }, context.today),
+  );
 }
 
 export function undoWriteOff(

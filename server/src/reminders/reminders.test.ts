@@ -1,8 +1,9 @@
+import { calculateBalances } from '@treuva/domain/books/postings';
 import { beforeEach, expect, it } from 'vitest';
 import { createOwner } from '../../../dev/accounts';
 import { createCustomer, createDraft, createSentInvoice } from '../../../dev/sampleRecords';
 import { waitForJobs } from '../../../dev/waitForJobs';
-import { expectRejection, sumJournalRows } from '../../test/assertions';
+import { expectRejection, listJournalRows, sumJournalRows } from '../../test/assertions';
 import { startTestServer, TEST_DATE } from '../../test/testServer';
 
 const server = await startTestServer({ runsJobs: true });
@@ -15,8 +16,12 @@ beforeEach(async () => {
   ({ id } = await createOverdueInvoice(customer));
 });
 
-async function createOverdueInvoice(contact) {
-  const draft = await createDraft(owner, { contactId: contact.id, issueDate: '2026-11-01' });
+async function createOverdueInvoice(contact, overrides = {}) {
+  const draft = await createDraft(owner, {
+    contactId: contact.id,
+    issueDate: '2026-11-01',
+    ...overrides,
+  });
   return owner.call('sendInvoice', { id: draft.id, delivery: 'share' });
 }
 
@@ -121,5 +126,28 @@ it('waives only the unpaid part of a fee', async () => {
     2200: '-22.60',
     3200: '-270.00',
     3600: '-9.25',
+  });
+});
+
+it('reclaims exactly the VAT of each rate when an invoice is written off with its fees', async () => {
+  const lines = [
+    { description: 'Consulting', unitPrice: '270.00', vatRate: '8.1' },
+    { description: 'Book', unitPrice: '49.99', vatRate: '2.6' },
+  ];
+  owner = await createOwner(server, { reminderFeeChf: '15.00' });
+  ({ id } = await createOverdueInvoice(await createCustomer(owner), { lines }));
+  for (const date of [TEST_DATE, '2027-01-17', '2027-01-27']) {
+    server.clock.setDate(date);
+    await owner.call('sendReminder', { id, delivery: 'share' });
+  }
+  await owner.call('writeOffInvoice', { id });
+
+  const vatRows = (await listJournalRows(server, owner)).filter(row => row.kind === 'vat');
+  expect(calculateBalances(vatRows.filter(row => row.vatRate === '8.1'))).toEqual({});
+  expect(calculateBalances(vatRows.filter(row => row.vatRate === '2.6'))).toEqual({});
+  expect(await sumJournalRows(server, owner)).toEqual({
+    3200: '-320.00',
+    3600: '-27.96',
+    3805: '347.96',
   });
 });

@@ -83,9 +83,13 @@ export const drawFeeWaiver = defineAdjustment('waiveFees', {
 export const drawWriteOff = defineAdjustment('writeOffInvoice', {
   getErrors: getClosedInvoiceErrors,
   applyTo(model, invoice) {
-    const loss = getChargeBalances(invoice, getOpenAmount(invoice));
-    const { balances } = postEntry(model, negateBalances(loss));
-    invoice.writeOffs = sumBalances(invoice.writeOffs, balances);
+    const unpaidAmount = invoice.total - invoice.paidAmount;
+    const loss =
+      unpaidAmount < 0
+        ? getChargeBalances(invoice, unpaidAmount + getFeeTotal(invoice))
+        : sumBalances(getChargeBalances(invoice, unpaidAmount), invoice.fees);
+    postEntry(model, negateBalances(sumBalances(loss, invoice.writeOffs)));
+    invoice.writeOffs = negateBalances(loss);
   },
 });
 
