@@ -23,5 +23,5 @@ export const bankErrors = {
     'The record has another amount or direction, or is matched to another bank transaction.',
   ],
   camt_too_many_payments: [413, 'The file has more than {{maxPayments}} payments.'],
-  camt_format_unsupported: [415, 'The file is not a camt.053 or camt.054 XML file in UTF-8.'],
+  camt_format_unsupported: [415, 'The file is not a camt.053 or camt.054 XML file.'],
 } satisfies ErrorDefinitions;

@@ -2,6 +2,7 @@ import { calculateBalanceGap } from '@treuva/domain/bank/statement';
 import { Decimal, toMoney } from '@treuva/domain/money';
 import { createQrReference } from '@treuva/domain/swiss/reference';
 import fc from 'fast-check';
+import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import { createCamtFile } from '../../../../dev/camtFile';
 import { readCamtFile } from './readCamtFile';
@@ -94,8 +95,13 @@ describe('the camt reader', () => {
     expect(calculateBalanceGap(readCamtFile(Buffer.from(xml)).statements[0])).toBe('-10.00');
   });
 
-  it('reports bytes that are not UTF-8', () => {
-    expect(readCamtFile(Buffer.from(createXml(), 'latin1')).hasInvalidCharacters).toBe(true);
+  it.each([
+    ['latin1', 'Hélène Müller'],
+    ['windows-1252', 'L’Œuvre Sàrl'],
+    ['utf-16', 'Dvořák & Müller'],
+  ])('reads the same file from %s', (encoding, counterparty) => {
+    const xml = createXml([{ amount: '50.00', counterparty }]);
+    expect(readCamtFile(iconv.encode(xml, encoding))).toEqual(readCamtFile(Buffer.from(xml)));
   });
 
   it.each(['-100.00', '100,00', '100.005', '1e2', '.'])('refuses the amount %s', amount => {

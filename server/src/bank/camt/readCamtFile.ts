@@ -8,6 +8,7 @@ import { MAX_STATEMENT_PAYMENTS } from '@treuva/domain/contract/bank';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { isPositive } from '@treuva/domain/money';
 import { normalizeIban } from '@treuva/domain/swiss/iban';
+import { decodeText } from '../../files/decodeText';
 import { readEntry } from './readEntry';
 import { parseDate, readAmount, readCurrency, readDirection, readRequiredText } from './values';
 import { findNodes, findText, parseXml, type XmlNode } from './xml';
@@ -59,8 +60,7 @@ function readStatement(node: XmlNode, message: XmlNode): Statement {
 }
 
 export function readCamtFile(bytes: Uint8Array): CamtFile {
-  // ISO 20022 prescribes UTF-8.
-  const text = new TextDecoder().decode(bytes).trim();
+  const text = decodeText(bytes)?.trim() ?? '';
   const format = MESSAGE_FORMATS.find(({ messageName }) => text.includes(messageName));
   if (!format) throw new ApiError('camt_format_unsupported');
 
