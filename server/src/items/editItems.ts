@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import { ITEM_DEFAULTS, type Item, type ItemVariant } from '@treuva/domain/contract/items';
 import { ApiError, createValidationError } from '@treuva/domain/errors/apiError';
@@ -6,7 +7,7 @@ import { truncateCodePoints } from '@treuva/domain/textLength';
 import { lockCompany } from '../company/queries';
 import { assertPermission, type WriteContext } from '../context';
 import { insertRows } from '../db/insertRows';
-import { getItem, MAX_SORT_NAME_LENGTH } from './queries';
+import { getItem, lockItem, MAX_SORT_NAME_LENGTH } from './queries';
 import type { ItemRow } from './tables';
 
 type VariantInput = NonNullable<Input<'createItem'>['variants']>[number];
@@ -40,8 +41,19 @@ function toItemRow({ variants, imageFileIds, attachmentFileIds, ...columns }: It
   };
 }
 
+function toVariantRows({ companyId, variants }: Item) {
+  return variants.map((variant, position) => ({ ...variant, companyId, position }));
+}
+
+function toFileLinkRows({ id: itemId, companyId, imageFileIds, attachmentFileIds }: Item) {
+  const toRows = (usage: 'image' | 'attachment', fileIds: string[]) =>
+    fileIds.map((fileId, position) => ({ companyId, itemId, usage, position, fileId }));
+  return [...toRows('image', imageFileIds), ...toRows('attachment', attachmentFileIds)];
+}
+
 /** Updates kept variants in place, because invoice lines reference them. */
-async function saveVariants({ db, companyId }: WriteContext, { id: itemId, variants }: Item) {
+async function replaceVariants({ db, companyId }: WriteContext, item: Item) {
+  const { id: itemId, variants } = item;
   const keptIds = variants.map(variant => variant.id);
   await db
     .deleteFrom('itemVariants')
@@ -51,7 +63,7 @@ async function saveVariants({ db, companyId }: WriteContext, { id: itemId, varia
   if (variants.length === 0) return;
   await db
     .insertInto('itemVariants')
-    .values(variants.map((variant, position) => ({ ...variant, companyId, position })))
+    .values(toVariantRows(item))
     .onConflict(conflict =>
       conflict.columns(['id', 'companyId']).doUpdateSet(({ ref }) => ({
         name: ref('excluded.name'),
@@ -63,18 +75,12 @@ async function saveVariants({ db, companyId }: WriteContext, { id: itemId, varia
     .execute();
 }
 
-async function saveFileLinks({ db, companyId }: WriteContext, item: Item) {
-  const owner = { companyId, itemId: item.id };
-  const toLinks = (usage: 'image' | 'attachment', fileIds: string[]) =>
-    fileIds.map((fileId, position) => ({ ...owner, usage, position, fileId }));
+async function replaceFileLinks({ db, companyId }: WriteContext, item: Item) {
   await db
     .deleteFrom('itemFiles')
-    .where(eb => eb.and(owner))
+    .where(eb => eb.and({ companyId, itemId: item.id }))
     .execute();
-  await insertRows(db, 'itemFiles', [
-    ...toLinks('image', item.imageFileIds),
-    ...toLinks('attachment', item.attachmentFileIds),
-  ]);
+  await insertRows(db, 'itemFiles', toFileLinkRows(item));
 }
 
 export async function createItem(
@@ -92,8 +98,8 @@ export async function createItem(
     variants: completeVariants(id, variants, []),
   };
   await context.db.insertInto('items').values(toItemRow(item)).execute();
-  await saveVariants(context, item);
-  await saveFileLinks(context, item);
+  await insertRows(context.db, 'itemVariants', toVariantRows(item));
+  await insertRows(context.db, 'itemFiles', toFileLinkRows(item));
   return item;
 }
 
@@ -101,8 +107,7 @@ export async function updateItem(
   context: WriteContext,
   { id, variants, ...fields }: Input<'updateItem'>,
 ): Promise<Item> {
-  await lockCompany(context);
-  const stored = await getItem(context, { id });
+  const stored = await lockItem(context, id);
   const item: Item = {
     ...stored,
     ...fields,
@@ -115,8 +120,10 @@ export async function updateItem(
     .set(toItemRow(item))
     .where(eb => eb.and({ companyId: context.companyId, id }))
     .execute();
-  await saveVariants(context, item);
-  await saveFileLinks(context, item);
+  if (!isDeepStrictEqual(item.variants, stored.variants)) await replaceVariants(context, item);
+  if (!isDeepStrictEqual(toFileLinkRows(item), toFileLinkRows(stored))) {
+    await replaceFileLinks(context, item);
+  }
   return item;
 }
 
@@ -133,7 +140,7 @@ export async function deleteItem(context: WriteContext, { id }: { id: string }):
     )
     .select('invoiceId')
     .where('itemId', '=', id)
-    .where('invoices.status', '!=', 'draft')
+    .where('invoices.number', 'is not', null)
     .limit(1)
     .executeTakeFirst();
   if (issuedLine) throw new ApiError('item_in_use');

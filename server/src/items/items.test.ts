@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { addMember, createOwner } from '../../../dev/accounts';
 import { createSampleImage } from '../../../dev/sampleImage';
@@ -44,6 +45,14 @@ describe('items on invoices', () => {
     await expect(owner.call('deleteItem', { id })).rejects.toMatchObject({ code: 'item_in_use' });
   });
 
+  it('deletes an item that is only on a cancelled draft', async () => {
+    const { id } = await createItem();
+    const draft = await createDraft(owner, { lines: [{ itemId: id }] });
+    await owner.call('cancelInvoice', { id: draft.id });
+    await owner.call('deleteItem', { id });
+    await expect(owner.call('getItem', { id })).rejects.toMatchObject({ code: 'not_found' });
+  });
+
   it('keeps the variant name on an issued invoice when the variant is removed', async () => {
     const item = await createItem({ variants: [{ name: 'Senior' }] });
     const { id } = await createSentInvoice(owner, {
@@ -72,6 +81,34 @@ describe('updateItem', () => {
     const item = await createItem({ imageFileIds: [fileId], variants: [{ name: 'S' }] });
     await owner.call('updateItem', { id: item.id, unit: 'h' });
     expect(await owner.call('getItem', { id: item.id })).toEqual({ ...item, unit: 'h' });
+  });
+
+  it('rewrites no variant or file link that is unchanged', async () => {
+    const { fileId } = await owner.upload('uploadFile', await createSampleImage());
+    const item = await createItem({ imageFileIds: [fileId], variants: [{ name: 'S' }] });
+    const rowVersionQuery = sql`
+      select xmin from item_variants where item_id = ${item.id}
+      union all select xmin from item_files where item_id = ${item.id}`;
+    const { rows: expectedVersions } = await rowVersionQuery.execute(server.db);
+    await owner.call('updateItem', { ...item, unit: 'h' });
+    expect((await rowVersionQuery.execute(server.db)).rows).toEqual(expectedVersions);
+  });
+
+  it('moves a file from the images to the attachments', async () => {
+    const { fileId } = await owner.upload('uploadFile', await createSampleImage());
+    const { id } = await createItem({ imageFileIds: [fileId] });
+    const changes = { id, imageFileIds: [], attachmentFileIds: [fileId] };
+    await owner.call('updateItem', changes);
+    expect(await owner.call('getItem', { id })).toMatchObject(changes);
+  });
+
+  it('keeps both of two concurrent changes', async () => {
+    const { id } = await createItem();
+    await Promise.all([
+      owner.call('updateItem', { id, unit: 'h' }),
+      owner.call('updateItem', { id, name: 'Audit' }),
+    ]);
+    expect(await owner.call('getItem', { id })).toMatchObject({ unit: 'h', name: 'Audit' });
   });
 
   it('does not let a Member archive', async () => {

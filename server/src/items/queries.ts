@@ -5,7 +5,7 @@ import { foldText } from '@treuva/domain/foldText';
 import { uuidSchema } from '@treuva/domain/schemas/primitives';
 import { createTextSchema } from '@treuva/domain/schemas/text';
 import { sql } from 'kysely';
-import type { CompanyContext } from '../context';
+import type { CompanyContext, WriteContext } from '../context';
 import { fetchPage } from '../db/pagination';
 import type { ItemRow } from './tables';
 
@@ -68,6 +68,13 @@ export async function findItemsByIds(context: CompanyContext, ids: string[]): Pr
 
 export async function getItem(context: CompanyContext, { id }: { id: string }): Promise<Item> {
   const [item] = await findItemsByIds(context, [id]);
+  if (!item) throw createNotFoundError();
+  return item;
+}
+
+export async function lockItem(context: WriteContext, id: string): Promise<Item> {
+  const rows = await selectItems(context).where('id', '=', id).forNoKeyUpdate().execute();
+  const [item] = await loadItemDetails(context, rows);
   if (!item) throw createNotFoundError();
   return item;
 }
