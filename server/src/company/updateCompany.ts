@@ -20,6 +20,10 @@ async function assertUsableLogo(context: WriteContext, fileId: string): Promise<
   await getFileThumbnail(context, { id: fileId });
 }
 
+function omitBankDetails({ iban, qrIban, ...settings }: Company) {
+  return settings;
+}
+
 export async function updateCompany(
   context: WriteContext,
   input: Input<'updateCompany'>,
@@ -42,7 +46,9 @@ export async function updateCompany(
   await context.db.updateTable('companies').set(company).where('id', '=', company.id).execute();
   if (hasChanged('vatRegistered', 'vatRegisteredFrom')) await recalculateDrafts(context);
 
-  if (hasChanged('iban', 'qrIban')) await recordBankDetailsChange(context, previous, company);
-  else await recordActivity(context, { type: 'settings_changed' });
+  if (!isDeepStrictEqual(omitBankDetails(company), omitBankDetails(previous))) {
+    await recordActivity(context, { type: 'settings_changed' });
+  }
+  await recordBankDetailsChange(context, previous, company);
   return company;
 }

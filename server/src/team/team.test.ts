@@ -392,6 +392,14 @@ describe('a change of bank details', () => {
     );
   });
 
+  it.each([
+    [{}, ['bank_details_changed', 'company_created']],
+    [{ reminderFeeChf: '20.00' }, ['bank_details_changed', 'settings_changed', 'company_created']],
+  ])('with the other settings %j logs %j', async (settings, expectedTypes) => {
+    await owner.call('updateCompany', { qrIban: QR_IBAN, ...settings });
+    expect(await listActivityTypes(owner)).toEqual(expectedTypes);
+  });
+
   it('is mailed to each Owner in their language, and to nobody else', async () => {
     const partner = await addMember(server, owner.companyId, 'owner');
     const admin = await addMember(server, owner.companyId, 'admin');
