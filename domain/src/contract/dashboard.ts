@@ -1,9 +1,10 @@
 import { object } from 'yup';
 import type { Figures, MonthFigures } from '../dashboard/figures';
 import type { Forecast, ForecastBasis } from '../dashboard/forecast';
-import type { CalendarDate, DateRange, Month } from '../dates';
+import type { DateRange, Month } from '../dates';
 import type { Money } from '../money';
 import { createIntegerSchema, emptyInputSchema } from '../schemas/primitives';
+import type { VatDeadline } from '../vat/periods';
 import { declareJson, type Endpoints } from './endpoint';
 import type { InvoiceHeader } from './invoices';
 import type { Page } from './pagination';
@@ -45,8 +46,8 @@ export interface Todos extends CompanyOverview {
   readyToSendCount: number;
   failedDeliveryCount: number;
   bankReviewCount: number;
-  /** The oldest ended VAT period that is not marked as filed. */
-  dueVatReturn: (DateRange & { dueDate: CalendarDate }) | null;
+  /** The ended VAT period that is next to file. */
+  dueVatReturn: VatDeadline | null;
 }
 
 export const SETUP_STEPS = ['iban', 'logo', 'contact', 'item', 'team'] as const;
@@ -99,6 +100,6 @@ export const dashboardEndpoints = {
     access: 'user',
     summary: 'Count the waiting work in each of the user’s companies.',
     input: emptyInputSchema,
-    output: declareJson<Page<CompanyOverview>>(),
+    output: declareJson<Page<Todos>>(),
   },
 } satisfies Endpoints;

@@ -1,4 +1,4 @@
-import type { CompanyOverview, Todos } from '@treuva/domain/contract/dashboard';
+import type { Todos } from '@treuva/domain/contract/dashboard';
 import type { Page } from '@treuva/domain/contract/pagination';
 import { countBankLinesToReview } from '../bank/summary';
 import type { CompanyContext, UserContext } from '../context';
@@ -37,7 +37,7 @@ export async function getTodos(context: CompanyContext): Promise<Todos> {
   };
 }
 
-export async function listCompanyOverviews(context: UserContext): Promise<Page<CompanyOverview>> {
+export async function listCompanyOverviews(context: UserContext): Promise<Page<Todos>> {
   const memberships = await context.db
     .selectFrom('memberships')
     .select('companyId')
@@ -46,13 +46,7 @@ export async function listCompanyOverviews(context: UserContext): Promise<Page<C
     .execute();
 
   // One company at a time, so that a user with many cannot occupy the whole connection pool.
-  const items: CompanyOverview[] = [];
-  for (const { companyId } of memberships) {
-    const { overdueTotal, receiptsToBookCount, openQuestionCount } = await getTodos({
-      ...context,
-      companyId,
-    });
-    items.push({ companyId, overdueTotal, receiptsToBookCount, openQuestionCount });
-  }
+  const items: Todos[] = [];
+  for (const { companyId } of memberships) items.push(await getTodos({ ...context, companyId }));
   return { items, nextCursor: null };
 }
