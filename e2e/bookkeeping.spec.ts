@@ -13,7 +13,7 @@ import {
 import { expect, test } from './support/fixtures';
 
 async function selectAccount(page, label, account) {
-  await tapButton(page, new RegExp(`^${label}: `));
+  await tapButton(page, new RegExp(`^${label}`));
   await page.getByRole('searchbox').fill(account);
   await tapOption(page, new RegExp(`^${account} `));
 }
@@ -59,8 +59,8 @@ test('a new account takes an opening balance and shows it in its ledger', async 
   await tapButton(page, 'Back');
 
   await tapButton(page, 'Opening balances');
-  await selectAccount(page, 'Account', '2451');
-  await fillFields(page, { Balance: '5000' });
+  await selectAccount(page, 'Add an account', '2451');
+  await fillFields(page, { '1020 Bank': '5000', '2451 Family loan': '5000' });
   await tapButton(page, 'Post');
 
   await tapButton(page, 'Trial balance');

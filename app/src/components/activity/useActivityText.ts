@@ -18,6 +18,12 @@ interface ActivityText {
   detail: string;
 }
 
+/** Returns `details` without those that the sentence for `type` already states. */
+function omitSentenceDetails(type: ActivityType, details: ActivityDetails): ActivityDetails {
+  if (isTeamActivity(type)) return { ...details, subject: undefined };
+  return type === 'period_locked' ? { ...details, date: undefined } : details;
+}
+
 export function useActivityText(): (activity: DescribedActivity) => ActivityText {
   const { t } = useTranslation();
 
@@ -47,8 +53,8 @@ export function useActivityText(): (activity: DescribedActivity) => ActivityText
       name: createdByName,
       subject: details.subject,
       level: details.level,
+      date: details.date,
     }),
-    // A team sentence already names the person concerned.
-    detail: formatDetails(isTeamActivity(type) ? { ...details, subject: undefined } : details),
+    detail: formatDetails(omitSentenceDetails(type, details)),
   });
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDeleteAccountMutation } from '../../services/books';
-import { ActionMenu, useConfirm } from '../common';
+import { ActionMenu, showSuccessToast, useConfirm } from '../common';
 import { AccountSheet } from './AccountSheet';
 import { useChart } from './useAccountName';
 
@@ -25,7 +25,9 @@ export function AccountMenu({ number }: { number: string }) {
     });
     if (!isConfirmed) return;
     const { error } = await deleteAccount({ number });
-    if (!error) navigation.goBack();
+    if (error) return;
+    showSuccessToast(t('books.accounts.deleted'));
+    navigation.goBack();
   }
 
   if (!account) return null;

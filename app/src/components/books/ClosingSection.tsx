@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
-import { useGetCompanyQuery } from '../../services/company';
 import { IconTile, LinkRow, ListRow, RowGroup, Section } from '../common';
-import { LockPeriodSheet, ReopenPeriodSheet } from './LockSheets';
+import { LockPeriodSheet } from './LockPeriodSheet';
+import { ReopenPeriodSheet } from './ReopenPeriodSheet';
+import { useLockDate } from './useLockDate';
 
 export function ClosingSection() {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function ClosingSection() {
   const canPost = usePermission('books.write');
   const canLock = usePermission('periods.lock');
   const canReopen = usePermission('periods.reopen');
-  const lockDate = useGetCompanyQuery().data?.lockDate ?? null;
+  const lockDate = useLockDate();
   const lockStatus = lockDate
     ? t('books.lock.lockedUntil', { lockDate })
     : t('books.lock.notLocked');

@@ -1,5 +1,5 @@
 import { describeEntry } from '@treuva/domain/books/descriptions';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -7,7 +7,12 @@ import { Card, Chip, Column, DividedRows, Row, Text, Touchable } from '../common
 import { PostingRow } from './PostingRow';
 import type { EntryRows } from './useJournalEntries';
 
-export function EntryHeading({ rows }: Pick<EntryRows, 'rows'>) {
+interface EntryHeadingProps extends Pick<EntryRows, 'rows'> {
+  /** Shown beside the title, such as an <Amount>. */
+  trailing?: ReactNode;
+}
+
+export function EntryHeading({ rows, trailing }: EntryHeadingProps) {
   const { t } = useTranslation();
   const [firstRow] = rows;
   const { title, detail } = describeEntry(firstRow, useLanguage());
@@ -26,7 +31,10 @@ export function EntryHeading({ rows }: Pick<EntryRows, 'rows'>) {
           />
         )}
       </Row>
-      <Text variant="strong">{title}</Text>
+      <Row $justify="space-between" $align="flex-start">
+        <Text variant="strong">{title}</Text>
+        {trailing}
+      </Row>
       {detail ? <Text color="secondary">{detail}</Text> : null}
     </Column>
   );

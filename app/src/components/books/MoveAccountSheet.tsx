@@ -1,6 +1,6 @@
-import { canMoveAccount } from '@treuva/domain/books/corrections';
+import { canMoveAccount, listMovableAccounts } from '@treuva/domain/books/corrections';
 import { accountMoveSchema } from '@treuva/domain/books/schemas';
-import type { CalendarDate } from '@treuva/domain/dates';
+import type { JournalEntry } from '@treuva/domain/contract/books';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
@@ -8,22 +8,14 @@ import { useMoveEntryAccountMutation } from '../../services/books';
 import { showSuccessToast, Text } from '../common';
 import { FormSheet, TextField, useSchemaForm } from '../form';
 import { AccountField } from './AccountField';
+import { listEffectiveRows } from './effectiveRows';
+import { useCorrectionDate } from './useCorrectionDate';
 
-interface MoveAccountSheetProps {
-  entryId: string;
-  movableAccounts: string[];
-  correctionDate: CalendarDate;
-  onClose: () => void;
-}
-
-export function MoveAccountSheet({
-  entryId,
-  movableAccounts,
-  correctionDate,
-  onClose,
-}: MoveAccountSheetProps) {
+export function MoveAccountSheet({ entry, onClose }: { entry: JournalEntry; onClose: () => void }) {
   const { t } = useTranslation();
   const [moveEntryAccount] = useMoveEntryAccountMutation();
+  const correctionDate = useCorrectionDate(entry);
+  const movableAccounts = listMovableAccounts(listEffectiveRows(entry));
   const form = useSchemaForm(accountMoveSchema, {
     fromAccount: movableAccounts[0] ?? '',
     toAccount: '',
@@ -33,7 +25,7 @@ export function MoveAccountSheet({
   const fromAccount = useWatch({ control, name: 'fromAccount' });
 
   async function saveMove(values: InferType<typeof accountMoveSchema>) {
-    await moveEntryAccount({ ...values, id: entryId }).unwrap();
+    await moveEntryAccount({ ...values, id: entry.id }).unwrap();
     showSuccessToast(t('books.correction.corrected'));
     onClose();
   }

@@ -10,6 +10,8 @@ interface PostingEditorProps<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   onPost: (values: Output) => Promise<unknown>;
+  /** Disables posting while the form holds its initial values. */
+  requiresChange?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -18,6 +20,7 @@ interface PostingEditorProps<Values extends FieldValues, Output> {
 export function PostingEditor<Values extends FieldValues, Output>({
   form,
   onPost,
+  requiresChange = false,
   children,
   ...screenProps
 }: PostingEditorProps<Values, Output>) {
@@ -37,7 +40,7 @@ export function PostingEditor<Values extends FieldValues, Output>({
     <EditorScreen
       {...screenProps}
       saveLabel={t('books.post')}
-      onSave={isDirty ? postAndClose : undefined}
+      onSave={requiresChange && !isDirty ? undefined : postAndClose}
     >
       {children}
     </EditorScreen>

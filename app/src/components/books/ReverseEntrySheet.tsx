@@ -1,21 +1,23 @@
-import type { CalendarDate } from '@treuva/domain/dates';
+import type { JournalEntry } from '@treuva/domain/contract/books';
 import { useTranslation } from 'react-i18next';
 import { useReverseManualEntryMutation } from '../../services/books';
 import { showSuccessToast } from '../common';
 import { ReasonSheet } from '../form';
+import { useCorrectionDate } from './useCorrectionDate';
 
-interface ReverseEntrySheetProps {
-  entryId: string;
-  correctionDate: CalendarDate;
+export function ReverseEntrySheet({
+  entry,
+  onClose,
+}: {
+  entry: JournalEntry;
   onClose: () => void;
-}
-
-export function ReverseEntrySheet({ entryId, correctionDate, onClose }: ReverseEntrySheetProps) {
+}) {
   const { t } = useTranslation();
   const [reverseManualEntry] = useReverseManualEntryMutation();
+  const correctionDate = useCorrectionDate(entry);
 
   async function saveReversal(reason: string) {
-    await reverseManualEntry({ id: entryId, reason }).unwrap();
+    await reverseManualEntry({ id: entry.id, reason }).unwrap();
     showSuccessToast(t('books.correction.reversed'));
     onClose();
   }

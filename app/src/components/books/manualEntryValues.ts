@@ -1,7 +1,9 @@
+import { toManualRows } from '@treuva/domain/books/manualEntries';
+import type { JournalEntry } from '@treuva/domain/contract/books';
 import type { CalendarDate } from '@treuva/domain/dates';
 import type { VatRate } from '@treuva/domain/vatRates';
 
-export interface ManualRowValues {
+interface ManualRowValues {
   debitAccount: string;
   creditAccount: string;
   amount: string;
@@ -9,12 +11,19 @@ export interface ManualRowValues {
   vatRate?: VatRate | null;
 }
 
-export interface ManualEntryValues {
-  date: CalendarDate;
+export interface EntryTemplate {
   note: string;
   rows: ManualRowValues[];
+}
+
+export interface ManualEntryValues extends EntryTemplate {
+  date: CalendarDate;
   /** Only in a correction. */
   reason?: string;
 }
 
 export const EMPTY_ROW: ManualRowValues = { debitAccount: '', creditAccount: '', amount: '' };
+
+export function toEntryTemplate({ rows }: JournalEntry): EntryTemplate {
+  return { note: rows[0].note ?? '', rows: toManualRows(rows) };
+}

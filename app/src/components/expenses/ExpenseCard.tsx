@@ -41,9 +41,9 @@ export const ExpenseCard = memo(function ExpenseCard({ expense }: { expense: Exp
             {`${formatDate(date)} · ${description ?? getCategoryName(account)}`}
           </Text>
           {status !== 'paid' && (
-            <Row $wrap>
+            <Row $wrap={status === 'unpaid'}>
               <ExpenseStatusChip expense={expense} />
-              <Text variant="caption" color="secondary">
+              <Text variant="caption" color="secondary" numberOfLines={1}>
                 {status === 'unpaid' && t('expenses.dueOn', { dueDate })}
                 {status === 'proposed' && expense.createdByName}
               </Text>

@@ -27,16 +27,21 @@ export function useConfirmedSave() {
     try {
       return await save(flags);
     } catch (error) {
-      const flag = isFailure(error) && FLAGS_BY_CODE[error.code];
+      if (!isFailure(error)) throw error;
+      const flag = FLAGS_BY_CODE[error.code];
       if (!flag) throw error;
       // A lock date that includes today refuses a late posting too.
       if (flags[flag]) {
         showErrorToast(error);
         return null;
       }
+      const message =
+        flag === 'acceptLatePosting'
+          ? t('expenses.acceptLatePosting.message', { replace: error.params })
+          : `${translateError(error)} ${t('expenses.acceptDuplicate.message')}`;
       const isConfirmed = await confirm({
         title: t(`expenses.${flag}.title`),
-        message: `${translateError(error)} ${t(`expenses.${flag}.message`)}`,
+        message,
         confirmLabel: t(`expenses.${flag}.confirm`),
       });
       return isConfirmed ? saveWithConfirmation(save, { ...flags, [flag]: true }) : null;

@@ -2,6 +2,8 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import { replySchema, type Note } from '@treuva/domain/contract/notes';
 import { useTranslation } from 'react-i18next';
 import { useReplyToQuestionMutation } from '../../services/notes';
+import { useAppSelector } from '../../store/hooks';
+import { selectProfile } from '../../store/slices/session';
 import { Card, showSuccessToast, Text } from '../common';
 import { FormSheet, SwitchField, TextField, useSchemaForm } from '../form';
 import { AttachmentPicker } from './AttachmentPicker';
@@ -11,7 +13,10 @@ export function ReplySheet({ question, onClose }: { question: Note; onClose: () 
   const { t } = useTranslation();
   const [replyToQuestion] = useReplyToQuestionMutation();
   const attachment = useNoteAttachment();
-  const form = useSchemaForm(replySchema, { id: question.id, text: '', marksAnswered: true });
+  const userId = useAppSelector(state => selectProfile(state)?.user.id);
+  // A reply to one's own question is usually a follow-up, not its answer.
+  const marksAnswered = question.createdBy !== userId;
+  const form = useSchemaForm(replySchema, { id: question.id, text: '', marksAnswered });
 
   async function sendReply(values: Input<'replyToQuestion'>) {
     await replyToQuestion({ ...values, fileId: await attachment.uploadFile() }).unwrap();

@@ -1,4 +1,4 @@
-import type { Money } from '@treuva/domain/money';
+import { isZero, type Money } from '@treuva/domain/money';
 import type { ReportLabel } from '@treuva/domain/reports/labels';
 import { Amount, Card, Column, Fill, Row, Text } from '../common';
 import { useReportLabel } from './useReportLabel';
@@ -6,7 +6,7 @@ import { useReportLabel } from './useReportLabel';
 interface AmountsCardProps<Key extends ReportLabel> {
   title: string;
   total: Money;
-  /** The properties of `amounts` to list below the title. */
+  /** The properties of `amounts` to list below the title. Only a summary lists zeros. */
   keys: readonly Key[];
   amounts: Record<NoInfer<Key>, Money>;
   isSummary?: boolean;
@@ -21,6 +21,7 @@ export function AmountsCard<Key extends ReportLabel>({
   isSummary = false,
 }: AmountsCardProps<Key>) {
   const getLabel = useReportLabel();
+  const listedKeys = isSummary ? keys : keys.filter(key => !isZero(amounts[key]));
   return (
     <Card $tone={isSummary ? 'brand' : undefined}>
       <Column $gap={4}>
@@ -30,7 +31,7 @@ export function AmountsCard<Key extends ReportLabel>({
           </Fill>
           <Amount value={total} showsCurrency={isSummary} />
         </Row>
-        {keys.map(key => (
+        {listedKeys.map(key => (
           <Row key={key} $justify="space-between">
             <Text variant="caption" color="secondary">
               {getLabel(key)}

@@ -1,10 +1,10 @@
-import type { ReportType } from '@treuva/domain/contract/reports';
+import { TABLE_FORMATS, type ReportType } from '@treuva/domain/contract/reports';
 import type { DateRange } from '@treuva/domain/dates';
 import type { ReactNode } from 'react';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import { useExportReportMutation } from '../../services/reports';
 import { FilterBar, Screen, type ScreenFrameProps } from '../common';
-import { TableExportMenu } from './TableExportMenu';
+import { ExportMenu } from './ExportMenu';
 import { useReportLabel } from './useReportLabel';
 
 interface ReportScreenProps extends Pick<ScreenFrameProps, 'layout' | 'children'> {
@@ -23,7 +23,10 @@ export function ReportScreen({ type, range, picker, ...frameProps }: ReportScree
     <Screen
       title={getLabel(type)}
       actions={
-        <TableExportMenu onExport={options => shareReport({ ...options, ...range, type })} />
+        <ExportMenu
+          formats={TABLE_FORMATS}
+          onExport={options => shareReport({ ...options, ...range, type })}
+        />
       }
       toolbar={<FilterBar>{picker}</FilterBar>}
       {...frameProps}

@@ -16,6 +16,9 @@ interface StatementLineRowsProps {
   previousWidth: number;
 }
 
+/** Aligns an account with the label of its position, which follows a chevron. */
+const ACCOUNT_INDENT = 18;
+
 const SumBand = styled.View`
   background-color: ${({ theme }) => theme.tones.brand.tint};
 `;
@@ -45,6 +48,7 @@ export function StatementLineRows({ line, range, previousWidth }: StatementLineR
         line.accounts.map(({ account, ...amounts }) => (
           <Touchable
             key={account}
+            style={{ paddingLeft: ACCOUNT_INDENT }}
             onPress={() => navigation.push('AccountLedger', { account, ...range })}
           >
             <ComparisonRow

@@ -1,13 +1,14 @@
-import type { LedgerRow } from '@treuva/domain/contract/reports';
+import { TABLE_FORMATS, type LedgerRow } from '@treuva/domain/contract/reports';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 import { AccountMenu } from '../../components/books/AccountMenu';
-import { LedgerRowCard, LedgerSummaryCard } from '../../components/books/LedgerCards';
+import { LedgerRowCard } from '../../components/books/LedgerRowCard';
+import { LedgerSummaryCard } from '../../components/books/LedgerSummaryCard';
 import { PeriodPicker } from '../../components/books/PeriodPicker';
 import { useAccountName } from '../../components/books/useAccountName';
 import { usePeriodState } from '../../components/books/usePeriodPresets';
 import { EmptyState, FilterBar, PagedList, Screen, Text } from '../../components/common';
-import { TableExportMenu } from '../../components/reports/TableExportMenu';
+import { ExportMenu } from '../../components/reports/ExportMenu';
 import { usePermission } from '../../hooks/usePermission';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import type { ScreenProps } from '../../navigation/routes';
@@ -29,7 +30,10 @@ export function AccountLedgerScreen({ route }: ScreenProps<'AccountLedger'>) {
 
   const actions = (
     <>
-      <TableExportMenu onExport={options => shareLedger({ ...options, ...period, account })} />
+      <ExportMenu
+        formats={TABLE_FORMATS}
+        onExport={options => shareLedger({ ...options, ...period, account })}
+      />
       {canEdit && <AccountMenu number={account} />}
     </>
   );

@@ -1,5 +1,4 @@
 import { AGE_BUCKETS, type AgedCustomer } from '@treuva/domain/contract/reports';
-import { isZero } from '@treuva/domain/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +12,14 @@ import { useGetAgedReceivablesInfiniteQuery } from '../../services/reports';
 
 function AgedCustomerCard({ customer }: { customer: AgedCustomer }) {
   const navigation = useAppNavigation();
-  const buckets = AGE_BUCKETS.filter(bucket => !isZero(customer[bucket]));
   return (
     <Touchable onPress={() => navigation.push('ContactDetail', { contactId: customer.id })}>
-      <AmountsCard title={customer.name} total={customer.total} keys={buckets} amounts={customer} />
+      <AmountsCard
+        title={customer.name}
+        total={customer.total}
+        keys={AGE_BUCKETS}
+        amounts={customer}
+      />
     </Touchable>
   );
 }

@@ -1,14 +1,12 @@
-import { getCorrectionDate } from '@treuva/domain/books/corrections';
-import { toManualRows } from '@treuva/domain/books/manualEntries';
 import { manualCorrectionSchema } from '@treuva/domain/books/schemas';
 import type { JournalEntry } from '@treuva/domain/contract/books';
 import type { Company } from '@treuva/domain/contract/company';
 import { useTranslation } from 'react-i18next';
 import { ManualEntryForm } from '../../components/books/ManualEntryForm';
-import type { ManualEntryValues } from '../../components/books/manualEntryValues';
+import { toEntryTemplate, type ManualEntryValues } from '../../components/books/manualEntryValues';
+import { useCorrectionDate } from '../../components/books/useCorrectionDate';
 import { Card, EditorScreen, Notice, QueryFallback } from '../../components/common';
 import { TextField, useSchemaForm } from '../../components/form';
-import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCorrectManualEntryMutation, useGetJournalEntryQuery } from '../../services/books';
 import { useGetCompanyQuery } from '../../services/company';
@@ -16,14 +14,9 @@ import { useGetCompanyQuery } from '../../services/company';
 function CorrectionForm({ entry, company }: { entry: JournalEntry; company: Company }) {
   const { t } = useTranslation();
   const [correctManualEntry] = useCorrectManualEntryMutation();
-  const { date: entryDate, entryNo, note } = entry.rows[0];
-  const date = getCorrectionDate(entryDate, company.lockDate, useToday());
-  const initialValues: ManualEntryValues = {
-    date,
-    note: note ?? '',
-    rows: toManualRows(entry.rows),
-    reason: '',
-  };
+  const { entryNo } = entry.rows[0];
+  const date = useCorrectionDate(entry);
+  const initialValues: ManualEntryValues = { ...toEntryTemplate(entry), date, reason: '' };
   const form = useSchemaForm(manualCorrectionSchema, initialValues);
   return (
     <ManualEntryForm

@@ -5,6 +5,7 @@ import { CorrectionActions } from '../../components/books/CorrectionActions';
 import { EntryContent } from '../../components/books/EntryCard';
 import { EntrySourceSection } from '../../components/books/EntrySourceSection';
 import { PostingsSection } from '../../components/books/PostingsSection';
+import { SimilarEntryButton } from '../../components/books/SimilarEntryButton';
 import { VouchersSection } from '../../components/books/VouchersSection';
 import { Card, Column, Divider, QueryView, Screen, Text } from '../../components/common';
 import { NotesSection } from '../../components/notes/NotesSection';
@@ -28,6 +29,7 @@ function EntryDetails({ entry }: { entry: JournalEntry }) {
           })}
         </Text>
       </Card>
+      <SimilarEntryButton entry={entry} />
       {canCorrect && <CorrectionActions entry={entry} />}
       <PostingsSection
         title={t('books.entry.corrections')}

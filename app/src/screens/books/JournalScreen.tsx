@@ -1,11 +1,11 @@
 import { getEntryLabel } from '@treuva/domain/books/descriptions';
 import { SOURCE_TYPES, type SourceType } from '@treuva/domain/books/postings';
+import { JOURNAL_FORMATS } from '@treuva/domain/contract/reports';
 import type { DateRange } from '@treuva/domain/dates';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryCard } from '../../components/books/EntryCard';
-import { JournalExportMenu } from '../../components/books/JournalExportMenu';
 import { NewEntryButton } from '../../components/books/NewEntryButton';
 import { PeriodPicker } from '../../components/books/PeriodPicker';
 import { useAccountOptions } from '../../components/books/useAccountName';
@@ -18,8 +18,11 @@ import {
   Screen,
   SelectChip,
 } from '../../components/common';
+import { ExportMenu } from '../../components/reports/ExportMenu';
 import { useReportLabel } from '../../components/reports/useReportLabel';
+import { useShareDownload } from '../../hooks/useShareDownload';
 import { useLanguage } from '../../i18n/i18n';
+import { useExportJournalMutation } from '../../services/reports';
 
 export function JournalScreen() {
   const { t } = useTranslation();
@@ -29,6 +32,8 @@ export function JournalScreen() {
   const [sourceType, setSourceType] = useState<SourceType>();
   const [account, setAccount] = useState<string>();
   const query = useJournalEntries({ ...period, sourceType, account });
+  const [exportJournal] = useExportJournalMutation();
+  const shareJournal = useShareDownload(exportJournal);
   const accountOptions = useAccountOptions();
   const sourceOptions = SOURCE_TYPES.map(value => ({
     value,
@@ -63,7 +68,11 @@ export function JournalScreen() {
   );
   const actions = (
     <>
-      <JournalExportMenu period={period} />
+      <ExportMenu
+        formats={JOURNAL_FORMATS}
+        label={period ? t('books.journal.exportPeriod') : t('books.journal.exportAll')}
+        onExport={options => shareJournal({ ...options, ...period })}
+      />
       <NewEntryButton isIconOnly />
     </>
   );

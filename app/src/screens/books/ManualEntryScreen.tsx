@@ -5,14 +5,16 @@ import { EMPTY_ROW, type ManualEntryValues } from '../../components/books/manual
 import { EditorScreen, QueryFallback } from '../../components/common';
 import { useSchemaForm } from '../../components/form';
 import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
 import { useCreateManualEntryMutation } from '../../services/books';
 import { useGetCompanyQuery } from '../../services/company';
 
-export function ManualEntryScreen() {
+export function ManualEntryScreen({ route }: ScreenProps<'ManualEntryEditor'>) {
+  const template = route.params?.template ?? { note: '', rows: [EMPTY_ROW] };
   const { t } = useTranslation();
   const companyQuery = useGetCompanyQuery();
   const [createManualEntry] = useCreateManualEntryMutation();
-  const initialValues: ManualEntryValues = { date: useToday(), note: '', rows: [EMPTY_ROW] };
+  const initialValues: ManualEntryValues = { ...template, date: useToday() };
   const form = useSchemaForm(manualEntrySchema, initialValues);
   const title = t('books.manual.new');
 

@@ -1,4 +1,5 @@
 import type { DateRange } from '@treuva/domain/dates';
+import type { EntryTemplate } from '../../components/books/manualEntryValues';
 import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
 import { AccountLedgerScreen } from './AccountLedgerScreen';
 import { AccountsScreen } from './AccountsScreen';
@@ -20,7 +21,7 @@ export type BookRoutes = {
   JournalEntry: { entryId: string };
   Accounts: undefined;
   AccountLedger: { account: string } & Partial<DateRange>;
-  ManualEntryEditor: undefined;
+  ManualEntryEditor: { template: EntryTemplate } | undefined;
   EntryCorrection: { entryId: string };
   OpeningBalancesEditor: undefined;
   IncomeStatement: undefined;

@@ -7,6 +7,7 @@ import { EntrySections } from '../../components/expenses/detail/EntrySections';
 import { ExpenseOverview } from '../../components/expenses/detail/ExpenseOverview';
 import { hasNextStep, NextStepButtons } from '../../components/expenses/detail/NextStepButtons';
 import { VoucherPreview } from '../../components/expenses/detail/VoucherPreview';
+import { NotesSection } from '../../components/notes/NotesSection';
 import { useRole } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetExpenseQuery } from '../../services/expenses';
@@ -27,6 +28,9 @@ function ExpenseContent({ expense }: { expense: Expense }) {
       )}
       <ExpenseOverview expense={expense} />
       {documentId !== null && <VoucherPreview documentId={documentId} />}
+      {status === 'proposed' && documentId !== null && (
+        <NotesSection target={{ type: 'document', id: documentId }} />
+      )}
       {entryId !== null && <EntrySections expenseId={id} entryId={entryId} />}
     </Column>
   );

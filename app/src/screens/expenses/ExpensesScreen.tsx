@@ -1,11 +1,10 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionMenu, Screen, SearchBar } from '../../components/common';
+import { Screen, SearchBar } from '../../components/common';
 import { ExpenseFilterBar, type ExpenseFilter } from '../../components/expenses/ExpenseFilterBar';
 import { ExpenseList } from '../../components/expenses/ExpenseList';
+import { NewExpenseButton } from '../../components/expenses/NewExpenseButton';
 import { ToBookList } from '../../components/expenses/ToBookList';
-import { useNewExpenseActions } from '../../components/expenses/useNewExpenseActions';
 import { useSearchText } from '../../hooks/useSearchText';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -13,7 +12,6 @@ export function ExpensesScreen({ route }: ScreenProps<'Expenses'>) {
   const { t } = useTranslation();
   const { text, setText, q } = useSearchText();
   const [filter, setFilter] = useState<ExpenseFilter>({ status: route.params?.status });
-  const newExpenseActions = useNewExpenseActions();
   const toolbar = (
     <>
       <SearchBar label={t('expenses.search')} value={text} onChange={setText} />
@@ -25,7 +23,7 @@ export function ExpensesScreen({ route }: ScreenProps<'Expenses'>) {
       title={t('expenses.title')}
       layout="list"
       toolbar={toolbar}
-      actions={<ActionMenu label={t('expenses.new')} icon={Plus} actions={newExpenseActions} />}
+      actions={<NewExpenseButton />}
     >
       {filter.status === 'proposed' ? (
         <ToBookList q={q} />

@@ -65,7 +65,7 @@ export function ExpenseOverview({ expense }: { expense: Expense }) {
         <Divider />
         <ListRow
           title={expense.supplier}
-          subtitle={getCategoryName(account)}
+          subtitle={`${getCategoryName(account)} · ${t('expenses.accountNumber', { account })}`}
           leading={<IconTile icon={getCategoryIcon(account)} size={40} />}
           onPress={
             contactId ? () => navigation.navigate('ContactDetail', { contactId }) : undefined

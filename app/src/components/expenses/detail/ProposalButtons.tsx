@@ -18,7 +18,9 @@ export function ProposalButtons({ expense }: { expense: Expense }) {
     const bookedExpense = await saveWithConfirmation(flags =>
       bookExpense({ ...expense, ...flags }).unwrap(),
     );
-    if (bookedExpense) showSuccessToast(t('expenses.book.done', { total: bookedExpense.total }));
+    if (!bookedExpense) return;
+    showSuccessToast(t('expenses.book.done', { total: bookedExpense.total }));
+    navigation.goBack();
   }
 
   return (

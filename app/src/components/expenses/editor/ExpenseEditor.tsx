@@ -19,18 +19,25 @@ export function ExpenseEditor(source: ExpenseSource) {
   const navigation = useAppNavigation();
   const { form, warnings, document, isReadingApplied, isDirty, applyReading, setDocumentId } =
     useExpenseForm(source);
-  const { action, saveExpense } = useSaveExpense(
-    expense?.status === 'proposed' ? expense.id : undefined,
-  );
+  const proposalId = expense?.status === 'proposed' ? expense.id : undefined;
+  const { action, saveExpense } = useSaveExpense(proposalId);
   const allowLeaving = useDiscardGuard(isDirty);
+
+  /** Booking a receipt or proposal from the expense list returns there, ready for the next one. */
+  function leaveEditor(expenseId: string) {
+    const hasBookedProposal = proposalId !== undefined && action === 'book';
+    const isListInStack = navigation.getState().routes.some(({ name }) => name === 'Expenses');
+    allowLeaving();
+    if (expense && !hasBookedProposal) navigation.popTo('ExpenseDetail', { expenseId });
+    else if (isListInStack) navigation.popTo('Expenses');
+    else navigation.goBack();
+  }
 
   async function saveAndLeave(values: ExpenseFormOutput) {
     const savedExpense = await saveExpense(values);
     if (!savedExpense) return;
     showSuccessToast(t(`expenses.${action}.done`, { total: savedExpense.total }));
-    allowLeaving();
-    if (expense) navigation.popTo('ExpenseDetail', { expenseId: savedExpense.id });
-    else navigation.goBack();
+    leaveEditor(savedExpense.id);
   }
 
   return (
