@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { FONTS, loadFont } from './fonts';
+import { EMBEDDED_FONTS, FONTS, loadFont } from './fonts';
 
 export type PdfDocument = PDFKit.PDFDocument;
 
@@ -32,17 +32,15 @@ export function convertBoxToPoints({ x, y, width, height }: Box): Box {
   };
 }
 
-/** An A4 document with every font of FONTS registered, and buffered pages for page numbers. */
+/** An A4 document that knows every font of FONTS, with buffered pages for page numbers. */
 export function createPdfDocument(options: PDFKit.PDFDocumentOptions = {}): PdfDocument {
   const document = new PDFDocument({
     size: 'A4',
     bufferPages: true,
-    // An empty name stops PDFKit from parsing Helvetica for every document.
-    font: '',
     ...options,
     info: { Creator: 'Treuva', ...options.info },
   });
-  for (const name of Object.values(FONTS)) {
+  for (const name of Object.values(EMBEDDED_FONTS)) {
     // @ts-expect-error PDFKit accepts a parsed font, which @types/pdfkit omits.
     document.registerFont(name, loadFont(name));
   }

@@ -1,5 +1,5 @@
 import type { Box, PdfDocument } from './document';
-import { loadFont, type FontName } from './fonts';
+import { FONTS, loadFont, type FontName } from './fonts';
 
 /** Sizes are in points. */
 export interface TextStyle {
@@ -7,7 +7,6 @@ export interface TextStyle {
   size: number;
   lineHeight: number;
   color: string;
-  features?: PDFKit.Mixins.OpenTypeFeatures[];
 }
 
 export interface Paragraph {
@@ -19,24 +18,25 @@ export interface TextLine extends Paragraph {
   width: number;
 }
 
+/** Capitals are centred in their line. All our fonts have about this cap height. */
+const CAP_HEIGHT_EM = 0.72;
 const BREAK_OPPORTUNITY = /(?<= )|(?<=\p{L}-)(?=\p{L})/u;
 const INVISIBLE_CHARACTER = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
-function substituteCharacter(character: string, fontName: FontName): string {
+function substituteCharacter(character: string): string {
   if (/[^\S\u00A0]/.test(character)) return ' ';
   if (INVISIBLE_CHARACTER.test(character)) return '';
-  if (loadFont(fontName).hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
+  if (loadFont(FONTS.regular).hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
   // A missing letter must be noticed in the preview; a missing emoji need not be.
   return /[\p{L}\p{N}]/u.test(character) ? '?' : '';
 }
 
-function toPrintableText({ text, style }: Paragraph): string {
-  return text.replace(/[^\n -~]/gu, character => substituteCharacter(character, style.font));
+function toPrintableText(text: string): string {
+  return text.normalize('NFC').replace(/[^\n -~]/gu, substituteCharacter);
 }
 
 function measureLine(document: PdfDocument, text: string, style: TextStyle): TextLine {
-  const { font, size, features } = style;
-  return { text, style, width: document.font(font, size).widthOfString(text, { features }) };
+  return { text, style, width: document.font(style.font, style.size).widthOfString(text) };
 }
 
 /** Breaks between words, and inside a word that is wider than `maxWidth`. */
@@ -58,12 +58,13 @@ function wrapLine(document: PdfDocument, line: TextLine, maxWidth: number): Text
       lines.push(fragment);
     }
   }
-  return lines;
+  // A trailing space would indent a right-aligned line.
+  return lines.map(({ text }) => ({ ...measureFragment(text.trimEnd()), text }));
 }
 
 /** PDFKit's own wrapping draws at once, which leaves no way to plan page breaks or fit a box. */
 export function wrapText(document: PdfDocument, paragraph: Paragraph, maxWidth: number) {
-  return toPrintableText(paragraph)
+  return toPrintableText(paragraph.text)
     .split('\n')
     .flatMap(text => wrapLine(document, measureLine(document, text, paragraph.style), maxWidth));
 }
@@ -80,13 +81,12 @@ export function drawLines(
 ): number {
   let top = y;
   for (const { text, width, style } of lines) {
+    const left = align === 'right' ? x - width : x;
+    const baseline = top + (style.lineHeight + CAP_HEIGHT_EM * style.size) / 2;
     document
       .font(style.font, style.size)
       .fillColor(style.color)
-      .text(text, align === 'right' ? x - width : x, top, {
-        lineBreak: false,
-        features: style.features,
-      });
+      .text(text, left, baseline, { lineBreak: false, baseline: 'alphabetic' });
     top += style.lineHeight;
   }
   return top;

@@ -12,17 +12,17 @@ import {
 } from './pageFlow';
 import { DESCRIPTION_LEFT, layOutTable, type RowLayout } from './tableLayout';
 
-const ROW_PADDING = { top: 4.5, bottom: 2.5 };
+const ROW_PADDING = 3.5;
 
 /** The part of a row that must be on one page: its figures and its first lines of text. */
 function measureUnsplitHeight({ textLines, figures }: RowLayout): number {
   const cells = [textLines.slice(0, MAX_UNSPLIT_LINES), ...figures.map(figure => figure.lines)];
-  return ROW_PADDING.top + Math.max(...cells.map(sumLineHeights));
+  return ROW_PADDING + Math.max(...cells.map(sumLineHeights));
 }
 
 function drawUnsplitPart(flow: PageFlow, row: RowLayout): void {
   const { document } = flow;
-  const y = flow.y + ROW_PADDING.top;
+  const y = flow.y + ROW_PADDING;
   drawLines(document, row.positionLines, { x: CONTENT_LEFT, y });
   drawLines(document, row.textLines.slice(0, MAX_UNSPLIT_LINES), { x: DESCRIPTION_LEFT, y });
   for (const { lines, right } of row.figures) {
@@ -32,7 +32,7 @@ function drawUnsplitPart(flow: PageFlow, row: RowLayout): void {
 }
 
 function drawRule(flow: PageFlow, color: string): void {
-  flow.y += ROW_PADDING.bottom;
+  flow.y += ROW_PADDING;
   flow.document
     .moveTo(CONTENT_LEFT, flow.y)
     .lineTo(CONTENT_RIGHT, flow.y)
@@ -50,7 +50,7 @@ export function drawTable(flow: PageFlow, table: LetterTable): void {
 
   ensureSpace(
     flow,
-    measureUnsplitHeight(headings) + ROW_PADDING.bottom + measureUnsplitHeight(rows[0] ?? headings),
+    measureUnsplitHeight(headings) + ROW_PADDING + measureUnsplitHeight(rows[0] ?? headings),
   );
   drawHeadings();
   for (const row of rows) {
@@ -63,7 +63,7 @@ export function drawTable(flow: PageFlow, table: LetterTable): void {
       if (!hasSpace(flow, line.style.lineHeight)) {
         startPage(flow);
         drawHeadings();
-        flow.y += ROW_PADDING.top;
+        flow.y += ROW_PADDING;
       }
       flow.y = drawLines(flow.document, [line], { x: DESCRIPTION_LEFT, y: flow.y });
     }

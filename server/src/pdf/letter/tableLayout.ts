@@ -15,7 +15,7 @@ const BODY_STYLES: RowStyles = {
   position: STYLES.secondary,
   title: STYLES.body,
   description: STYLES.secondary,
-  figures: STYLES.figure,
+  figures: STYLES.body,
 };
 const HEADING_STYLES: RowStyles = {
   position: STYLES.columnHeading,

@@ -33,8 +33,8 @@ export function drawTotals(
     flow.y = y + row.height + ROW_GAP;
   }
 
-  const rows = subtotals.map(subtotal => layOutRow(subtotal, STYLES.secondary, STYLES.figure));
-  const totalRow = layOutRow(total, STYLES.total, STYLES.totalFigure);
+  const rows = subtotals.map(subtotal => layOutRow(subtotal, STYLES.secondary, STYLES.body));
+  const totalRow = layOutRow(total, STYLES.total, STYLES.total);
   const bandHeight = totalRow.height + 2 * BAND_PADDING;
 
   flow.y += BLOCK_GAP;
