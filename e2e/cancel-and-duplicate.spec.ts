@@ -1,9 +1,9 @@
 import { createOwner } from '../dev/accounts';
 import { createCustomer, createSentInvoice } from '../dev/sampleRecords';
 import { waitForJobs } from '../dev/waitForJobs';
-import { expectText, fillFields, getButton, tapButton } from './support/actions';
+import { expectText, fillFields, getButton, runMenuAction, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { openInvoice, tapMenuAction } from './support/invoices';
+import { openInvoice } from './support/invoices';
 
 test('a wrong invoice is cancelled with a notice and sent again as a duplicate', async ({
   page,
@@ -17,7 +17,7 @@ test('a wrong invoice is cancelled with a notice and sent again as a duplicate',
   await openInvoice(page, number);
   await waitForJobs(server);
 
-  await tapMenuAction(page, 'Cancel invoice');
+  await runMenuAction(page, 'Cancel invoice');
   await fillFields(page, { 'Reason (optional)': 'Wrong address' });
   await tapButton(page, 'Cancel invoice');
   await expectText(page, 'This invoice is cancelled and locked.');

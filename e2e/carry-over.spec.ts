@@ -1,15 +1,21 @@
 import { createOwner } from '../dev/accounts';
 import { createCustomer } from '../dev/sampleRecords';
-import { expectText, fillFields, openTab, selectDate, tapButton } from './support/actions';
+import {
+  expectText,
+  fillFields,
+  openTab,
+  runMenuAction,
+  selectDate,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
-import { tapMenuAction } from './support/invoices';
 
 test('an open invoice from the former books is carried over', async ({ page, server, openApp }) => {
   const owner = await createOwner(server);
   await createCustomer(owner);
   await openApp(owner);
   await openTab(page, 'Invoices');
-  await tapMenuAction(page, /Carry over an open invoice/);
+  await runMenuAction(page, /Carry over an open invoice/);
 
   await tapButton(page, /^Customer: /);
   await tapButton(page, /Keller Bau GmbH/);

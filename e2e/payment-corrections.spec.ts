@@ -1,8 +1,8 @@
 import { addMember, createOwner } from '../dev/accounts';
 import { createSentInvoice } from '../dev/sampleRecords';
-import { expectText, fillFields, tapButton } from './support/actions';
+import { expectText, fillFields, runMenuAction, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { openInvoice, tapMenuAction } from './support/invoices';
+import { openInvoice } from './support/invoices';
 
 test('an Operator writes off a short payment, undoes that and reverses the payment', async ({
   page,
@@ -15,10 +15,10 @@ test('an Operator writes off a short payment, undoes that and reverses the payme
   await openApp(await addMember(server, owner.companyId, 'operator'));
   await openInvoice(page, number);
 
-  await tapMenuAction(page, 'Write off the rest');
+  await runMenuAction(page, 'Write off the rest');
   await tapButton(page, 'Write off CHF 5.85');
   await expectText(page, 'This invoice is settled and locked.');
-  await tapMenuAction(page, 'Undo write-off');
+  await runMenuAction(page, 'Undo write-off');
   await tapButton(page, 'Undo write-off');
   await expectText(page, 'Partially paid');
 

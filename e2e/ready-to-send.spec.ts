@@ -1,8 +1,8 @@
 import { addMember, createOwner } from '../dev/accounts';
 import { createDraft } from '../dev/sampleRecords';
-import { expectText, getButton, tapButton } from './support/actions';
+import { expectText, getButton, runMenuAction, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { openInvoice, tapMenuAction } from './support/invoices';
+import { openInvoice } from './support/invoices';
 
 test('a Member marks their draft as ready and deletes it, but cannot send it', async ({
   page,
@@ -19,7 +19,7 @@ test('a Member marks their draft as ready and deletes it, but cannot send it', a
   await expectText(page, 'Ready to send');
   await expect(getButton(page, 'Send')).toHaveCount(0);
 
-  await tapMenuAction(page, 'Delete draft');
+  await runMenuAction(page, 'Delete draft');
   await tapButton(page, 'Delete draft');
   await expectText(page, 'No invoices yet');
 });

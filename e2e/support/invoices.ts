@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addDays, toZurichDate } from '@treuva/domain/dates';
 import { createSentInvoice } from '../../dev/sampleRecords';
-import { openTab, runMenuAction, tapButton } from './actions';
+import { openTab, tapButton } from './actions';
 
 /** Creates an invoice that is 15 days late on the default payment terms. */
 export function createOverdueInvoice(client, overrides = {}) {
@@ -13,8 +13,4 @@ export function createOverdueInvoice(client, overrides = {}) {
 export async function openInvoice(page: Page, text: string) {
   await openTab(page, 'Invoices');
   await tapButton(page, new RegExp(text));
-}
-
-export async function tapMenuAction(page: Page, name: string | RegExp) {
-  await runMenuAction(page, name);
 }

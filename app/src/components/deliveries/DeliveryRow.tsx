@@ -46,7 +46,7 @@ export function DeliveryRow({ delivery, invoice }: { delivery: Delivery; invoice
   const title = translateKind(delivery);
   const time = formatTimestamp(delivery.statusChangedAt);
 
-  const openPdf = () => navigation.navigate('DeliveryPdf', { deliveryId: delivery.id, title });
+  const openPdf = () => navigation.navigate('InvoicePdf', { deliveryId: delivery.id, title });
   const menuActions = [
     { label: t('deliveries.viewPdf'), icon: FileText, onPress: openPdf, requiresServer: true },
     {

@@ -9,7 +9,7 @@ import {
   useResendDeliveryMutation,
 } from '../../services/deliveries';
 import { showSuccessToast, useConfirm } from '../common';
-import { useShareDeliveryPdf } from './useSharePdf';
+import { useSharePdf } from './useSharePdf';
 
 export function useDeliveryActions(delivery: Delivery, invoice: InvoiceHeader) {
   const { id } = delivery;
@@ -17,7 +17,7 @@ export function useDeliveryActions(delivery: Delivery, invoice: InvoiceHeader) {
   const confirm = useConfirm();
   const canSend = usePermission('invoices.send');
   const contactQuery = useGetContactQuery({ id: invoice.contactId }, { skip: !canSend });
-  const sharePdf = useShareDeliveryPdf();
+  const sharePdf = useSharePdf();
   const [resendDelivery] = useResendDeliveryMutation();
   const [markDeliveryShared] = useMarkDeliverySharedMutation();
 
@@ -35,7 +35,7 @@ export function useDeliveryActions(delivery: Delivery, invoice: InvoiceHeader) {
   }
 
   async function shareDocument(): Promise<void> {
-    await sharePdf({ id });
+    await sharePdf({ deliveryId: id });
     if (!canSend || delivery.status !== 'failed') return;
     // The share sheet does not report whether anything was sent, so the user is asked.
     const isDelivered = await confirm({

@@ -4,14 +4,20 @@ import {
   useDownloadInvoicePdfMutation,
 } from '../../services/deliveries';
 
-/** Returns a function that takes the invoice's `{ id }`. */
-export function useShareInvoicePdf() {
+/** An invoice or draft, or a delivered invoice, reminder or cancellation notice. */
+export type PdfSource = { invoiceId: string } | { deliveryId: string };
+
+export function useSharePdf(): (source: PdfSource) => Promise<void> {
   const [downloadInvoicePdf] = useDownloadInvoicePdfMutation();
-  return useShareDownload(downloadInvoicePdf);
+  const [downloadDeliveryPdf] = useDownloadDeliveryPdfMutation();
+  return useShareDownload((source: PdfSource) =>
+    'invoiceId' in source
+      ? downloadInvoicePdf({ id: source.invoiceId })
+      : downloadDeliveryPdf({ id: source.deliveryId }),
+  );
 }
 
-/** Returns a function that takes the delivery's `{ id }`. */
-export function useShareDeliveryPdf() {
-  const [downloadDeliveryPdf] = useDownloadDeliveryPdfMutation();
-  return useShareDownload(downloadDeliveryPdf);
+export function useShareInvoicePdf() {
+  const sharePdf = useSharePdf();
+  return ({ id }: { id: string }) => sharePdf({ invoiceId: id });
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import { useCancelInvoiceMutation } from '../../services/invoices';
 import { Notice, showSuccessToast, Text } from '../common';
-import { useShareDeliveryPdf } from '../deliveries/useSharePdf';
+import { useSharePdf } from '../deliveries/useSharePdf';
 import { FormSheet, SelectField, TextField, useSchemaForm } from '../form';
 
 interface CancelSheetProps {
@@ -16,7 +16,7 @@ interface CancelSheetProps {
 export function CancelSheet({ invoice, contactEmail, onClose }: CancelSheetProps) {
   const { t } = useTranslation();
   const [cancelInvoice] = useCancelInvoiceMutation();
-  const shareDeliveryPdf = useShareDeliveryPdf();
+  const sharePdf = useSharePdf();
   const isIssued = invoice.number !== null;
   const form = useSchemaForm(cancellationSchema, {
     reason: '',
@@ -38,7 +38,7 @@ export function CancelSheet({ invoice, contactEmail, onClose }: CancelSheetProps
     onClose();
     showSuccessToast(t('invoices.cancel.done'));
     const notice = deliveries.find(delivery => delivery.kind === 'cancellation');
-    if (notice?.status === 'shared') await shareDeliveryPdf({ id: notice.id });
+    if (notice?.status === 'shared') await sharePdf({ deliveryId: notice.id });
   }
 
   return (

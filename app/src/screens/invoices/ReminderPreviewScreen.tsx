@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, OfflineHint, Screen, showSuccessToast } from '../../components/common';
-import { useShareDeliveryPdf } from '../../components/deliveries/useSharePdf';
+import { useSharePdf } from '../../components/deliveries/useSharePdf';
 import { PageViewer } from '../../components/files/PageViewer';
 import { ReminderFacts } from '../../components/reminders/ReminderFacts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
@@ -13,7 +13,7 @@ import { usePreviewReminderQuery, useSendReminderMutation } from '../../services
 function SendFooter({ reminder }: { reminder: DueReminder }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const shareDeliveryPdf = useShareDeliveryPdf();
+  const sharePdf = useSharePdf();
   const [sendReminder] = useSendReminderMutation();
   const isMailed = reminder.recipient !== null;
 
@@ -24,7 +24,7 @@ function SendFooter({ reminder }: { reminder: DueReminder }) {
     if (!issued) return;
     navigation.goBack();
     if (isMailed) showSuccessToast(t('reminders.sent'));
-    else await shareDeliveryPdf({ id: issued.deliveryId });
+    else await sharePdf({ deliveryId: issued.deliveryId });
   }
 
   return (
