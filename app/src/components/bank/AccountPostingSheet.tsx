@@ -1,6 +1,5 @@
 import { ACCOUNTS, isControlAccount } from '@treuva/domain/books/accounts';
 import { bankPostingSchema } from '@treuva/domain/contract/bank';
-import type { VatRate } from '@treuva/domain/vatRates';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
@@ -11,15 +10,15 @@ import { FormSheet, TextField, useSchemaForm } from '../form';
 import { useCanCarryVat } from './useCanCarryVat';
 import type { ResolutionSheetProps } from './useLineResolution';
 
-const EMPTY_VALUES: { account: string; note: string; vatRate?: VatRate | null } = {
-  account: '',
-  note: '',
-};
-
 export function AccountPostingSheet({ line, onResolve, onClose }: ResolutionSheetProps) {
   const { t } = useTranslation();
   const [bookLine] = useBookBankLineToAccountMutation();
-  const form = useSchemaForm(bankPostingSchema, EMPTY_VALUES);
+  const form = useSchemaForm(bankPostingSchema, {
+    account: '',
+    // Input VAT is claimed only on request. Income needs a choice, because its VAT is owed.
+    vatRate: line.direction === 'debit' ? null : undefined,
+    note: '',
+  });
   const { control } = form;
   const canCarryVat = useCanCarryVat(line, useWatch({ control, name: 'account' }));
 

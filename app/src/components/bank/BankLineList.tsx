@@ -1,9 +1,10 @@
 import { BANK_LINE_STATUSES, type BankLineStatus } from '@treuva/domain/bank/line';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetBankSummaryQuery, useListBankLinesInfiniteQuery } from '../../services/bank';
-import { Column, EmptyState, FilterBar, FilterChip, NoResults, PagedList } from '../common';
+import { Column, EmptyState, FilterBar, FilterChip, PagedList } from '../common';
 import { BankLineCard } from './BankLineCard';
 import { ReconciliationCard } from './ReconciliationCard';
 
@@ -41,7 +42,12 @@ export function BankLineList({ emptyState }: { emptyState: ReactElement }) {
         message={t('bank.reviewed.message')}
       />
     ) : (
-      <NoResults />
+      <EmptyState
+        icon={Landmark}
+        tone="neutral"
+        title={t('bank.noLines.title')}
+        message={t(`bank.noLines.${status}`)}
+      />
     );
   return (
     <PagedList

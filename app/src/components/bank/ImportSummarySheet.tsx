@@ -3,8 +3,6 @@ import { getAbsoluteMoney, isZero } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
 import { Button, DetailRow, Notice, Sheet } from '../common';
 
-const COUNT_NAMES = ['matched', 'toReview', 'duplicates', 'pending'] as const;
-
 interface ImportSummarySheetProps {
   summary: BankImportSummary;
   onClose: () => void;
@@ -12,6 +10,7 @@ interface ImportSummarySheetProps {
 
 export function ImportSummarySheet({ summary, onClose }: ImportSummarySheetProps) {
   const { t } = useTranslation();
+  const { matched, toReview, duplicates, pending } = summary;
   const gap = getAbsoluteMoney(summary.balanceGap);
   return (
     <Sheet
@@ -19,16 +18,14 @@ export function ImportSummarySheet({ summary, onClose }: ImportSummarySheetProps
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
-      {COUNT_NAMES.map(name => (
-        <DetailRow key={name} label={t(`bank.import.${name}`)}>
-          {String(summary[name])}
-        </DetailRow>
-      ))}
+      <DetailRow label={t('bank.import.matched')}>{String(matched)}</DetailRow>
+      <DetailRow label={t('bank.import.toReview')}>{String(toReview)}</DetailRow>
+      <DetailRow label={t('bank.import.duplicates')}>
+        {duplicates > 0 && String(duplicates)}
+      </DetailRow>
+      <DetailRow label={t('bank.import.pending')}>{pending > 0 && String(pending)}</DetailRow>
       {!isZero(gap) && (
         <Notice tone="attention" message={t('bank.import.balanceGap', { amount: gap })} />
-      )}
-      {summary.hasInvalidCharacters && (
-        <Notice tone="attention" message={t('bank.import.invalidCharacters')} />
       )}
     </Sheet>
   );

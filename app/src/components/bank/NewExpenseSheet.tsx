@@ -1,5 +1,6 @@
 import { bankExpenseSchema } from '@treuva/domain/contract/bank';
 import { DEFAULT_EXPENSE_ACCOUNT } from '@treuva/domain/expenses/categories';
+import type { Expense } from '@treuva/domain/expenses/expense';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
@@ -11,16 +12,21 @@ import { FormSheet, TextField, useSchemaForm } from '../form';
 import { useCanCarryVat } from './useCanCarryVat';
 import type { ResolutionSheetProps } from './useLineResolution';
 
-export function NewExpenseSheet({ line, onResolve, onClose }: ResolutionSheetProps) {
+interface NewExpenseSheetProps extends ResolutionSheetProps {
+  /** Supplies the category and VAT rate of a recurring payment. */
+  lastExpense?: Expense;
+}
+
+export function NewExpenseSheet({ line, lastExpense, onResolve, onClose }: NewExpenseSheetProps) {
   const { t } = useTranslation();
   const [bookLine] = useBookBankLineAsExpenseMutation();
   const saveWithConfirmation = useConfirmedSave();
   const form = useSchemaForm(bankExpenseSchema, {
     supplier: line.counterparty ?? '',
-    account: DEFAULT_EXPENSE_ACCOUNT,
-    // A statement does not show VAT, so none is claimed unless the user chooses a rate.
-    vatRate: null,
-    description: '',
+    account: lastExpense?.account ?? DEFAULT_EXPENSE_ACCOUNT,
+    // A statement does not show VAT, so none is claimed unless the user has chosen a rate.
+    vatRate: lastExpense?.amounts.length === 1 ? lastExpense.amounts[0]?.vatRate : null,
+    description: line.text ?? '',
   });
   const { control } = form;
   const canCarryVat = useCanCarryVat(line, useWatch({ control, name: 'account' }));

@@ -1,7 +1,32 @@
 import type { Reconciliation } from '@treuva/domain/contract/bank';
 import { isZero } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
-import { Amount, Card, Column, DetailRow, Text } from '../common';
+import { usePermission } from '../../hooks/usePermission';
+import { useAppNavigation } from '../../navigation/routes';
+import { useGetOpeningBalancesQuery } from '../../services/books';
+import { Amount, Button, Card, Column, DetailRow, Text } from '../common';
+
+function DifferenceHint() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canPost = usePermission('books.write');
+  const lacksOpeningBalances = useGetOpeningBalancesQuery().data?.date === null;
+  return (
+    <>
+      <Text variant="caption" color="secondary">
+        {t('bank.balance.differenceHint')}
+      </Text>
+      {canPost && lacksOpeningBalances && (
+        <Button
+          label={t('bank.balance.enterOpening')}
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('OpeningBalancesEditor')}
+        />
+      )}
+    </>
+  );
+}
 
 export function ReconciliationCard({ reconciliation }: { reconciliation: Reconciliation }) {
   const { t } = useTranslation();
@@ -28,9 +53,7 @@ export function ReconciliationCard({ reconciliation }: { reconciliation: Reconci
           {t(isZero(reviewTotal) ? 'bank.balance.agrees' : 'bank.balance.explained')}
         </Text>
       ) : (
-        <Text variant="caption" color="secondary">
-          {t('bank.balance.differenceHint')}
-        </Text>
+        <DifferenceHint />
       )}
     </Card>
   );

@@ -9,8 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow, RowGroup, Section } from '../common';
 import { InvoicePickerSheet } from '../invoices/InvoicePickerSheet';
 import { AccountPostingSheet } from './AccountPostingSheet';
+import { LockedPeriodNotice } from './LockedPeriodNotice';
 import { NewExpenseSheet } from './NewExpenseSheet';
 import { SuggestionsSection } from './SuggestionsSection';
+import { useLastExpense } from './useLastExpense';
 import { useLineResolution } from './useLineResolution';
 
 const SHEET_ICONS = { assign: FileText, expense: Receipt, account: BookOpen };
@@ -24,7 +26,8 @@ const SHEETS_BY_DIRECTION = {
 export function ReviewActions({ line }: { line: BankLine }) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const { acceptSuggestion, assignToInvoice, setAside, finishReview } = useLineResolution(line);
+  const { assignToInvoice, setAside, finishReview } = useLineResolution(line);
+  const lastExpense = useLastExpense(line.direction === 'debit' ? line.counterparty : null);
   const isBookable = line.currency === HOME_CURRENCY;
   const sheetNames = isBookable ? SHEETS_BY_DIRECTION[line.direction] : [];
   const closeSheet = () => setOpenSheet(null);
@@ -32,7 +35,8 @@ export function ReviewActions({ line }: { line: BankLine }) {
 
   return (
     <>
-      {isBookable && <SuggestionsSection lineId={line.id} onAccept={acceptSuggestion} />}
+      {isBookable && <LockedPeriodNotice line={line} />}
+      {isBookable && <SuggestionsSection line={line} />}
       <Section title={t('bank.actions.title')}>
         <RowGroup>
           {sheetNames.map(name => (
@@ -61,7 +65,7 @@ export function ReviewActions({ line }: { line: BankLine }) {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'expense' && <NewExpenseSheet {...sheetProps} />}
+      {openSheet === 'expense' && <NewExpenseSheet {...sheetProps} lastExpense={lastExpense} />}
       {openSheet === 'account' && <AccountPostingSheet {...sheetProps} />}
     </>
   );

@@ -1,5 +1,6 @@
 import type { BankLine } from '@treuva/domain/bank/line';
 import type { Suggestion } from '@treuva/domain/bank/suggestions';
+import { ACCOUNTS } from '@treuva/domain/books/accounts';
 import type { InvoiceHeader } from '@treuva/domain/contract/invoices';
 import { isPositive } from '@treuva/domain/money';
 import { calculateExcess } from '@treuva/domain/payments/payments';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import {
   useAssignBankLineMutation,
+  useBookBankLineToAccountMutation,
   useMatchBankLineMutation,
   usePayExpenseWithBankLineMutation,
   useSetBankLineAsideMutation,
@@ -28,6 +30,7 @@ export function useLineResolution({ id, amount }: BankLine) {
   const navigation = useAppNavigation();
   const confirmOverpayment = useConfirmOverpayment();
   const [assignLine] = useAssignBankLineMutation();
+  const [bookLine] = useBookBankLineToAccountMutation();
   const [matchLine] = useMatchBankLineMutation();
   const [payExpense] = usePayExpenseWithBankLineMutation();
   const [setLineAside] = useSetBankLineAsideMutation();
@@ -55,7 +58,8 @@ export function useLineResolution({ id, amount }: BankLine) {
     return assignToInvoice({ id: targetId, contactName: name ?? '', openAmount });
   }
 
+  const settleVat = () => awaitResolution(bookLine({ id, account: ACCOUNTS.vatSettlement }));
   const setAside = () => awaitResolution(setLineAside({ id }));
 
-  return { acceptSuggestion, assignToInvoice, setAside, finishReview };
+  return { acceptSuggestion, assignToInvoice, settleVat, setAside, finishReview };
 }

@@ -1,3 +1,4 @@
+import { getFirstOpenDate } from '@treuva/domain/books/journal';
 import type { VatReturn } from '@treuva/domain/contract/vat';
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -5,17 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/usePermission';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import { useLanguage } from '../../i18n/i18n';
+import { useGetCompanyQuery } from '../../services/company';
 import { useExportVatReturnMutation } from '../../services/vat';
-import { IconTile, ListRow, RowGroup, Section, Text } from '../common';
+import { IconTile, ListRow, Notice, RowGroup, Section, Text } from '../common';
+import { CorrectionRow } from './CorrectionRow';
 import { MarkFiledButton } from './MarkFiledButton';
 
 export function FilingSection({ vatReturn }: { vatReturn: VatReturn }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const canFile = usePermission('periods.lock');
+  const canReopen = usePermission('periods.reopen');
   const [exportVatReturn] = useExportVatReturnMutation();
   const shareVatReturn = useShareDownload(exportVatReturn);
   const { from, to, status } = vatReturn;
+  const isLocked = getFirstOpenDate(to, useGetCompanyQuery().data?.lockDate ?? null) > to;
   const isAssigned = vatReturn.unassignedCount === 0;
   return (
     <Section title={t('vat.filing.title')}>
@@ -35,15 +40,17 @@ export function FilingSection({ vatReturn }: { vatReturn: VatReturn }) {
           requiresServer
           onPress={() => shareVatReturn({ from, to, format: 'pdf', language })}
         />
+        {canReopen && status === 'filed' && isLocked && <CorrectionRow period={vatReturn} />}
       </RowGroup>
       {canFile && (status === 'due' || status === 'changed') && (
         <MarkFiledButton vatReturn={vatReturn} disabled={!isAssigned} />
       )}
-      {canFile && (status === 'running' || status === 'filed') && (
+      {canFile && status === 'running' && (
         <Text variant="caption" color="secondary">
-          {t(`vat.filing.hints.${status}`, { to })}
+          {t('vat.filing.runningHint', { to })}
         </Text>
       )}
+      {canFile && status === 'filed' && !isLocked && <Notice message={t('vat.reopen.notice')} />}
     </Section>
   );
 }

@@ -1,13 +1,17 @@
-import type { VatReturn, VatReturnStatus } from '@treuva/domain/contract/vat';
+import type { Company } from '@treuva/domain/contract/company';
+import type { VatReturn } from '@treuva/domain/contract/vat';
+import { toZurichDate } from '@treuva/domain/dates';
 import { getResultFigure } from '@treuva/domain/vat/form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday';
 import type { Tone } from '../../theme/themes';
 import { Amount, Card, Chip, Column, Row, Text, Touchable } from '../common';
+import { getDisplayStatus, type VatDisplayStatus } from './displayStatus';
 import { useOpenFigure } from './useOpenFigure';
 import { useVatLabel } from './useVatLabel';
 
-const STATUS_TONES: Record<VatReturnStatus | 'overdue', Tone> = {
+const STATUS_TONES: Record<VatDisplayStatus, Tone> = {
+  beforeSignUp: 'neutral',
   running: 'neutral',
   due: 'attention',
   overdue: 'danger',
@@ -16,14 +20,15 @@ const STATUS_TONES: Record<VatReturnStatus | 'overdue', Tone> = {
   overlapping: 'neutral',
 };
 
-export function ResultCard({ vatReturn }: { vatReturn: VatReturn }) {
+export function ResultCard({ vatReturn, company }: { vatReturn: VatReturn; company: Company }) {
   const { t } = useTranslation();
   const today = useToday();
   const getLabel = useVatLabel();
   const openFigure = useOpenFigure(vatReturn);
   const { dueDate, figures } = vatReturn;
   const figure = getResultFigure(vatReturn);
-  const status = vatReturn.status === 'due' && dueDate < today ? 'overdue' : vatReturn.status;
+  const signUpDate = toZurichDate(new Date(company.createdAt));
+  const status = getDisplayStatus(vatReturn, { today, signUpDate });
   return (
     <Touchable onPress={() => openFigure(figure)}>
       <Card>

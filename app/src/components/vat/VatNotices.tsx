@@ -1,5 +1,5 @@
 import type { VatReturn } from '@treuva/domain/contract/vat';
-import { isZero, subtractMoney } from '@treuva/domain/money';
+import { isZero } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/usePermission';
 import { Button, Notice } from '../common';
@@ -18,7 +18,8 @@ export function VatNotices({ vatReturn }: { vatReturn: VatReturn }) {
         <Notice
           tone="attention"
           message={t('vat.notices.changed', {
-            difference: subtractMoney(payableTax, lastFiling.amounts.payableTax),
+            filedTax: lastFiling.amounts.payableTax,
+            payableTax,
           })}
         />
       )}

@@ -9,6 +9,7 @@ import {
 } from '@treuva/domain/vat/periods';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday';
 import { Column, Fill, IconButton, Row, SegmentedControl, Text } from '../common';
@@ -23,6 +24,14 @@ export function VatPeriodPicker({ value, onChange }: VatPeriodPickerProps) {
   const today = useToday();
   const selectedType = findVatPeriodType(value) ?? 'quarter';
   const number = getVatPeriodNumber(selectedType, value.from);
+  // Changing the type keeps this date in view, so that Year and back returns to the same quarter.
+  const [anchorDate, setAnchorDate] = useState(value.from);
+
+  function moveToPeriod(period: DateRange) {
+    setAnchorDate(period.from);
+    onChange(period);
+  }
+
   return (
     <Column $gap={8}>
       <SegmentedControl
@@ -32,13 +41,13 @@ export function VatPeriodPicker({ value, onChange }: VatPeriodPickerProps) {
           label: t(`vat.period.types.${type}`),
         }))}
         value={selectedType}
-        onChange={type => onChange(getVatPeriod(type, value.from))}
+        onChange={type => onChange(getVatPeriod(type, anchorDate))}
       />
       <Row>
         <IconButton
           icon={ChevronLeft}
           label={t('vat.period.previous')}
-          onPress={() => onChange(getPreviousVatPeriod(value))}
+          onPress={() => moveToPeriod(getPreviousVatPeriod(value))}
         />
         <Fill>
           <Text variant="heading" align="center">
@@ -52,7 +61,7 @@ export function VatPeriodPicker({ value, onChange }: VatPeriodPickerProps) {
           icon={ChevronRight}
           label={t('vat.period.next')}
           disabled={value.to >= today}
-          onPress={() => onChange(getNextVatPeriod(value))}
+          onPress={() => moveToPeriod(getNextVatPeriod(value))}
         />
       </Row>
     </Column>

@@ -1,3 +1,4 @@
+import type { Company } from '@treuva/domain/contract/company';
 import type { DateRange } from '@treuva/domain/dates';
 import { useGetVatReturnQuery } from '../../services/vat';
 import { Column, QueryView } from '../common';
@@ -7,13 +8,13 @@ import { FormSections } from './FormSections';
 import { ResultCard } from './ResultCard';
 import { VatNotices } from './VatNotices';
 
-export function VatReturnView({ period }: { period: DateRange }) {
+export function VatReturnView({ period, company }: { period: DateRange; company: Company }) {
   const query = useGetVatReturnQuery(period);
   return (
     <QueryView query={query}>
       {vatReturn => (
         <Column>
-          <ResultCard vatReturn={vatReturn} />
+          <ResultCard vatReturn={vatReturn} company={company} />
           <VatNotices vatReturn={vatReturn} />
           <FormSections vatReturn={vatReturn} />
           <FilingSection vatReturn={vatReturn} />

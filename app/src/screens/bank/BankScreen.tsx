@@ -15,13 +15,13 @@ export function BankScreen() {
 
   const footer = canImport && (
     <>
+      <OfflineHint />
       <Button
         label={t('bank.import.action')}
         icon={FileUp}
         requiresServer
         onPress={importStatement}
       />
-      <OfflineHint />
     </>
   );
   const emptyMessage = canImport

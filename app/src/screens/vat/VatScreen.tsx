@@ -4,6 +4,7 @@ import { findVatSettingsError } from '@treuva/domain/vat/filing';
 import { useState } from 'react';
 import { QueryFallback, Screen } from '../../components/common';
 import { NoVatReturn } from '../../components/vat/NoVatReturn';
+import { SettlementCard } from '../../components/vat/SettlementCard';
 import { useVatLabel } from '../../components/vat/useVatLabel';
 import { VatPeriodPicker } from '../../components/vat/VatPeriodPicker';
 import { VatReturnView } from '../../components/vat/VatReturnView';
@@ -18,11 +19,12 @@ function VatPeriods({ company, initialPeriod }: { company: Company; initialPerio
   const hasAnyReturn = !findVatSettingsError(company, company.vatRegisteredFrom ?? period.to);
   return (
     <>
+      <SettlementCard />
       {hasAnyReturn && <VatPeriodPicker value={period} onChange={setPeriod} />}
       {settingsError ? (
         <NoVatReturn company={company} reason={settingsError} />
       ) : (
-        <VatReturnView period={period} />
+        <VatReturnView period={period} company={company} />
       )}
     </>
   );
