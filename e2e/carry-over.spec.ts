@@ -25,7 +25,7 @@ test('an open invoice from the former books is carried over', async ({ page, ser
     'Open amount': '581',
   });
   await selectDate(page, 'Invoice date', '2025-03-01');
-  await selectDate(page, 'Due date', '2025-03-31');
+  await expectText(page, '31.03.2025');
   await tapButton(page, 'Save');
 
   await expectText(page, 'Carried over from the former books');

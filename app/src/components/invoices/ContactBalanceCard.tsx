@@ -10,6 +10,7 @@ export function ContactBalanceCard({ contactId }: { contactId: string }) {
   const { currentData: credit } = useGetCreditQuery({ id: contactId });
   const summary = summaryQuery.currentData;
   if (!summary) return <QueryFallback query={summaryQuery} skeletonCardCount={1} />;
+  if (summary.counts.all === 0) return null;
   return (
     <SummaryCard summary={summary}>
       {credit && isPositive(credit.balance) && (

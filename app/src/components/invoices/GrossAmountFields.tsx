@@ -7,9 +7,10 @@ import { Button, Fill, Row } from '../common';
 import { SelectField, TextField, VAT_RATE_OPTIONS } from '../form';
 
 export type CarriedOverValues = Record<
-  Exclude<keyof CarriedOverInvoiceInput, 'grossByRate'>,
+  Exclude<keyof CarriedOverInvoiceInput, 'contactId' | 'grossByRate'>,
   string
 > & {
+  contactId?: string;
   grossByRate: { vatRate: VatRate; gross: string }[];
 };
 

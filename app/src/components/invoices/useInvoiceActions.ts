@@ -2,7 +2,11 @@ import type { Invoice } from '@treuva/domain/contract/invoices';
 import type { CalendarDate } from '@treuva/domain/dates';
 import { getAllowedActions } from '@treuva/domain/invoices/actions';
 import { isInvoiceOpen } from '@treuva/domain/invoices/changes';
-import { findNextReminderDate, hasOnlyFeesOpen } from '@treuva/domain/reminders/reminders';
+import {
+  findNextReminderDate,
+  hasOnlyFeesOpen,
+  MAX_REMINDER_LEVEL,
+} from '@treuva/domain/reminders/reminders';
 import { useRole } from '../../hooks/usePermission';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store/hooks';
@@ -32,6 +36,7 @@ function listNextSteps(invoice: Invoice, today: CalendarDate): ActionName[] {
   if (invoice.status === 'draft') return ['send', 'markReady', 'edit'];
   if (!isInvoiceOpen(invoice)) return ['duplicate'];
   if (hasOnlyFeesOpen(invoice)) return ['waiveFees', 'recordPayment'];
+  if (invoice.reminderLevel === MAX_REMINDER_LEVEL) return ['recordPayment', 'writeOff'];
   return findNextReminderDate(invoice, today)
     ? ['recordPayment', 'remind']
     : ['remind', 'recordPayment'];

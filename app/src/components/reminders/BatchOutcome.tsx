@@ -4,7 +4,9 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { useListDueRemindersQuery } from '../../services/reminders';
 import { IconTile, ListRow, Notice, RowGroup } from '../common';
+import { DueReminderCard } from './DueReminderCard';
 import { formatReminderLevel } from './reminderLevel';
 
 export type AttemptedReminder = DueReminder & Pick<ReminderOutcome, 'error'>;
@@ -14,6 +16,7 @@ export function BatchOutcome({ attempts }: { attempts: AttemptedReminder[] }) {
   const navigation = useAppNavigation();
   const rejected = attempts.filter(attempt => attempt.error);
   const sent = attempts.filter(attempt => !attempt.error);
+  const unshared = useListDueRemindersQuery().data?.items.filter(item => !item.recipient) ?? [];
   return (
     <>
       {sent.length > 0 && (
@@ -26,6 +29,15 @@ export function BatchOutcome({ attempts }: { attempts: AttemptedReminder[] }) {
       {rejected.length > 0 && (
         <Notice tone="danger" message={t('reminders.batch.rejected', { count: rejected.length })} />
       )}
+      {unshared.length > 0 && (
+        <Notice
+          tone="attention"
+          message={t('reminders.batch.unshared', { count: unshared.length })}
+        />
+      )}
+      {unshared.map(reminder => (
+        <DueReminderCard key={reminder.invoice.id} reminder={reminder} />
+      ))}
       <RowGroup>
         {[...rejected, ...sent].map(({ invoice, level, error }) => (
           <ListRow

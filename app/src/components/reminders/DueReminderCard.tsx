@@ -11,8 +11,8 @@ import { ReminderFacts } from './ReminderFacts';
 
 interface DueReminderCardProps {
   reminder: DueReminder;
-  isSelected: boolean;
-  onToggle: () => void;
+  isSelected?: boolean;
+  onToggle?: () => void;
 }
 
 const Body = styled(Row)`

@@ -8,22 +8,9 @@ import { useToday } from '../../hooks/useToday';
 import { IconTile, ListRow, RowGroup, Section, Text } from '../common';
 import { formatReminderLevel } from './reminderLevel';
 
-function NextReminderHint({ invoice }: { invoice: Invoice }) {
-  const { t } = useTranslation();
-  const nextDate = findNextReminderDate(invoice, useToday());
-  const hint =
-    invoice.reminderLevel === MAX_REMINDER_LEVEL
-      ? t('invoices.errors.reminder_limit')
-      : nextDate && t('invoices.errors.reminder_too_soon', { nextDate });
-  return hint ? (
-    <Text variant="caption" color="secondary">
-      {hint}
-    </Text>
-  ) : null;
-}
-
 export function RemindersSection({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
+  const nextDate = findNextReminderDate(invoice, useToday());
   if (invoice.reminders.length === 0) return null;
   return (
     <Section title={t('reminders.title')}>
@@ -37,7 +24,11 @@ export function RemindersSection({ invoice }: { invoice: Invoice }) {
           />
         ))}
       </RowGroup>
-      {invoice.status === 'overdue' && <NextReminderHint invoice={invoice} />}
+      {invoice.status === 'overdue' && nextDate && invoice.reminderLevel < MAX_REMINDER_LEVEL && (
+        <Text variant="caption" color="secondary">
+          {t('invoices.errors.reminder_too_soon', { nextDate })}
+        </Text>
+      )}
     </Section>
   );
 }

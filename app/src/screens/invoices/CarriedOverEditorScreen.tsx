@@ -1,12 +1,14 @@
 import type { Contact } from '@treuva/domain/contract/contacts';
+import { isCalendarDate } from '@treuva/domain/dates';
 import { selectSlipIban } from '@treuva/domain/invoices/carryingOver';
+import { getDueDate } from '@treuva/domain/invoices/issuing';
 import { carriedOverInvoiceSchema } from '@treuva/domain/invoices/schemas';
 import { normalizeReference } from '@treuva/domain/swiss/reference';
 import { STANDARD_VAT_RATE } from '@treuva/domain/vatRates';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, EditorScreen, Notice, showSuccessToast } from '../../components/common';
+import { Button, Card, EditorScreen, Notice, showSuccessToast } from '../../components/common';
 import { ContactPickerSheet } from '../../components/contacts/ContactPickerSheet';
 import {
   createSubmitAction,
@@ -27,7 +29,6 @@ import { useGetCompanyQuery } from '../../services/company';
 import { useCarryOverInvoiceMutation } from '../../services/invoices';
 
 const EMPTY_VALUES: CarriedOverValues = {
-  contactId: '',
   number: '',
   issueDate: '',
   dueDate: '',
@@ -42,33 +43,45 @@ export function CarriedOverEditorScreen() {
   const today = useToday();
   const { data: company } = useGetCompanyQuery();
   const [carryOverInvoice] = useCarryOverInvoiceMutation();
-  const [contactName, setContactName] = useState<string>();
+  const [contact, setContact] = useState<Contact>();
   const contactPicker = useDisclosure();
   const form = useSchemaForm(carriedOverInvoiceSchema, EMPTY_VALUES);
   const { control, formState } = form;
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const reference = normalizeReference(useWatch({ control, name: 'reference' }));
   const lacksSlipIban = company && !selectSlipIban(company, reference);
+  const issueDate = useWatch({ control, name: 'issueDate' });
 
-  function selectContact({ id, name }: Contact) {
-    setContactName(name);
-    form.setValue('contactId', id, { shouldDirty: true, shouldValidate: true });
+  // The due date follows the customer's payment terms until it is set by hand.
+  useEffect(() => {
+    if (contact && isCalendarDate(issueDate) && !form.getFieldState('dueDate').isDirty)
+      form.resetField('dueDate', { defaultValue: getDueDate(issueDate, contact) });
+  }, [form, contact, issueDate]);
+
+  function selectContact(selectedContact: Contact) {
+    setContact(selectedContact);
+    form.setValue('contactId', selectedContact.id, { shouldDirty: true, shouldValidate: true });
   }
 
-  const saveInvoice = createSubmitAction(form, async values => {
-    const { id: invoiceId } = await carryOverInvoice(values).unwrap();
-    allowLeaving();
-    navigation.replace('InvoiceDetail', { invoiceId });
-    showSuccessToast(t('invoices.carryOver.done'));
-  });
+  function createSaveAction(openNextScreen: (invoiceId: string) => void) {
+    return createSubmitAction(form, async values => {
+      const { id } = await carryOverInvoice(values).unwrap();
+      allowLeaving();
+      openNextScreen(id);
+      showSuccessToast(t('invoices.carryOver.done'));
+    });
+  }
 
   return (
-    <EditorScreen title={t('invoices.carryOver.title')} onSave={saveInvoice}>
+    <EditorScreen
+      title={t('invoices.carryOver.title')}
+      onSave={createSaveAction(invoiceId => navigation.replace('InvoiceDetail', { invoiceId }))}
+    >
       <Notice message={t('invoices.carryOver.intro')} />
       <Card>
         <PickerField
           label={t('invoices.customer')}
-          displayValue={contactName}
+          displayValue={contact?.name}
           error={formState.errors.contactId}
           onPress={contactPicker.open}
         />
@@ -100,6 +113,12 @@ export function CarriedOverEditorScreen() {
           kind="identifier"
         />
       </Card>
+      <Button
+        label={t('invoices.carryOver.saveAndNext')}
+        variant="secondary"
+        requiresServer
+        onPress={createSaveAction(() => navigation.replace('CarriedOverEditor'))}
+      />
       {contactPicker.isOpen && (
         <ContactPickerSheet
           type="customer"

@@ -88,13 +88,15 @@ export function InvoicesScreen() {
           onPress={() => setContact(undefined)}
         />
       )}
-      <FilterBar>
-        <StatusFilterChips
-          counts={search.q ? undefined : summary?.counts}
-          value={status}
-          onChange={setStatus}
-        />
-      </FilterBar>
+      {summary?.counts.all !== 0 && (
+        <FilterBar>
+          <StatusFilterChips
+            counts={search.q ? undefined : summary?.counts}
+            value={status}
+            onChange={setStatus}
+          />
+        </FilterBar>
+      )}
     </>
   );
   const header = !search.q && (

@@ -19,6 +19,7 @@ import { useListDueRemindersQuery, useSendRemindersMutation } from '../../servic
 
 function ReminderSelection({ onSent }: { onSent: (attempts: AttemptedReminder[]) => void }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const query = useListDueRemindersQuery();
   const [sendReminders] = useSendRemindersMutation();
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
@@ -50,7 +51,13 @@ function ReminderSelection({ onSent }: { onSent: (attempts: AttemptedReminder[])
           tone="good"
           title={t('reminders.batch.empty')}
           message={message}
-        />
+        >
+          <Button
+            label={t('invoices.list.overdue.title')}
+            variant="secondary"
+            onPress={() => navigation.replace('InvoiceList', { filter: 'overdue' })}
+          />
+        </EmptyState>
       );
     }
     return (
