@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { getMonthName } from '../../i18n/i18n';
 import { Text, Touchable } from '../common';
-import { listSeriesValues, type ChartMonth } from './chartMonths';
+import { getMonthTitle, listSeriesValues, type ChartMonth } from './chartMonths';
 
 interface MonthColumnProps {
   month: ChartMonth;
@@ -23,9 +23,6 @@ const Highlight = styled.View<{ $isSelected: boolean }>`
 /** One month's tap target and initial. Its label gives a screen reader the plotted figures. */
 export function MonthColumn({ month, isSelected, onPress }: MonthColumnProps) {
   const { t } = useTranslation();
-  const title = t(month.isForecast ? 'home.chart.forecastMonth' : 'home.chart.month', {
-    month: month.month,
-  });
   const figures = listSeriesValues(month).map(
     ({ name, value }) => `${t(`home.figures.${name}`)} ${formatChf(value)}`,
   );
@@ -33,7 +30,7 @@ export function MonthColumn({ month, isSelected, onPress }: MonthColumnProps) {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${title}: ${figures.join(', ')}`}
+      aria-label={`${getMonthTitle(t, month)}: ${figures.join(', ')}`}
       style={{ flex: 1 }}
       onPress={onPress}
     >

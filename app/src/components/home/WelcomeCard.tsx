@@ -11,8 +11,7 @@ import { useUploadToDocuBox } from '../documents/useUploadSheet';
 export function WelcomeCard() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canWriteDrafts = usePermission('drafts.write');
-  const canUpload = usePermission('documents.write');
+  const canCreate = usePermission('drafts.write');
   const openUploadSheet = useUploadToDocuBox();
   return (
     <RowGroup>
@@ -21,21 +20,21 @@ export function WelcomeCard() {
         title={t('home.welcome.title')}
         message={t('home.welcome.message')}
       >
-        {canWriteDrafts && (
-          <Button
-            label={t('home.welcome.createInvoice')}
-            icon={FilePlus}
-            onPress={() => navigation.navigate('InvoiceEditor')}
-          />
-        )}
-        {canUpload && (
-          <Button
-            label={t('home.welcome.uploadDocument')}
-            icon={Upload}
-            variant="secondary"
-            requiresServer
-            onPress={openUploadSheet}
-          />
+        {canCreate && (
+          <>
+            <Button
+              label={t('home.welcome.createInvoice')}
+              icon={FilePlus}
+              onPress={() => navigation.navigate('InvoiceEditor')}
+            />
+            <Button
+              label={t('home.welcome.uploadDocument')}
+              icon={Upload}
+              variant="secondary"
+              requiresServer
+              onPress={openUploadSheet}
+            />
+          </>
         )}
       </EmptyState>
     </RowGroup>

@@ -1,5 +1,6 @@
 import type { AccountBalance } from '@treuva/domain/contract/reports';
 import { calculateFigures } from '@treuva/domain/dashboard/figures';
+import { formatPeriod } from '@treuva/domain/dates';
 import { isZero } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
 import { useAccountName } from '../../components/books/useAccountName';
@@ -14,6 +15,7 @@ import {
   Screen,
   Text,
 } from '../../components/common';
+import { useIsVatRegistered } from '../../components/company/useIsVatRegistered';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useGetBalancesQuery } from '../../services/reports';
 
@@ -23,6 +25,7 @@ export function FigureBreakdownScreen({ route }: ScreenProps<'FigureBreakdown'>)
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getAccountName = useAccountName();
+  const isVatRegistered = useIsVatRegistered();
   const query = useGetBalancesQuery({ from, to });
 
   function renderAccounts(balances: AccountBalance[]) {
@@ -54,7 +57,9 @@ export function FigureBreakdownScreen({ route }: ScreenProps<'FigureBreakdown'>)
               <Column $gap={4}>
                 <Amount value={calculateFigures(items)[figure]} variant="display" />
                 <Text variant="caption" color="neutral">
-                  {t('home.breakdown.hint', { from, to })}
+                  {isVatRegistered
+                    ? t('home.breakdown.hint', { from, to })
+                    : formatPeriod({ from, to })}
                 </Text>
               </Column>
             </Card>

@@ -1,64 +1,14 @@
-import type { ForecastExplanation } from '@treuva/domain/contract/dashboard';
 import type { ForecastDeviation } from '@treuva/domain/dashboard/forecast';
 import { getMonthNumber } from '@treuva/domain/dates';
 import { useTranslation } from 'react-i18next';
-import {
-  Amount,
-  Button,
-  Card,
-  DetailRow,
-  ListRow,
-  QueryView,
-  RowGroup,
-  Screen,
-  Section,
-  Text,
-} from '../../components/common';
+import { Amount, Card, DetailRow, QueryView, Screen, Section, Text } from '../../components/common';
+import { DueInvoicesSection } from '../../components/home/DueInvoicesSection';
 import { MonthTable } from '../../components/home/MonthTable';
-import { formatMonth, getMonthName } from '../../i18n/i18n';
-import { useAppNavigation } from '../../navigation/routes';
-import { useGetForecastExplanationQuery, useGetForecastQuery } from '../../services/dashboard';
+import { getMonthName } from '../../i18n/i18n';
+import { useGetForecastExplanationQuery } from '../../services/dashboard';
 
 function toTableRow({ month, revenue, expenses }: ForecastDeviation) {
   return { label: getMonthName(getMonthNumber(month)), revenue, expenses };
-}
-
-function DueInvoicesSection({ dueInvoices, hasMoreDueInvoices }: ForecastExplanation) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { data: forecast } = useGetForecastQuery();
-  return (
-    <Section title={t('home.figures.receivablesDue')}>
-      <Card>
-        <Text color="secondary">{t('home.forecast.dueHint')}</Text>
-        {forecast?.months.map(({ month, receivablesDue }) => (
-          <DetailRow key={month} label={formatMonth(month)}>
-            <Amount value={receivablesDue} />
-          </DetailRow>
-        ))}
-      </Card>
-      {dueInvoices.length > 0 && (
-        <RowGroup>
-          {dueInvoices.map(({ id, contactName, number, dueDate, openAmount }) => (
-            <ListRow
-              key={id}
-              title={contactName}
-              subtitle={`${number} · ${t('home.dueOn', { date: dueDate })}`}
-              trailing={<Amount value={openAmount} showsCurrency={false} />}
-              onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: id })}
-            />
-          ))}
-        </RowGroup>
-      )}
-      {(hasMoreDueInvoices || dueInvoices.length === 0) && (
-        <Button
-          label={t('home.forecast.allOpenInvoices')}
-          variant="link"
-          onPress={() => navigation.navigate('InvoiceList', { filter: 'open' })}
-        />
-      )}
-    </Section>
-  );
 }
 
 export function ForecastScreen() {

@@ -1,3 +1,4 @@
+import { isZero } from '@treuva/domain/money';
 import { useState } from 'react';
 import { FadeIn, QueryFallback, ScreenFrame, showErrorToast } from '../../components/common';
 import { ChartSection } from '../../components/home/ChartSection';
@@ -18,7 +19,10 @@ export function HomeScreen() {
   const [loadDashboard] = useLazyGetDashboardQuery();
   const canScan = usePermission('documents.write');
   const canSetUp = usePermission('settings.write');
+  const canPost = usePermission('books.write');
   const dashboard = query.data;
+  // Opening balances, carried-over invoices and expenses give figures before the set-up is done.
+  const isStartingOut = dashboard?.months.every(month => isZero(month.revenue));
 
   // Loads first, so that a year that is not available offline leaves the current one on screen.
   async function changeYear(selectedYear: number) {
@@ -31,21 +35,18 @@ export function HomeScreen() {
     <ScreenFrame pullsToRefresh>
       <HomeHeader />
       {!dashboard && <QueryFallback query={query} />}
-      {dashboard?.hasFigures === false && (
+      {dashboard && (
         <FadeIn>
-          <WelcomeCard />
+          {dashboard.hasFigures ? (
+            <FigureSection dashboard={dashboard} onYearChange={value => void changeYear(value)} />
+          ) : (
+            <WelcomeCard />
+          )}
+          {isStartingOut && canSetUp && <SetupChecklist />}
+          {isStartingOut && canPost && <SwitchoverSection />}
+          {dashboard.hasFigures && <ChartSection dashboard={dashboard} />}
           <TodoSection />
-          {canSetUp && <SetupChecklist />}
-          {canSetUp && <SwitchoverSection />}
-          <OperatorCard />
-        </FadeIn>
-      )}
-      {dashboard?.hasFigures && (
-        <FadeIn>
-          <FigureSection dashboard={dashboard} onYearChange={value => void changeYear(value)} />
-          <ChartSection dashboard={dashboard} />
-          <TodoSection />
-          {canScan && <ScanReceiptCard />}
+          {dashboard.hasFigures && canScan && <ScanReceiptCard />}
           <OperatorCard />
         </FadeIn>
       )}
