@@ -74,7 +74,7 @@ for (const isOffline of [false, true]) {
     await expectText(page, 'Create first invoice');
 
     await tapButton(page, /switch company/);
-    await tapOption(page, 'Muster AG CHF 291.85 overdue');
+    await tapOption(page, 'Muster AG CHF 291.85 overdue VAT return');
     await expectText(page, '291.85');
 
     await context.setOffline(isOffline);

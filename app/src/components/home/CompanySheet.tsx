@@ -1,6 +1,5 @@
 import type { OwnMembership } from '@treuva/domain/contract/auth';
-import type { CompanyOverview } from '@treuva/domain/contract/dashboard';
-import { isZero } from '@treuva/domain/money';
+import type { Todos } from '@treuva/domain/contract/dashboard';
 import { matchesQuery } from '@treuva/domain/searchText';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -26,6 +25,7 @@ import {
   Text,
   Touchable,
 } from '../common';
+import { useTodoItems } from './useTodoItems';
 
 const MAX_COMPANIES_WITHOUT_SEARCH = 6;
 
@@ -34,24 +34,15 @@ const CompanyRow = styled(Row)`
   padding: 10px 0px;
 `;
 
-function OverviewChips({ overdueTotal, receiptsToBookCount, openQuestionCount }: CompanyOverview) {
+function TodoChips({ todos }: { todos: Todos }) {
   const { t } = useTranslation();
-  const isUpToDate = isZero(overdueTotal) && receiptsToBookCount + openQuestionCount === 0;
+  const items = useTodoItems(todos) ?? [];
   return (
     <Row $gap={4} $wrap>
-      {!isZero(overdueTotal) && (
-        <Chip tone="danger" label={t('home.companies.overdue', { amount: overdueTotal })} />
-      )}
-      {receiptsToBookCount > 0 && (
-        <Chip tone="brand" label={t('home.todos.receiptsToBook', { count: receiptsToBookCount })} />
-      )}
-      {openQuestionCount > 0 && (
-        <Chip
-          tone="attention"
-          label={t('home.todos.openQuestions', { count: openQuestionCount })}
-        />
-      )}
-      {isUpToDate && <Chip tone="good" label={t('home.companies.nothingWaiting')} />}
+      {items.map(({ title, chipLabel = title, tone }) => (
+        <Chip key={title} tone={tone} label={chipLabel} />
+      ))}
+      {items.length === 0 && <Chip tone="good" label={t('home.companies.nothingWaiting')} />}
     </Row>
   );
 }
@@ -92,7 +83,7 @@ export function CompanySheet({ onClose }: { onClose: () => void }) {
           <Avatar name={companyName} />
           <Fill $gap={4}>
             <Text variant="strong">{companyName}</Text>
-            {overview && <OverviewChips {...overview} />}
+            {overview && <TodoChips todos={overview} />}
           </Fill>
           {isCurrent && <Check size={20} color={tones.brand.icon} />}
         </CompanyRow>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useGetTodosQuery } from '../../services/dashboard';
 import { Chip, DividedRows, Sheet, Touchable } from '../common';
 import { TodoRow } from './TodoSection';
 import { useTodoItems, type TodoItem } from './useTodoItems';
@@ -13,7 +14,7 @@ export function TodoChip() {
   const { t } = useTranslation();
   const { minTouchSize } = useTheme();
   const sheet = useDisclosure();
-  const items = useTodoItems();
+  const items = useTodoItems(useGetTodosQuery().data);
   if (!items) return null;
   if (items.length === 0)
     return <Chip tone="good" icon={CircleCheck} label={t('home.todos.none')} />;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useGetTodosQuery } from '../../services/dashboard';
 import { IconTile, ListRow, RowGroup, Section, Text } from '../common';
 import { useTodoItems, type TodoItem } from './useTodoItems';
 
@@ -18,7 +19,7 @@ export function TodoRow({ icon, tone, actionLabel, ...rowProps }: TodoItem) {
 
 export function TodoSection() {
   const { t } = useTranslation();
-  const items = useTodoItems();
+  const items = useTodoItems(useGetTodosQuery().data);
   if (!items?.length) return null;
   return (
     <Section title={t('home.todos.title')}>

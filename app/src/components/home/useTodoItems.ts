@@ -1,3 +1,4 @@
+import type { Todos } from '@treuva/domain/contract/dashboard';
 import { hasPermission, type Permission } from '@treuva/domain/roles';
 import type { LucideIcon } from 'lucide-react-native';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
@@ -10,7 +11,6 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { useRole } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
-import { useGetTodosQuery } from '../../services/dashboard';
 import type { Tone } from '../../theme/themes';
 
 export interface TodoItem {
@@ -18,16 +18,17 @@ export interface TodoItem {
   tone: Tone;
   title: string;
   subtitle?: string;
+  /** Replaces `title` in the company switch. */
+  chipLabel?: string;
   actionLabel: string;
   onPress: () => void;
 }
 
 /** The rows of the to-do card, most urgent first. Undefined until the counts have loaded. */
-export function useTodoItems(): TodoItem[] | undefined {
+export function useTodoItems(todos: Todos | undefined): TodoItem[] | undefined {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const role = useRole();
-  const { data: todos } = useGetTodosQuery();
   if (!todos) return undefined;
 
   const getActionLabel = (
@@ -48,6 +49,7 @@ export function useTodoItems(): TodoItem[] | undefined {
       icon: ClockAlert,
       tone: 'danger',
       title: t('home.todos.overdueInvoices', { count: todos.overdueCount }),
+      chipLabel: t('home.companies.overdue', { amount: todos.overdueTotal }),
       actionLabel: getActionLabel('invoices.send', 'remind'),
       onPress: () =>
         hasPermission(role, 'invoices.send')
