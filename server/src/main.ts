@@ -28,8 +28,10 @@ async function startApiRole(config: Config, services: Services): Promise<Stop> {
 
 async function startWorkerRole(config: Config, services: Services): Promise<Stop> {
   lowerProcessPriority();
-  await warmUpComputePool(services.compute);
-  const worker = await startWorker(services, config.DATABASE_URL);
+  const [worker] = await Promise.all([
+    startWorker(services, config.DATABASE_URL),
+    warmUpComputePool(services.compute),
+  ]);
   return () => worker.stop();
 }
 

@@ -18,19 +18,29 @@ import { VAT_RATES } from '../vatRates';
 
 export const MAX_INVOICE_LINES = 500;
 
+interface LineSource {
+  itemId?: string | null;
+  name?: string | null;
+}
+
+// The conditions are tests because when() clones its schema for every line.
 export const invoiceLineSchema = object({
   itemId: uuidSchema.nullable(),
   variantId: uuidSchema.nullable(),
   name: createNullableTextSchema(200),
   variantName: createNullableTextSchema(200),
-  description: createTextSchema(2000, { multiline: true }).when(
-    ['itemId', 'name'],
-    ([itemId, name], schema) => (itemId || name ? schema : schema.required('required')),
+  description: createTextSchema(2000, { multiline: true }).test(
+    'requiredWithoutName',
+    'required',
+    (description, { parent }) => {
+      const { itemId, name } = parent as LineSource;
+      return Boolean(description || itemId || name);
+    },
   ),
   unit: createTextSchema(30),
   quantity: quantitySchema,
-  unitPrice: unitPriceSchema.when('itemId', ([itemId], schema) =>
-    itemId ? schema : schema.required('required'),
+  unitPrice: unitPriceSchema.test('requiredWithoutItem', 'required', (unitPrice, { parent }) =>
+    Boolean(unitPrice || (parent as LineSource).itemId),
   ),
   discountPct: percentageSchema,
   vatRate: vatRateSchema,

@@ -5,6 +5,7 @@ import { addSeconds, type Timestamp } from '@treuva/domain/dates';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import type { Role } from '@treuva/domain/roles';
 import type { BaseContext, UserContext } from '../context';
+import { compileOnce, type Placeholders } from '../db/compileOnce';
 
 const TOKEN_LIFETIME_SECONDS = 30 * 60;
 const SESSION_IDLE_LIFETIME_SECONDS = 60 * 24 * 3600;
@@ -64,22 +65,26 @@ export async function refreshSession(
   return tokens;
 }
 
+const selectSessionMemberships = compileOnce(
+  (db, { tokenHash, now }: Placeholders<{ tokenHash: string; now: Timestamp }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('memberships', join =>
+        join.onRef('memberships.userId', '=', 'users.id').on('memberships.status', '=', 'active'),
+      )
+      .selectAll('users')
+      .select(['sessions.id as sessionId', 'previousRefreshTokenHash', 'companyId', 'role'])
+      .where('tokenHash', '=', tokenHash)
+      .where('tokenExpiresAt', '>', now),
+);
+
 export async function findSession(
   { db, now }: BaseContext,
   token: string,
 ): Promise<ActiveSession | null> {
   const tokenHash = hashToken(token);
-  const rows = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('memberships', join =>
-      join.onRef('memberships.userId', '=', 'users.id').on('memberships.status', '=', 'active'),
-    )
-    .selectAll('users')
-    .select(['sessions.id as sessionId', 'previousRefreshTokenHash', 'companyId', 'role'])
-    .where('tokenHash', '=', tokenHash)
-    .where('tokenExpiresAt', '>', now)
-    .execute();
+  const rows = await selectSessionMemberships(db, { tokenHash, now });
   const [row] = rows;
   if (!row) return null;
 

@@ -2,9 +2,10 @@ import { assertPeriodOpen, type JournalRow } from '@treuva/domain/books/journal'
 import type { Posting, SourceType } from '@treuva/domain/books/postings';
 import type { Company } from '@treuva/domain/contract/company';
 import type { CalendarDate } from '@treuva/domain/dates';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import { lockCompany } from '../company/queries';
 import type { CompanyContext, WriteContext } from '../context';
+import { compileOnce, type Placeholders } from '../db/compileOnce';
 import { buildBulkInsert } from '../db/insertRows';
 import { EMPTY_JOURNAL_HEAD, hashJournalRow } from './hashChain';
 import type { JournalHead } from './tables';
@@ -29,12 +30,15 @@ export async function lockLedger(context: WriteContext): Promise<LedgerContext> 
   return { ...context, company: await lockCompany(context) };
 }
 
-export async function getJournalHead({ db, companyId }: CompanyContext): Promise<JournalHead> {
-  const head = await db
+const selectJournalHead = compileOnce((db, { companyId }: Placeholders<{ companyId: string }>) =>
+  db
     .selectFrom('journalHeads')
     .select(['sequence', 'entryNo', 'hash'])
-    .where('companyId', '=', companyId)
-    .executeTakeFirst();
+    .where('companyId', '=', companyId),
+);
+
+export async function getJournalHead({ db, companyId }: CompanyContext): Promise<JournalHead> {
+  const [head] = await selectJournalHead(db, { companyId });
   return head ?? EMPTY_JOURNAL_HEAD;
 }
 
@@ -69,14 +73,14 @@ function buildChainedRows(ledger: LedgerContext, head: JournalHead, entries: New
 
 /** Inserts `rows`, moves the head to the last of them and adds them to the monthly balances. */
 async function appendRows(ledger: LedgerContext, rows: JournalRow[]): Promise<void> {
-  const last = rows.at(-1);
-  if (!last) return;
-  await sql`
+  if (rows.length === 0) return;
+  const insert = buildBulkInsert('journalRows', rows);
+  const text = `
     with new_rows as (
-      ${buildBulkInsert('journalRows', rows)} returning *
+      ${insert.text} returning *
     ), new_head as (
       insert into journal_heads (company_id, sequence, entry_no, hash)
-      values (${ledger.companyId}, ${last.sequence}, ${last.entryNo}, ${last.hash})
+      select company_id, sequence, entry_no, hash from new_rows order by sequence desc limit 1
       on conflict (company_id) do update
       set sequence = excluded.sequence, entry_no = excluded.entry_no, hash = excluded.hash
     )
@@ -90,7 +94,8 @@ async function appendRows(ledger: LedgerContext, rows: JournalRow[]): Promise<vo
     on conflict (company_id, month, account, is_opening) do update
     set debit = account_months.debit + excluded.debit,
       credit = account_months.credit + excluded.credit
-  `.execute(ledger.db);
+  `;
+  await ledger.db.executeQuery(CompiledQuery.raw(text, insert.parameters));
 }
 
 /** The only way into the journal. Entries without postings are checked but not stored. */

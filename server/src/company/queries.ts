@@ -1,18 +1,29 @@
 import type { Company } from '@treuva/domain/contract/company';
 import type { CompanyContext, Transactional } from '../context';
+import { compileOnce, type Placeholders } from '../db/compileOnce';
+import type { Db } from '../db/database';
+import { getFirstRow } from '../db/queries';
 
-function selectCompany({ db, companyId }: CompanyContext) {
-  return db.selectFrom('companies').selectAll().where('id', '=', companyId);
+function buildCompanySelect(db: Db, { id }: Placeholders<{ id: string }>) {
+  return db.selectFrom('companies').selectAll().where('id', '=', id);
 }
 
-export function getCompany(context: CompanyContext): Promise<Company> {
-  return selectCompany(context).executeTakeFirstOrThrow();
+const selectCompany = compileOnce(buildCompanySelect);
+const selectCompanyForUpdate = compileOnce((db, key: Placeholders<{ id: string }>) =>
+  buildCompanySelect(db, key).forNoKeyUpdate(),
+);
+
+export async function getCompany({ db, companyId }: CompanyContext): Promise<Company> {
+  return getFirstRow(await selectCompany(db, { id: companyId }));
 }
 
 /**
  * Locks the company row until the transaction ends. Take it before any other row lock, so that
  * transactions cannot deadlock. Inserts that only reference the company are not blocked.
  */
-export function lockCompany(context: Transactional<CompanyContext>): Promise<Company> {
-  return selectCompany(context).forNoKeyUpdate().executeTakeFirstOrThrow();
+export async function lockCompany({
+  db,
+  companyId,
+}: Transactional<CompanyContext>): Promise<Company> {
+  return getFirstRow(await selectCompanyForUpdate(db, { id: companyId }));
 }

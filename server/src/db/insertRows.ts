@@ -1,9 +1,17 @@
-import { sql, type Insertable } from 'kysely';
+import { CompiledQuery, type Insertable } from 'kysely';
+import pg from 'pg';
 import type { Db } from './database';
 import type { Database } from './schema';
 
-function toColumnName(property: string): string {
-  return property.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+const sqlNamesByProperty = new Map<string, string>();
+
+function toSqlName(property: string): string {
+  let sqlName = sqlNamesByProperty.get(property);
+  if (!sqlName) {
+    sqlName = property.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+    sqlNamesByProperty.set(property, sqlName);
+  }
+  return sqlName;
 }
 
 /**
@@ -15,16 +23,16 @@ export function buildBulkInsert<Table extends keyof Database>(
   rows: readonly Insertable<Database[Table]>[],
 ) {
   const properties = Object.keys(rows[0] ?? {}) as (keyof (typeof rows)[number] & string)[];
-  const columns = properties.map(property => ({ property, name: toColumnName(property) }));
   const records = rows.map(row =>
-    Object.fromEntries(columns.map(({ property, name }) => [name, row[property]])),
+    Object.fromEntries(properties.map(property => [toSqlName(property), row[property]])),
   );
-  const columnList = sql.join(columns.map(({ name }) => sql.id(name)));
-  return sql`
-    insert into ${sql.table(table)} (${columnList})
-    select ${columnList}
-    from jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
-  `;
+  const tableName = pg.escapeIdentifier(toSqlName(table));
+  const columns = properties.map(toSqlName).map(pg.escapeIdentifier).join(', ');
+  return {
+    text: `insert into ${tableName} (${columns})
+      select ${columns} from jsonb_populate_recordset(null::${tableName}, $1)`,
+    parameters: [JSON.stringify(records)],
+  };
 }
 
 /** Inserts any number of rows in one statement. */
@@ -33,5 +41,7 @@ export async function insertRows<Table extends keyof Database>(
   table: Table,
   rows: readonly Insertable<Database[Table]>[],
 ): Promise<void> {
-  if (rows.length > 0) await buildBulkInsert(table, rows).execute(db);
+  if (rows.length === 0) return;
+  const { text, parameters } = buildBulkInsert(table, rows);
+  await db.executeQuery(CompiledQuery.raw(text, parameters));
 }

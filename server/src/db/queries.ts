@@ -3,6 +3,18 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { CompanyContext } from '../context';
 import type { Database } from './schema';
 
+/** Addresses one record of one company. */
+export interface RecordKey {
+  companyId: string;
+  id: string;
+}
+
+/** Throws `not_found` if there is no row. */
+export function getFirstRow<Row>([row]: Row[]): Row {
+  if (!row) throw createNotFoundError();
+  return row;
+}
+
 export async function countRows<Table extends keyof Database>(
   query: SelectQueryBuilder<Database, Table, object>,
 ): Promise<number> {

@@ -9,7 +9,7 @@ import { getOrCreatePdf, loadDeliveryDocument, type DeliveryDocument } from './d
 import { buildDeliveryUpdate } from './queries';
 import { classifySmtpError, type DeliveryFailure } from './smtpFailure';
 
-interface DeliveryPayload {
+export interface DeliveryPayload {
   companyId: string;
   deliveryId: string;
   /** A later Resend raises the delivery's count, which supersedes this job. */

@@ -2,7 +2,7 @@ import type { Delivery } from '@treuva/domain/contract/deliveries';
 import type { DeliveryContent } from '@treuva/domain/deliveries/content';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
-interface DeliveriesTable extends Omit<Delivery, 'kind' | 'reminderLevel' | 'resendCount'> {
+export interface DeliveriesTable extends Omit<Delivery, 'kind' | 'reminderLevel' | 'resendCount'> {
   companyId: string;
   sequence: GeneratedAlways<number>;
   content: DeliveryContent;

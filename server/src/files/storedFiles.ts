@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import type { CompanyContext } from '../context';
+import { insertRows } from '../db/insertRows';
 import type { StoredFile } from './tables';
 
 export interface NewFile {
@@ -36,7 +37,7 @@ export async function storeFile(context: CompanyContext, newFile: NewFile): Prom
     sha256: hash('sha256', newFile.bytes),
     createdAt: context.now,
   };
-  await context.db.insertInto('files').values(file).execute();
+  await insertRows(context.db, 'files', [file]);
   await context.services.fileStore.write(getFileKey(file), newFile.bytes);
   return file;
 }

@@ -6,16 +6,27 @@ import { assertCurrentDraft } from '@treuva/domain/invoices/drafts';
 import { assertServicePeriod } from '@treuva/domain/invoices/servicePeriod';
 import { calculateTotals, type LineAmounts } from '@treuva/domain/invoices/totals';
 import { isVatRegisteredOn } from '@treuva/domain/vatRates';
+import type { Insertable } from 'kysely';
 import { getCompany } from '../company/queries';
 import { assertPermission, type WriteContext } from '../context';
+import { compileOnce, type Placeholders } from '../db/compileOnce';
 import { IS_DRAFT } from './filters';
 import { getInvoiceRow, INVOICE_COLUMNS, lockInvoice, toTotalColumns } from './invoiceRows';
 import { completeLines, insertLines, listLines, replaceLines } from './lines';
 import { assembleInvoice, getInvoice } from './queries';
+import type { InvoicesTable } from './tables';
 
 function calculateTotalColumns(company: Company, lines: LineAmounts[], issueDate: CalendarDate) {
   return toTotalColumns(calculateTotals(lines, isVatRegisteredOn(company, issueDate)));
 }
+
+const insertDraft = compileOnce((db, draft: Placeholders<Insertable<InvoicesTable>>) =>
+  db
+    .insertInto('invoices')
+    .values(draft)
+    .onConflict(conflict => conflict.doNothing())
+    .returning(INVOICE_COLUMNS),
+);
 
 export async function createInvoice(
   context: WriteContext,
@@ -24,13 +35,9 @@ export async function createInvoice(
   const { db, companyId, user, now, today } = context;
   const lines = await completeLines(context, lineInputs);
   const totals = calculateTotalColumns(await getCompany(context), lines, fields.issueDate ?? today);
-  const inserted = await db
-    .insertInto('invoices')
-    .values({ id, companyId, ...fields, ...totals, createdBy: user.id, createdAt: now })
-    // A client that lost the response retries with the same id and must not create a copy.
-    .onConflict(conflict => conflict.doNothing())
-    .returning(INVOICE_COLUMNS)
-    .executeTakeFirst();
+  const draft = { id, companyId, ...fields, ...totals, createdBy: user.id, createdAt: now };
+  const [inserted] = await insertDraft(db, draft);
+  // A client that lost the response retries with the same id and must not create a copy.
   if (!inserted) return getInvoice(context, { id });
   return assembleInvoice(inserted, { lines: await insertLines(context, id, lines) });
 }

@@ -1,10 +1,12 @@
 import type { CalendarDate } from '@treuva/domain/dates';
-import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import type { InvoiceState } from '@treuva/domain/invoices/changes';
 import { deriveStatus, type StatusInput } from '@treuva/domain/invoices/status';
 import type { InvoiceTotals } from '@treuva/domain/invoices/totals';
 import { sql } from 'kysely';
 import type { CompanyContext, Transactional } from '../context';
+import { compileOnce, type Placeholders } from '../db/compileOnce';
+import type { Db } from '../db/database';
+import { getFirstRow, type RecordKey } from '../db/queries';
 
 const contactName = sql<string>`coalesce(invoices.customer_name, (
   select name from contacts
@@ -77,24 +79,28 @@ export function selectInvoiceHeaders({ db, companyId }: CompanyContext) {
     .where('invoices.companyId', '=', companyId);
 }
 
-function selectInvoice(context: CompanyContext, id: string) {
-  return selectInvoiceHeaders(context).select(DETAIL_COLUMNS).where('id', '=', id);
+function buildInvoiceSelect(db: Db, key: Placeholders<RecordKey>) {
+  return db
+    .selectFrom('invoices')
+    .select(INVOICE_COLUMNS)
+    .where(eb => eb.and(key));
 }
 
-export async function getInvoiceRow(context: CompanyContext, id: string) {
-  const row = await selectInvoice(context, id).executeTakeFirstOrThrow(createNotFoundError);
-  return refreshStatus(row, context.today);
+const selectInvoice = compileOnce(buildInvoiceSelect);
+const selectInvoiceForUpdate = compileOnce((db, key: Placeholders<RecordKey>) =>
+  buildInvoiceSelect(db, key).forNoKeyUpdate(),
+);
+
+export async function getInvoiceRow({ db, companyId, today }: CompanyContext, id: string) {
+  return refreshStatus(getFirstRow(await selectInvoice(db, { companyId, id })), today);
 }
 
 /** A use case that also posts must call lockLedger() first. */
 export async function lockInvoice(
-  context: Transactional<CompanyContext>,
+  { db, companyId, today }: Transactional<CompanyContext>,
   id: string,
 ): Promise<InvoiceRow> {
-  const row = await selectInvoice(context, id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createNotFoundError);
-  return refreshStatus(row, context.today);
+  return refreshStatus(getFirstRow(await selectInvoiceForUpdate(db, { companyId, id })), today);
 }
 
 /** Call lockLedger() first. Unknown ids are left out of the result, which is keyed by id. */

@@ -3,20 +3,24 @@ import { completeLine } from '@treuva/domain/invoices/lines';
 import type { InvoiceLineInput } from '@treuva/domain/invoices/schemas';
 import { calculateLineNet } from '@treuva/domain/invoices/totals';
 import type { CompanyContext, WriteContext } from '../context';
+import { compileOnce, type Placeholders } from '../db/compileOnce';
 import { insertRows } from '../db/insertRows';
 import { findItemsByIds } from '../items/queries';
+
+const selectLines = compileOnce((db, key: Placeholders<{ companyId: string; invoiceId: string }>) =>
+  db
+    .selectFrom('invoiceLines')
+    .select(['id', 'invoiceId', 'itemId', 'variantId', 'name', 'variantName', 'description'])
+    .select(['unit', 'quantity', 'unitPrice', 'discountPct', 'vatRate', 'lineNet'])
+    .where(eb => eb.and(key))
+    .orderBy('position'),
+);
 
 export function listLines(
   { db, companyId }: CompanyContext,
   invoiceId: string,
 ): Promise<InvoiceLine[]> {
-  return db
-    .selectFrom('invoiceLines')
-    .select(['id', 'invoiceId', 'itemId', 'variantId', 'name', 'variantName', 'description'])
-    .select(['unit', 'quantity', 'unitPrice', 'discountPct', 'vatRate', 'lineNet'])
-    .where(eb => eb.and({ companyId, invoiceId }))
-    .orderBy('position')
-    .execute();
+  return selectLines(db, { companyId, invoiceId });
 }
 
 export async function completeLines(context: WriteContext, inputs: InvoiceLineInput[]) {

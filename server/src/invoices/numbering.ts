@@ -2,9 +2,10 @@ import type { Company } from '@treuva/domain/contract/company';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { createQrReference } from '@treuva/domain/swiss/reference';
 import { sql } from 'kysely';
-import { isDatabaseError } from '../db/errors';
 import type { LedgerContext } from '../books/ledger';
 import type { CompanyContext } from '../context';
+import { compileOnce, type Placeholders } from '../db/compileOnce';
+import { isDatabaseError } from '../db/errors';
 
 /** Turns a violation of the unique number or reference into its ApiError, and rethrows. */
 export function rethrowAsNumberConflict(
@@ -21,8 +22,13 @@ export function rethrowAsNumberConflict(
   throw error;
 }
 
+const updateNextInvoiceNo = compileOnce(
+  (db, { id, nextInvoiceNo }: Placeholders<Pick<Company, 'id' | 'nextInvoiceNo'>>) =>
+    db.updateTable('companies').set({ nextInvoiceNo }).where('id', '=', id),
+);
+
 export async function setNextInvoiceNo({ db, companyId }: LedgerContext, nextInvoiceNo: number) {
-  await db.updateTable('companies').set({ nextInvoiceNo }).where('id', '=', companyId).execute();
+  await updateNextInvoiceNo(db, { id: companyId, nextInvoiceNo });
 }
 
 /** Throws if the series from `nextInvoiceNo` on contains a number or reference already in use. */

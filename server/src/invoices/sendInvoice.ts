@@ -6,17 +6,32 @@ import { assertCurrentDraft } from '@treuva/domain/invoices/drafts';
 import { planIssue, type IssuePlan } from '@treuva/domain/invoices/issuing';
 import { createSnapshot } from '@treuva/domain/invoices/snapshot';
 import { deriveStatus } from '@treuva/domain/invoices/status';
-import { sql } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { recordActivity } from '../activity/recordActivity';
 import { lockLedger, postEntry, type LedgerContext } from '../books/ledger';
 import { getContact } from '../contacts/queries';
 import type { WriteContext } from '../context';
+import { compileOnce, type Placeholders } from '../db/compileOnce';
+import type { RecordKey } from '../db/queries';
 import { queueDelivery } from '../deliveries/queueDelivery';
 import { buildInvoiceSearchText } from './filters';
 import { getInvoiceRow, INVOICE_COLUMNS, toTotalColumns, type InvoiceRow } from './invoiceRows';
 import { listLines } from './lines';
 import { rethrowAsNumberConflict, setNextInvoiceNo } from './numbering';
 import { assembleInvoice } from './queries';
+import type { InvoicesTable } from './tables';
+
+type DraftUpdate = RecordKey & { draftVersion: number } & Updateable<InvoicesTable>;
+
+const updateDraft = compileOnce(
+  (db, { companyId, id, draftVersion, ...columns }: Placeholders<DraftUpdate>) =>
+    db
+      .updateTable('invoices')
+      .set({ ...columns, sortSequence: sql`default` })
+      .where(eb => eb.and({ companyId, id, version: draftVersion }))
+      .where('status', '<>', 'cancelled')
+      .returning(INVOICE_COLUMNS),
+);
 
 /** Throws if the invoice was edited, sent, cancelled or deleted since `draft` was read. */
 async function storeIssuedInvoice(
@@ -28,29 +43,24 @@ async function storeIssuedInvoice(
   const { db, company, companyId, now, today } = ledger;
   const { id, version } = draft;
   const { number, issueDate, dueDate, reference, totals } = plan;
-  const issued = await db
-    .updateTable('invoices')
-    .set({
-      ...toTotalColumns(totals),
-      number,
-      issueDate,
-      dueDate,
-      reference,
-      status: deriveStatus({ ...draft, status: 'sent', dueDate, openAmount: totals.total }, today),
-      openAmount: totals.total,
-      snapshot: createSnapshot(company, contact, plan.isVatRegistered),
-      searchText: buildInvoiceSearchText(number, contact.name),
-      readyToSend: false,
-      isConflictCopy: false,
-      version: version + 1,
-      sentAt: now,
-      sortSequence: sql`default`,
-    })
-    .where(eb => eb.and({ companyId, id, version }))
-    .where('status', '<>', 'cancelled')
-    .returning(INVOICE_COLUMNS)
-    .executeTakeFirst()
-    .catch((error: unknown) => rethrowAsNumberConflict(error, plan));
+  const [issued] = await updateDraft(db, {
+    companyId,
+    id,
+    draftVersion: version,
+    ...toTotalColumns(totals),
+    number,
+    issueDate,
+    dueDate,
+    reference,
+    status: deriveStatus({ ...draft, status: 'sent', dueDate, openAmount: totals.total }, today),
+    openAmount: totals.total,
+    snapshot: createSnapshot(company, contact, plan.isVatRegistered),
+    searchText: buildInvoiceSearchText(number, contact.name),
+    readyToSend: false,
+    isConflictCopy: false,
+    version: version + 1,
+    sentAt: now,
+  }).catch((error: unknown) => rethrowAsNumberConflict(error, plan));
   if (issued) return issued;
   assertCurrentDraft(await getInvoiceRow(ledger, id));
   throw new ApiError('version_conflict');

@@ -19,7 +19,7 @@ type DefaultedField =
   | 'isCarriedOver'
   | 'version';
 
-type InvoicesTable = Omit<InvoiceState, DefaultedField | 'contactName' | 'vatByRate'> &
+export type InvoicesTable = Omit<InvoiceState, DefaultedField | 'contactName' | 'vatByRate'> &
   Pick<Invoice, 'serviceDateFrom' | 'serviceDateTo' | 'message'> & {
     [Field in DefaultedField]: Generated<Invoice[Field]>;
   } & {

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { BaseContext } from '../context';
 import type { Db } from '../db/database';
 
@@ -34,21 +34,21 @@ interface EnqueueOptions {
 /** Returns the SQL expression that queues `job`, for use inside another statement. */
 export function buildEnqueueCall<Payload>(
   job: Job<Payload>,
-  payload: Payload,
+  payload: Expression<Payload>,
   { priority = 0, queueName = null }: EnqueueOptions = {},
 ) {
   return sql`graphile_worker.add_job(
-    ${job.name}, ${JSON.stringify(payload)}::json,
+    ${job.name}, ${payload}::json,
     max_attempts => ${job.maxAttempts}, priority => ${priority}, queue_name => ${queueName}
   )`;
 }
 
 /** Inside a transaction, the job exists only if that commits. */
-export async function enqueueJob<Payload>(
+export async function enqueueJob<Payload extends object>(
   db: Db,
   job: Job<Payload>,
   payload: Payload,
   options?: EnqueueOptions,
 ): Promise<void> {
-  await sql`select 1 from ${buildEnqueueCall(job, payload, options)}`.execute(db);
+  await sql`select 1 from ${buildEnqueueCall(job, sql.val(payload), options)}`.execute(db);
 }
