@@ -2,7 +2,8 @@ import type { User } from '@treuva/domain/contract/auth';
 import { toZurichDate, type CalendarDate, type Timestamp } from '@treuva/domain/dates';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { hasPermission, type Permission, type Role } from '@treuva/domain/roles';
-import type { DatabaseHandles, Db, DbTransaction } from './db/database';
+import type { DatabaseHandles, Db } from './db/database';
+import { PooledDb, type DbTransaction } from './db/transactions';
 import type { Services } from './services';
 
 /** What every request handler and job receives. */
@@ -48,7 +49,8 @@ export function runInTransaction<Context extends BaseContext, Result>(
   context: Context,
   action: (context: Transactional<Context>) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction().execute(db => action({ ...context, db }));
+  if (!(context.db instanceof PooledDb)) throw new Error('context.db is already a transaction');
+  return context.db.runTransaction(db => action({ ...context, db }));
 }
 
 /** Runs several reads against one snapshot, so their figures agree despite concurrent writes. */

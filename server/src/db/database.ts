@@ -1,18 +1,12 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  type PostgresPool,
-  type Transaction,
-} from 'kysely';
+import type { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { adaptPool } from './adaptPool';
 import { createPreparingPool } from './preparedStatements';
 import type { Database } from './schema';
+import { PooledDb } from './transactions';
 
 export type Db = Kysely<Database>;
-export type DbTransaction = Transaction<Database>;
 
 const CONNECTION_TIMEOUT_MS = 30_000;
 /** Kept open while idle, because a new connection starts without cached plans. */
@@ -44,28 +38,22 @@ export function createPool(databaseUrl: string, logger: Logger, options: pg.Pool
   return pool;
 }
 
-function createKysely(pool: PostgresPool): Db {
-  return new Kysely<Database>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-}
-
 /** Two handles on one connection pool, which `db.destroy()` ends. */
 export interface DatabaseHandles {
   /** Plans each statement anew, which lists and reports need: their best plan depends on the company. */
-  db: Db;
+  db: PooledDb;
   /** Reuses plans. It suits writes and the session lookup, which address rows by key. */
-  preparedDb: Db;
+  preparedDb: PooledDb;
 }
 
 export function createDatabaseHandles(databaseUrl: string, logger: Logger): DatabaseHandles {
   const pool = createPool(databaseUrl, logger, {
     min: MIN_CONNECTIONS,
     max: MAX_CONNECTIONS,
+    pipeline: true,
     types: createTypeParsers(),
   });
-  return { db: createKysely(adaptPool(pool)), preparedDb: createKysely(createPreparingPool(pool)) };
+  return { db: new PooledDb(adaptPool(pool)), preparedDb: new PooledDb(createPreparingPool(pool)) };
 }
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Db {

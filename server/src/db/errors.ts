@@ -1,6 +1,11 @@
 import pg from 'pg';
 
-const SQL_STATES = { foreignKeyViolation: '23503', uniqueViolation: '23505', deadlock: '40P01' };
+const SQL_STATES = {
+  foreignKeyViolation: '23503',
+  uniqueViolation: '23505',
+  failedTransaction: '25P02',
+  deadlock: '40P01',
+};
 
 export function isDatabaseError(
   error: unknown,

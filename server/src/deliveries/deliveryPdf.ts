@@ -1,4 +1,6 @@
 import { runInTransaction, type CompanyContext, type Transactional } from '../context';
+import { compileOnce, type Placeholders } from '../db/compileOnce';
+import type { RecordKey } from '../db/queries';
 import { fileIssuedDocument } from '../documents/fileIssuedDocument';
 import { getFileKey, readFileBytes, storeFile, type NewFile } from '../files/storedFiles';
 import type { StoredFile } from '../files/tables';
@@ -6,13 +8,7 @@ import { formatLetterText, type Letter } from '../pdf/letter/letter';
 import { loadIssuedDocument } from './customerDocuments';
 import type { CustomerDocument, MailableDocument } from './letters/documentSource';
 import { getScaledLogo } from './logos';
-import {
-  buildDeliveryUpdate,
-  getDeliveryRow,
-  getStoredInvoice,
-  lockDeliveryRow,
-  type StoredInvoice,
-} from './queries';
+import { getDeliveryRow, getStoredInvoice, lockDeliveryRow, type StoredInvoice } from './queries';
 import type { DeliveryRow } from './tables';
 
 export interface DeliveryDocument extends MailableDocument {
@@ -46,20 +42,27 @@ export async function renderPdf(
   return toPdfFile(letter, await context.services.compute.run('renderLetter', { letter, logo }));
 }
 
+function compilePdfUpdate(table: 'deliveries' | 'invoices') {
+  return compileOnce((db, { pdfFileId, ...key }: Placeholders<RecordKey & { pdfFileId: string }>) =>
+    db
+      .updateTable(table)
+      .set({ pdfFileId })
+      .where(eb => eb.and(key)),
+  );
+}
+
+const updateDeliveryPdf = compilePdfUpdate('deliveries');
+const updateInvoicePdf = compilePdfUpdate('invoices');
+
 async function linkPdf(
   context: Transactional<CompanyContext>,
   { delivery, invoice, letter, date }: DeliveryDocument,
   file: StoredFile,
 ): Promise<void> {
   const { db, companyId } = context;
-  await buildDeliveryUpdate(context, delivery.id).set({ pdfFileId: file.id }).execute();
-  if (delivery.kind === 'invoice') {
-    await db
-      .updateTable('invoices')
-      .set({ pdfFileId: file.id })
-      .where(eb => eb.and({ companyId, id: invoice.id }))
-      .execute();
-  }
+  const link = { companyId, pdfFileId: file.id };
+  await updateDeliveryPdf(db, { ...link, id: delivery.id });
+  if (delivery.kind === 'invoice') await updateInvoicePdf(db, { ...link, id: invoice.id });
   await fileIssuedDocument(context, {
     file,
     text: formatLetterText(letter),

@@ -13,6 +13,7 @@ import { getContact } from '../contacts/queries';
 import type { WriteContext } from '../context';
 import { compileOnce, type Placeholders } from '../db/compileOnce';
 import type { RecordKey } from '../db/queries';
+import { awaitSteps } from '../db/transactions';
 import { queueDelivery } from '../deliveries/queueDelivery';
 import { buildInvoiceSearchText } from './filters';
 import { getInvoiceRow, INVOICE_COLUMNS, toTotalColumns, type InvoiceRow } from './invoiceRows';
@@ -71,37 +72,39 @@ export async function sendInvoice(
   { id, version, delivery = 'email' }: Input<'sendInvoice'>,
 ): Promise<Invoice> {
   // Sends wait for each other at the company's lock, so the draft is read before it is taken.
-  const draft = await getInvoiceRow(context, id);
+  const [draft, lines] = await awaitSteps([getInvoiceRow(context, id), listLines(context, id)]);
   assertCurrentDraft(draft, version);
-  const lines = await listLines(context, id);
-  const contact = await getContact(context, { id: draft.contactId });
+  const [contact, ledger] = await awaitSteps([
+    getContact(context, { id: draft.contactId }),
+    lockLedger(context),
+  ]);
 
-  const ledger = await lockLedger(context);
   const { company, user, now, today } = ledger;
   const plan = planIssue({ company, contact, draft: { ...draft, lines }, delivery, today });
-  const issued = await storeIssuedInvoice(ledger, draft, contact, plan);
-  await setNextInvoiceNo(ledger, company.nextInvoiceNo + 1);
-  await postEntry(ledger, {
-    date: plan.issueDate,
-    sourceType: 'invoice',
-    sourceId: id,
-    invoiceId: id,
-    postings: plan.postings,
-  });
-  const queuedDelivery = await queueDelivery(ledger, {
-    invoiceId: id,
-    method: delivery,
-    recipient: contact.email,
-    content: { kind: 'invoice' },
-  });
-
   const event: InvoiceEvent = {
     type: delivery === 'email' ? 'invoice_sent' : 'invoice_issued',
-    details: { subject: plan.number, amount: issued.total },
+    details: { subject: plan.number, amount: plan.totals.total },
     createdBy: user.id,
     createdByName: user.displayName,
     createdAt: now,
   };
-  await recordActivity(ledger, { type: event.type, invoiceId: id, ...event.details });
+  const [issued, queuedDelivery] = await awaitSteps([
+    storeIssuedInvoice(ledger, draft, contact, plan),
+    queueDelivery(ledger, {
+      invoiceId: id,
+      method: delivery,
+      recipient: contact.email,
+      content: { kind: 'invoice' },
+    }),
+    postEntry(ledger, {
+      date: plan.issueDate,
+      sourceType: 'invoice',
+      sourceId: id,
+      invoiceId: id,
+      postings: plan.postings,
+    }),
+    setNextInvoiceNo(ledger, company.nextInvoiceNo + 1),
+    recordActivity(ledger, { type: event.type, invoiceId: id, ...event.details }),
+  ]);
   return assembleInvoice(issued, { lines, deliveries: [queuedDelivery], history: [event] });
 }

@@ -43,16 +43,18 @@ export async function sendRequest(client, name, input, file = SAMPLE_FILES[name]
 
 /** Ends every later write with a rollback, so that each request finds the same records. */
 export function rollBackWrites({ services: { preparedDb } }) {
-  async function execute(action) {
-    const transaction = await preparedDb.startTransaction().execute();
-    try {
-      const result = await action(transaction);
+  const runTransaction = preparedDb.runTransaction.bind(preparedDb);
+  const rollback = new Error('Rolled back by the test');
+  vi.spyOn(preparedDb, 'runTransaction').mockImplementation(async action => {
+    let result;
+    await runTransaction(async transaction => {
+      result = await action(transaction);
       // Runs the checks that a commit would run.
       await sql`set constraints all immediate`.execute(transaction);
-      return result;
-    } finally {
-      await transaction.rollback().execute();
-    }
-  }
-  vi.spyOn(preparedDb, 'transaction').mockReturnValue({ execute });
+      throw rollback;
+    }).catch(error => {
+      if (error !== rollback) throw error;
+    });
+    return result;
+  });
 }
