@@ -4,13 +4,13 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import type { Role } from '@treuva/domain/roles';
 import { createSession } from '../server/src/auth/sessions';
 import { findOrCreateUser } from '../server/src/auth/users';
-import type { Db } from '../server/src/db/database';
+import type { PooledDb } from '../server/src/db/transactions';
 import { createApiClient, type ApiClient } from './apiClient';
 
 /** A running server, in this process or another, and a connection to its database. */
 export interface ServerAccess {
   url: string;
-  db: Db;
+  db: PooledDb;
 }
 
 export interface UserClient extends ApiClient {

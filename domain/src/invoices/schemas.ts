@@ -30,7 +30,7 @@ export const invoiceLineSchema = object({
   name: createNullableTextSchema(200),
   variantName: createNullableTextSchema(200),
   description: createTextSchema(2000, { multiline: true }).test(
-    'requiredWithoutName',
+    'hasText',
     'required',
     (description, { parent }) => {
       const { itemId, name } = parent as LineSource;
@@ -39,7 +39,7 @@ export const invoiceLineSchema = object({
   ),
   unit: createTextSchema(30),
   quantity: quantitySchema,
-  unitPrice: unitPriceSchema.test('requiredWithoutItem', 'required', (unitPrice, { parent }) =>
+  unitPrice: unitPriceSchema.test('hasPrice', 'required', (unitPrice, { parent }) =>
     Boolean(unitPrice || (parent as LineSource).itemId),
   ),
   discountPct: percentageSchema,

@@ -56,6 +56,6 @@ export function createDatabaseHandles(databaseUrl: string, logger: Logger): Data
   return { db: new PooledDb(adaptPool(pool)), preparedDb: new PooledDb(createPreparingPool(pool)) };
 }
 
-export function connectDatabase(databaseUrl: string, logger: Logger): Db {
+export function connectDatabase(databaseUrl: string, logger: Logger): PooledDb {
   return createDatabaseHandles(databaseUrl, logger).db;
 }
