@@ -2,6 +2,8 @@ import type { Delivery } from '@treuva/domain/contract/deliveries';
 import { isDeliveryObsolete } from '@treuva/domain/deliveries/resending';
 import { getCompany } from '../company/queries';
 import type { CompanyContext } from '../context';
+import { compileOnce, type Placeholders } from '../db/compileOnce';
+import type { RecordKey } from '../db/queries';
 import type { NewFile } from '../files/storedFiles';
 import type { Job, JobContext } from '../jobs/job';
 import { composeMail } from './deliveryMail';
@@ -18,22 +20,33 @@ export interface DeliveryPayload {
 
 type AttemptContext = CompanyContext & JobContext & DeliveryPayload;
 
+type AttemptOutcome = RecordKey &
+  Pick<Delivery, 'resendCount' | 'status' | 'failureReason' | 'failureDetail' | 'statusChangedAt'>;
+
 const PDF_FAILURE: DeliveryFailure = { reason: 'pdf_failed', detail: null, isPermanent: false };
 
+const updateQueuedDelivery = compileOnce(
+  (db, { companyId, id, resendCount, ...outcome }: Placeholders<AttemptOutcome>) =>
+    db
+      .updateTable('deliveries')
+      .set(outcome)
+      .where(eb => eb.and({ companyId, id, resendCount, status: 'queued' })),
+);
+
 async function recordOutcome(
-  context: AttemptContext,
+  { db, companyId, deliveryId, resendCount, now }: AttemptContext,
   status: Delivery['status'],
   failure?: DeliveryFailure,
 ) {
-  await buildDeliveryUpdate(context, context.deliveryId)
-    .set({
-      status,
-      failureReason: failure?.reason ?? null,
-      failureDetail: failure?.detail ?? null,
-      statusChangedAt: context.now,
-    })
-    .where(eb => eb.and({ status: 'queued', resendCount: context.resendCount }))
-    .execute();
+  await updateQueuedDelivery(db, {
+    companyId,
+    id: deliveryId,
+    resendCount,
+    status,
+    failureReason: failure?.reason ?? null,
+    failureDetail: failure?.detail ?? null,
+    statusChangedAt: now,
+  });
 }
 
 function recordFailedAttempt(context: AttemptContext, failure: DeliveryFailure): Promise<void> {
