@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { EMBEDDED_FONTS, FONTS, loadFont } from './fonts';
+import { FONTS, loadFont } from './fonts';
 
 export type PdfDocument = PDFKit.PDFDocument;
 
@@ -19,6 +19,8 @@ export const PDF_COLORS = {
   tint: '#F3F6FB',
 };
 
+export const RULE_WIDTH = 0.5;
+
 export function convertMmToPoints(millimeters: number): number {
   return (millimeters * 72) / 25.4;
 }
@@ -32,15 +34,18 @@ export function convertBoxToPoints({ x, y, width, height }: Box): Box {
   };
 }
 
-/** An A4 document that knows every font of FONTS, with buffered pages for page numbers. */
+/** An A4 document with every font of FONTS registered, and buffered pages for page numbers. */
 export function createPdfDocument(options: PDFKit.PDFDocumentOptions = {}): PdfDocument {
   const document = new PDFDocument({
     size: 'A4',
     bufferPages: true,
+    displayTitle: true,
+    // An empty name stops PDFKit from loading Helvetica.
+    font: '',
     ...options,
     info: { Creator: 'Treuva', ...options.info },
   });
-  for (const name of Object.values(EMBEDDED_FONTS)) {
+  for (const name of Object.values(FONTS)) {
     // @ts-expect-error PDFKit accepts a parsed font, which @types/pdfkit omits.
     document.registerFont(name, loadFont(name));
   }

@@ -1,5 +1,5 @@
 import type { Box, PdfDocument } from './document';
-import { FONTS, loadFont, type FontName } from './fonts';
+import { loadFont, type FontName } from './fonts';
 
 /** Sizes are in points. */
 export interface TextStyle {
@@ -20,19 +20,22 @@ export interface TextLine extends Paragraph {
 
 /** Capitals are centred in their line. All our fonts have about this cap height. */
 const CAP_HEIGHT_EM = 0.72;
-const BREAK_OPPORTUNITY = /(?<= )|(?<=\p{L}-)(?=\p{L})/u;
+/** After a space, unless it joins `CHF` to its amount, and after a hyphen between letters. */
+const BREAK_OPPORTUNITY = /(?<= )(?<!CHF )|(?<=\p{L}-)(?=\p{L})/u;
 const INVISIBLE_CHARACTER = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
-function substituteCharacter(character: string): string {
+function substituteCharacter(character: string, fontName: FontName): string {
   if (/[^\S\u00A0]/.test(character)) return ' ';
   if (INVISIBLE_CHARACTER.test(character)) return '';
-  if (loadFont(FONTS.regular).hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
+  if (loadFont(fontName).hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
   // A missing letter must be noticed in the preview; a missing emoji need not be.
   return /[\p{L}\p{N}]/u.test(character) ? '?' : '';
 }
 
-function toPrintableText(text: string): string {
-  return text.normalize('NFC').replace(/[^\n -~]/gu, substituteCharacter);
+function toPrintableText({ text, style }: Paragraph): string {
+  return text
+    .normalize('NFC')
+    .replace(/[^\n -~]/gu, character => substituteCharacter(character, style.font));
 }
 
 function measureLine(document: PdfDocument, text: string, style: TextStyle): TextLine {
@@ -64,9 +67,19 @@ function wrapLine(document: PdfDocument, line: TextLine, maxWidth: number): Text
 
 /** PDFKit's own wrapping draws at once, which leaves no way to plan page breaks or fit a box. */
 export function wrapText(document: PdfDocument, paragraph: Paragraph, maxWidth: number) {
-  return toPrintableText(paragraph.text)
+  return toPrintableText(paragraph)
     .split('\n')
     .flatMap(text => wrapLine(document, measureLine(document, text, paragraph.style), maxWidth));
+}
+
+/** Returns one line, which ends in an ellipsis if words were left out. */
+export function truncateText(document: PdfDocument, paragraph: Paragraph, maxWidth: number) {
+  const ellipsis = measureLine(document, '…', paragraph.style);
+  const lines = wrapText(document, paragraph, maxWidth - ellipsis.width);
+  if (lines.length === 1) return lines;
+  return lines
+    .slice(0, 1)
+    .map(({ text, style }) => measureLine(document, text.trimEnd() + ellipsis.text, style));
 }
 
 export function sumLineHeights(lines: TextLine[]): number {

@@ -12,21 +12,14 @@ interface Section {
 }
 
 const MIN_FONT_SIZE = 6;
-const LATIN_1_TEXT = /^[ -ÿ]*$/;
 
 export function createSlipStyle(font: FontName, size: number, lineHeight = size + 1): TextStyle {
   return { font, size, lineHeight, color: 'black' };
 }
 
-/** Helvetica needs no embedding, which saves a third of the CPU time, but lacks letters like `ć`. */
-function selectValueFont(sections: Section[]): FontName {
-  const text = sections.flatMap(section => section.values).join('');
-  return LATIN_1_TEXT.test(text) ? FONTS.slipRegular : FONTS.slipExtendedLatin;
-}
-
 /** Headings are 2 points smaller than values, and a blank line separates the sections. */
 export function styleSections(sections: Section[], valueSize: number): Paragraph[] {
-  const valueStyle = createSlipStyle(selectValueFont(sections), valueSize);
+  const valueStyle = createSlipStyle(FONTS.slipRegular, valueSize);
   const headingSize = Math.max(valueSize - 2, MIN_FONT_SIZE);
   const headingStyle = createSlipStyle(FONTS.slipBold, headingSize, valueStyle.lineHeight);
   return sections
