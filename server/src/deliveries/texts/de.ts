@@ -46,7 +46,7 @@ export const GERMAN_TEXTS: DocumentTexts = {
       {
         title: 'Zahlungserinnerung',
         formatRequest: deadline =>
-          `Zur folgenden Rechnung ist noch ein Betrag offen. Sicher handelt es sich um ein Versehen. Wir bitten Sie, ihn bis am ${deadline} zu überweisen.`,
+          `Gemäss unserer Buchhaltung ist die folgende Rechnung noch offen. Sicher handelt es sich um ein Versehen. Wir bitten Sie, den offenen Betrag bis am ${deadline} zu überweisen.`,
       },
       {
         title: '2. Mahnung',

@@ -2,7 +2,7 @@ import type { DocumentTexts } from './documentTexts';
 
 export const ENGLISH_TEXTS: DocumentTexts = {
   greeting: 'Dear Sir or Madam,',
-  signOff: 'Kind regards',
+  signOff: 'Kind regards,',
   labels: {
     date: 'Date',
     invoiceNumber: 'Invoice number',
@@ -39,33 +39,33 @@ export const ENGLISH_TEXTS: DocumentTexts = {
     mailIntroduction: 'Thank you for your order. Please find our invoice attached.',
     nothingToPay: 'No payment is due. Thank you for your business.',
     formatPaymentTerms: dueDate =>
-      `Please pay the amount by ${dueDate}. Thank you for your business.`,
+      `Please pay this invoice by ${dueDate}. Thank you for your business.`,
   },
   reminder: {
     levels: [
       {
         title: 'Payment reminder',
         formatRequest: deadline =>
-          `An amount is still open on the invoice below. This is surely an oversight. Please pay it by ${deadline}.`,
+          `Our records show that the invoice below is still outstanding. It may simply have been overlooked. Please pay the amount due by ${deadline}.`,
       },
       {
         title: 'Second reminder',
         formatRequest: deadline =>
-          `Despite our first reminder, the invoice below has not been paid in full. Please pay the open amount by ${deadline}.`,
+          `Despite our first reminder, the invoice below has not been paid in full. Please pay the amount due by ${deadline}.`,
       },
       {
         title: 'Final reminder',
         formatRequest: deadline =>
-          `The invoice below is still open despite two reminders. This is our final request to pay the open amount by ${deadline}. After that date we reserve the right to start debt collection proceedings.`,
+          `The invoice below is still outstanding despite two reminders. This is our final request to pay the amount due by ${deadline}. After that date we reserve the right to start debt collection proceedings.`,
       },
     ],
     payments: 'Payments received',
     otherCredits: 'Other credits',
-    openAmount: 'Open amount',
+    openAmount: 'Amount due',
     disregardIfPaid: 'If you have paid in the meantime, please disregard this reminder.',
     mailAttachmentNote: 'Please find the details attached.',
     formatInvoice: (number, issueDate, dueDate) =>
-      `Invoice ${number} of ${issueDate}, due on ${dueDate}`,
+      `Invoice ${number} dated ${issueDate}, due on ${dueDate}`,
   },
   cancellation: {
     title: 'Cancellation',
@@ -75,6 +75,7 @@ export const ENGLISH_TEXTS: DocumentTexts = {
       'The VAT shown on it is revoked as well. Please correct any input tax that you have claimed.',
     formatRevocation: (number, issueDate, total) =>
       `We hereby cancel and revoke in full our invoice ${number} of ${issueDate} for ${total}.`,
-    formatCredit: amount => `Your payments of ${amount} have been credited to you.`,
+    formatCredit: amount =>
+      `Your payments of ${amount} have been credited to your account with us.`,
   },
 };

@@ -7,7 +7,7 @@ export const FRENCH_TEXTS: DocumentTexts = {
     date: 'Date',
     invoiceNumber: 'N° de facture',
     invoiceDate: 'Date de facture',
-    serviceDate: 'Date de prestation',
+    serviceDate: 'Date de la prestation',
     servicePeriod: 'Période de prestation',
     payableBy: 'Payable jusqu’au',
     account: 'Compte',
@@ -47,7 +47,7 @@ export const FRENCH_TEXTS: DocumentTexts = {
       {
         title: 'Rappel de paiement',
         formatRequest: deadline =>
-          `Sauf erreur de notre part, un montant reste dû sur la facture ci-dessous. Il s’agit sans doute d’un oubli. Nous vous prions de le régler d’ici au ${deadline}.`,
+          `Sauf erreur de notre part, un montant reste dû sur la facture ci-dessous. Il s’agit sans doute d’un oubli. Nous vous prions de régler ce solde d’ici au ${deadline}.`,
       },
       {
         title: '2e rappel',

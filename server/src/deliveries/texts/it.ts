@@ -46,7 +46,7 @@ export const ITALIAN_TEXTS: DocumentTexts = {
       {
         title: 'Promemoria di pagamento',
         formatRequest: deadline =>
-          `per la seguente fattura risulta ancora un importo scoperto. Si tratta certamente di una svista. Vi preghiamo di versarlo entro il ${deadline}.`,
+          `per la seguente fattura risulta ancora un importo scoperto. Si tratta certamente di una svista. Vi preghiamo di provvedere al pagamento entro il ${deadline}.`,
       },
       {
         title: '2° sollecito',
@@ -75,7 +75,7 @@ export const ITALIAN_TEXTS: DocumentTexts = {
     inputTaxNote:
       'Anche l’IVA indicata è revocata. Vi preghiamo di correggere un’eventuale deduzione dell’imposta precedente.',
     formatRevocation: (number, issueDate, total) =>
-      `con la presente annulliamo e revochiamo integralmente la nostra fattura ${number} del ${issueDate} di ${total}.`,
+      `con la presente annulliamo e revochiamo integralmente la nostra fattura ${number} del ${issueDate}, per un importo di ${total}.`,
     formatCredit: amount => `I pagamenti già effettuati, pari a ${amount}, vi sono accreditati.`,
   },
 };
