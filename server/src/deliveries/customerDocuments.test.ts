@@ -150,6 +150,14 @@ describe('an invoice', () => {
     expect(mail.text + (await extractText(pdf))).not.toMatch(/MWST|8\.1/);
   });
 
+  it('has no subtotal that would only repeat the total', async () => {
+    const { pdf } = await mailInvoice({
+      company: { vatRegistered: false },
+      draft: { lines: [{ ...CONSULTING_LINE, discountPct: '0' }] },
+    });
+    expect(await extractText(pdf)).toContain('Consulting 2 150.00 300.00 Total CHF 300.00');
+  });
+
   it('prints extended Latin letters in the address and on both parts of the slip', async () => {
     const { pdf } = await mailInvoice({ customer: { name: 'Đorđević Şahin' } });
     expect((await extractText(pdf)).match(/Đorđević Şahin/g)).toHaveLength(3);

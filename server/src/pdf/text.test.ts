@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { extractText } from '../../../dev/pdfInspection';
 import { convertBoxToPoints, createPdfDocument, finishPdfDocument } from './document';
-import { STYLES } from './letter/styles';
 import { listPaymentPartVariants, listReceiptVariants } from './paymentSlip/information';
 import { SLIP_LABELS } from './paymentSlip/labels';
-import { drawFittedText, wrapText } from './text';
+import { STYLES } from './styles';
+import { drawFittedText, truncateText, wrapText } from './text';
 
 function wrapBodyText(text, maxWidth) {
   return wrapText(createPdfDocument(), { text, style: STYLES.body }, maxWidth);
@@ -28,6 +28,21 @@ it('wraps any text within the width without losing a character', () => {
 
 it('prints a question mark for a letter that the font lacks, and nothing for an emoji', () => {
   expect(wrapBodyText('東京🎉 AG', 400)).toMatchObject([{ text: '?? AG' }]);
+});
+
+it('keeps an amount on the line of its currency', () => {
+  const lines = wrapBodyText('über CHF 1’250.00', 62);
+  expect(lines.map(line => line.text)).toEqual(['über ', 'CHF 1’250.00']);
+});
+
+it('gives all digits the same width, so that columns of amounts align', () => {
+  const widths = wrapBodyText([...'0123456789'].join('\n'), 400).map(line => line.width);
+  expect(new Set(widths).size).toBe(1);
+});
+
+it('ends a truncated line with an ellipsis', () => {
+  const paragraph = { text: 'Muster Holding AG', style: STYLES.body };
+  expect(truncateText(createPdfDocument(), paragraph, 50)).toMatchObject([{ text: 'Muster…' }]);
 });
 
 it.each([

@@ -37,12 +37,14 @@ function composeBody(
   const paymentTerms = isPositive(invoice.total)
     ? texts.invoice.formatPaymentTerms(formatDate(invoice.dueDate))
     : texts.invoice.nothingToPay;
+  const subtotals = listSubtotals(invoice, texts);
+  const subtotalRepeatsTotal = subtotals.length === 1 && !isPositive(invoice.discountTotal);
   return {
     ...composeParties(source),
     facts: listDateFacts(invoice, texts),
     openingParagraphs: invoice.message ? [invoice.message] : [],
     table: composeLineTable(invoice, texts),
-    subtotals: formatAmounts(listSubtotals(invoice, texts)),
+    subtotals: subtotalRepeatsTotal ? [] : formatAmounts(subtotals),
     total: [totalLabel, formatChf(invoice.total)],
     closingParagraphs: [paymentTerms],
   };

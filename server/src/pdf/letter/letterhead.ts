@@ -1,14 +1,14 @@
 import { convertBoxToPoints, convertMmToPoints, type Box, type PdfDocument } from '../document';
+import { STYLES } from '../styles';
 import { drawFittedText, drawLines, wrapText, type Paragraph } from '../text';
 import type { LabeledValue, Letter } from './letter';
-import { STYLES } from './styles';
 
 export const LOGO_BOX = convertBoxToPoints({ x: 20, y: 15, width: 64, height: 24 });
-const WORDMARK_BOX = convertBoxToPoints({ x: 20, y: 14.5, width: 90, height: 28 });
-const SENDER_BOX = convertBoxToPoints({ x: 122, y: 15, width: 70, height: 28 });
+const SENDER_BOX = convertBoxToPoints({ x: 20, y: 14, width: 172, height: 35 });
+const SENDER_BOX_BESIDE_LOGO = convertBoxToPoints({ x: 122, y: 14, width: 75, height: 35 });
 const FACTS_BOX = convertBoxToPoints({ x: 20, y: 56, width: 88, height: 28 });
 /** Shows through the right-hand window of a Swiss C5 or C5/6 envelope. */
-const RECIPIENT_BOX = convertBoxToPoints({ x: 122, y: 56, width: 70, height: 28 });
+const RECIPIENT_BOX = convertBoxToPoints({ x: 122, y: 56, width: 70, height: 30 });
 const FACT_LABEL_WIDTH = convertMmToPoints(36);
 
 export const LETTERHEAD_BOTTOM = convertMmToPoints(90);
@@ -40,20 +40,21 @@ function drawFacts(document: PdfDocument, facts: LabeledValue[]): void {
   }
 }
 
-/** Without a logo, the sender's name takes its position. */
-export function drawLetterhead(document: PdfDocument, letter: Letter, logo: Buffer | null): void {
-  const { senderName, senderLines, recipientLines } = letter;
+/** Without a logo, the sender takes its position and the name is set as a wordmark. */
+function drawSender(document: PdfDocument, letter: Letter, logo: Buffer | null): void {
+  const paragraphs = [
+    { text: letter.senderName, style: logo ? STYLES.strong : STYLES.wordmark },
+    ...letter.senderLines.map(text => ({ text, style: STYLES.secondary })),
+  ];
   if (logo) {
     document.image(logo, LOGO_BOX.x, LOGO_BOX.y, { fit: [LOGO_BOX.width, LOGO_BOX.height] });
-  } else {
-    drawShrinkingText(document, [{ text: senderName, style: STYLES.wordmark }], WORDMARK_BOX);
   }
-  const sender = [
-    { text: senderName, style: STYLES.strong },
-    ...senderLines.map(text => ({ text, style: STYLES.secondary })),
-  ];
-  const recipient = recipientLines.map(text => ({ text, style: STYLES.recipient }));
-  drawShrinkingText(document, sender, SENDER_BOX);
+  drawShrinkingText(document, paragraphs, logo ? SENDER_BOX_BESIDE_LOGO : SENDER_BOX);
+}
+
+export function drawLetterhead(document: PdfDocument, letter: Letter, logo: Buffer | null): void {
+  const recipient = letter.recipientLines.map(text => ({ text, style: STYLES.recipient }));
+  drawSender(document, letter, logo);
   drawShrinkingText(document, recipient, RECIPIENT_BOX);
   drawFacts(document, letter.facts);
 }

@@ -1,12 +1,25 @@
-import { convertMmToPoints, createPdfDocument, finishPdfDocument } from '../document';
-import { drawPaymentSlip } from '../paymentSlip/drawPaymentSlip';
+import {
+  convertMmToPoints,
+  createPdfDocument,
+  finishPdfDocument,
+  type PdfDocument,
+} from '../document';
+import { drawFooters } from '../footer';
+import { drawPaymentSlip, SLIP_TOP } from '../paymentSlip/drawPaymentSlip';
+import { STYLES } from '../styles';
 import type { Letter } from './letter';
 import { drawLetterhead, LETTERHEAD_BOTTOM } from './letterhead';
-import { CONTENT_LEFT, drawParagraph, startPage, type PageFlow } from './pageFlow';
-import { drawPageMarks, SLIP_PAGE_BOTTOM } from './pageMarks';
-import { STYLES } from './styles';
+import {
+  CONTENT_BOTTOM,
+  CONTENT_LEFT,
+  CONTENT_WIDTH,
+  drawParagraph,
+  startPage,
+  type PageFlow,
+} from './pageFlow';
 import { drawTable } from './table';
 import { drawTotals } from './totals';
+import { drawWatermarks } from './watermark';
 
 interface LetterRequest {
   letter: Letter;
@@ -15,6 +28,8 @@ interface LetterRequest {
 }
 
 const TABLE_TOTALS_LEFT = convertMmToPoints(104);
+const FOOTER_TOP = CONTENT_BOTTOM + convertMmToPoints(5);
+const SLIP_PAGE_FOOTER_TOP = SLIP_TOP - convertMmToPoints(7);
 
 function drawBody(flow: PageFlow, letter: Letter): void {
   drawParagraph(flow, { text: letter.title, style: STYLES.title });
@@ -31,11 +46,18 @@ function startSlipPage(flow: PageFlow, { title, total }: Letter): void {
   drawTotals(flow, { subtotals: [], total }, CONTENT_LEFT);
 }
 
+function drawLetterFooters(document: PdfDocument, { title, senderName, qrBill }: Letter): void {
+  drawFooters(document, `${title} · ${senderName}`, {
+    x: CONTENT_LEFT,
+    y: FOOTER_TOP,
+    lastPageY: qrBill ? SLIP_PAGE_FOOTER_TOP : FOOTER_TOP,
+    width: CONTENT_WIDTH,
+  });
+}
+
 export function renderLetter({ letter, logo }: LetterRequest): Promise<Buffer> {
   const document = createPdfDocument({
-    margin: 0,
     lang: letter.language,
-    displayTitle: true,
     info: { Title: letter.title, Author: letter.senderName },
   });
   const flow = { document, y: LETTERHEAD_BOTTOM };
@@ -43,9 +65,10 @@ export function renderLetter({ letter, logo }: LetterRequest): Promise<Buffer> {
   drawLetterhead(document, letter, logo);
   drawBody(flow, letter);
   if (letter.qrBill) {
-    if (flow.y > SLIP_PAGE_BOTTOM) startSlipPage(flow, letter);
+    if (flow.y > SLIP_PAGE_FOOTER_TOP) startSlipPage(flow, letter);
     drawPaymentSlip(document, letter.qrBill, letter.language);
   }
-  drawPageMarks(document, letter);
+  if (letter.watermark) drawWatermarks(document, letter.watermark);
+  if (document.bufferedPageRange().count > 1) drawLetterFooters(document, letter);
   return finishPdfDocument(document);
 }

@@ -1,4 +1,4 @@
-import { PDF_COLORS } from '../document';
+import { PDF_COLORS, RULE_WIDTH } from '../document';
 import { drawLines, sumLineHeights } from '../text';
 import type { LetterTable } from './letter';
 import {
@@ -36,7 +36,7 @@ function drawRule(flow: PageFlow, color: string): void {
   flow.document
     .moveTo(CONTENT_LEFT, flow.y)
     .lineTo(CONTENT_RIGHT, flow.y)
-    .lineWidth(0.5)
+    .lineWidth(RULE_WIDTH)
     .stroke(color);
 }
 

@@ -1,12 +1,12 @@
 import { convertMmToPoints, type PdfDocument } from '../document';
+import { STYLES } from '../styles';
 import { wrapText, type TextLine, type TextStyle } from '../text';
 import type { LetterRow, LetterTable } from './letter';
 import { CONTENT_LEFT, CONTENT_RIGHT } from './pageFlow';
-import { STYLES } from './styles';
 
 const POSITION_WIDTH = convertMmToPoints(9);
 export const DESCRIPTION_LEFT = CONTENT_LEFT + POSITION_WIDTH;
-const MAX_FIGURE_WIDTH = convertMmToPoints(28);
+const MAX_FIGURE_WIDTH = convertMmToPoints(30);
 const COLUMN_GAP = convertMmToPoints(5);
 
 type RowStyles = Record<keyof LetterRow, TextStyle>;
@@ -53,15 +53,13 @@ function layOutRow(
   const wrapField = (field: 'position' | 'title' | 'description', width: number) =>
     row[field] ? wrapText(document, { text: row[field], style: styles[field] }, width) : [];
 
-  // Below one-line figures, the description has room up to the amount column.
-  const hasWrappedFigure = figureCells.some(lines => lines.length > 1);
-  const descriptionRight = getColumnLeft(hasWrappedFigure ? 0 : columnWidths.length - 1);
+  const titleLines = wrapField('title', getColumnLeft(0) - DESCRIPTION_LEFT);
+  // Below the figures, the description has room up to the amount column.
+  const isBesideFigure = figureCells.some(lines => lines.length > titleLines.length);
+  const descriptionRight = getColumnLeft(isBesideFigure ? 0 : columnWidths.length - 1);
   return {
     positionLines: wrapField('position', POSITION_WIDTH),
-    textLines: [
-      ...wrapField('title', getColumnLeft(0) - DESCRIPTION_LEFT),
-      ...wrapField('description', descriptionRight - DESCRIPTION_LEFT),
-    ],
+    textLines: [...titleLines, ...wrapField('description', descriptionRight - DESCRIPTION_LEFT)],
     figures: figureCells.map((lines, index) => ({ lines, right: getColumnLeft(index + 1) })),
   };
 }

@@ -1,8 +1,8 @@
 import { convertMmToPoints, PDF_COLORS } from '../document';
+import { STYLES } from '../styles';
 import { drawLines, sumLineHeights, wrapText, type TextStyle } from '../text';
 import type { LabeledValue } from './letter';
 import { CONTENT_RIGHT, ensureSpace, type PageFlow } from './pageFlow';
-import { STYLES } from './styles';
 
 const BLOCK_GAP = 8;
 const ROW_GAP = 1.5;

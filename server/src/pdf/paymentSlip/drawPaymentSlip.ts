@@ -40,6 +40,8 @@ const LAYOUT_BY_PART = {
   },
 };
 
+const PAYER_FIELD_GAP = convertMmToPoints(0.7);
+
 export const SLIP_TOP = RECEIPT_BOX.y;
 
 function drawPart(
@@ -52,9 +54,11 @@ function drawPart(
   const title = { text: labels[part], style: createSlipStyle(FONTS.slipBold, 11) };
   drawFittedText(document, [[title]], boxes.title);
 
-  const height = information.height - (bill.debtor ? 0 : payerField.height);
+  const height = information.height - (bill.debtor ? 0 : PAYER_FIELD_GAP + payerField.height);
   const bottom = drawFittedText(document, listVariants(bill, labels), { ...information, height });
-  if (!bill.debtor) drawCornerMarks(document, { x: information.x, y: bottom, ...payerField });
+  if (!bill.debtor) {
+    drawCornerMarks(document, { x: information.x, y: bottom + PAYER_FIELD_GAP, ...payerField });
+  }
 
   const values = { currency: 'CHF', amount: formatAmount(bill.amount).replaceAll('’', ' ') };
   for (const field of ['currency', 'amount'] as const) {
