@@ -14,12 +14,13 @@ interface MailContent {
 }
 
 const STYLES = {
-  body: 'margin:0;padding:24px 12px;background:#F5F7FF;color:#111827;font:15px/22px Inter,Arial,sans-serif',
-  card: 'max-width:520px;margin:0 auto;padding:24px 16px;background:#FFFFFF;border-radius:16px;overflow-wrap:anywhere',
+  body: 'margin:0;padding:24px 12px;background:#F5F7FF',
+  // Some mail clients drop the body's styles, so the card sets the font.
+  card: 'max-width:520px;margin:0 auto;padding:24px 16px;background:#FFFFFF;border-radius:16px;overflow-wrap:anywhere;color:#111827;font:15px/22px Inter,Arial,sans-serif',
   heading: 'margin:0 0 16px;font-size:20px;line-height:28px;color:#1E5BAC',
   highlight:
-    'padding:16px;background:#EFF6FF;border-radius:12px;font-size:28px;line-height:36px;font-weight:700;letter-spacing:4px;text-align:center',
-  table: 'width:100%;padding:8px 12px;background:#F5F7FF;border-radius:12px',
+    'margin:16px 0;padding:16px;background:#EFF6FF;border-radius:12px;font-size:28px;line-height:36px;font-weight:700;letter-spacing:4px;text-align:center',
+  table: 'width:100%;padding:8px 12px;background:#F5F7FF;border-radius:12px;font-size:14px',
   row: 'padding:4px 0',
   label: 'margin-right:12px;color:#4B5563',
   // A floated value that does not fit beside its label, such as an IBAN, moves to its own line.
@@ -52,7 +53,9 @@ export function renderMailBody({ language, heading, blocks }: MailContent) {
   return {
     text: blocks.map(renderTextBlock).join('\n\n'),
     html: [
-      `<!doctype html><html lang="${language}"><body style="${STYLES.body}">`,
+      `<!doctype html><html lang="${language}">`,
+      '<head><meta name="viewport" content="width=device-width,initial-scale=1"></head>',
+      `<body style="${STYLES.body}">`,
       `<div style="${STYLES.card}"><h1 style="${STYLES.heading}">${escapeHtml(heading)}</h1>`,
       ...blocks.map(renderHtmlBlock),
       '</div></body></html>',
