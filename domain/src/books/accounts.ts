@@ -41,6 +41,10 @@ export function isOtherIncomeAccount(account: string): boolean {
   return /^(69[5-9]|7\d0|81|8[5-7]1)/.test(account);
 }
 
+export function isCostAccount(account: string): boolean {
+  return isExpenseAccount(account) && !isOtherIncomeAccount(account);
+}
+
 /**
  * Converts between debit minus credit and the sign that people expect, in either direction:
  * liabilities, equity and income are positive when in credit.

@@ -3,13 +3,7 @@ import { createValidationError } from '../errors/apiError';
 import type { FieldErrorCode, FieldErrors } from '../errors/fieldErrors';
 import { negateMoney, sumMoney, type Money } from '../money';
 import { isVatRateValidOn, isVatRegisteredOn, splitGrossAmount, type VatRate } from '../vatRates';
-import {
-  ACCOUNTS,
-  assertNoControlAccount,
-  isExpenseAccount,
-  isOtherIncomeAccount,
-  isRevenueAccount,
-} from './accounts';
+import { ACCOUNTS, assertNoControlAccount, isCostAccount, isRevenueAccount } from './accounts';
 import {
   canClaimInputVat,
   createCostPostings,
@@ -45,6 +39,9 @@ const VAT_ACCOUNTS: readonly string[] = [
 /** Inventories, and tangible and intangible assets. */
 const PURCHASED_ASSET_PATTERN = /^1[25-7]/;
 
+/** Wages, social insurance, depreciation, interest and direct taxes. */
+const UNTAXED_COST_PATTERN = /^(500|57|68|690|89)/;
+
 function getOnlyElement(accounts: string[]): string | null {
   return accounts.length === 1 ? (accounts[0] ?? null) : null;
 }
@@ -62,7 +59,7 @@ export function findTaxableAccount(
 
   // Crediting an asset can be a sale or a refund, so only a debit counts as a purchase.
   const isCost = (account: string) =>
-    (isExpenseAccount(account) && !isOtherIncomeAccount(account)) ||
+    (isCostAccount(account) && !UNTAXED_COST_PATTERN.test(account)) ||
     (account === debitAccount && PURCHASED_ASSET_PATTERN.test(account));
   return getOnlyElement(accounts.filter(isCost));
 }

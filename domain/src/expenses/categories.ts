@@ -1,4 +1,4 @@
-import { isExpenseAccount, isOtherIncomeAccount } from '../books/accounts';
+import { isCostAccount } from '../books/accounts';
 import { defineText, type LocalizedText } from '../books/localizedText';
 
 export const DEFAULT_EXPENSE_ACCOUNT = '6700';
@@ -42,7 +42,5 @@ export function isFixedAssetAccount(account: string): boolean {
 
 /** Whether an expense may debit `account`. */
 export function isPurchaseAccount(account: string): boolean {
-  return (
-    (isExpenseAccount(account) && !isOtherIncomeAccount(account)) || isFixedAssetAccount(account)
-  );
+  return isCostAccount(account) || isFixedAssetAccount(account);
 }

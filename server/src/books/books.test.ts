@@ -92,6 +92,8 @@ describe('manual entries', () => {
     ['6501/1020 10', { code: 'unknown_account' }],
     ['1020/1020 10', { fields: { 'rows[1].creditAccount': 'same_account' } }],
     ['6500/1020 0', { fields: { 'rows[1].amount': 'must_be_positive' } }],
+    ['5000/1020 10 8.1', { fields: { 'rows[1].vatRate': 'invalid' } }],
+    ['6800/1520 10 8.1', { fields: { 'rows[1].vatRate': 'invalid' } }],
     ['2200/3200 10 8.1', { fields: { 'rows[1].vatRate': 'invalid' } }],
   ])('rejects the whole entry for the row %s', async (row, expectedError) => {
     const owner = await createOwner(server);
