@@ -11,13 +11,13 @@ import {
 import { isVatRegisteredOn } from '@treuva/domain/vatRates';
 import { getCompany } from '../company/queries';
 import type { CompanyContext } from '../context';
+import { getVatReturn } from './vatReturn';
 
-function selectFiledPeriod({ db, companyId }: CompanyContext) {
+function selectFiledPeriods({ db, companyId }: CompanyContext) {
   return db
     .selectFrom('vatFilings')
     .select(['periodFrom as from', 'periodTo as to'])
-    .where('companyId', '=', companyId)
-    .limit(1);
+    .where('companyId', '=', companyId);
 }
 
 async function hasPostingsUntil({ db, companyId }: CompanyContext, { to }: DateRange) {
@@ -33,8 +33,9 @@ async function hasPostingsUntil({ db, companyId }: CompanyContext, { to }: DateR
 
 /** Before the first filing, this is the last ended quarter if the books reach back to it. */
 async function findNextPeriod(context: CompanyContext, company: Company): Promise<DateRange> {
-  const lastFiledPeriod = await selectFiledPeriod(context)
+  const lastFiledPeriod = await selectFiledPeriods(context)
     .orderBy('periodTo', 'desc')
+    .limit(1)
     .executeTakeFirst();
   if (lastFiledPeriod) return getNextVatPeriod(lastFiledPeriod);
 
@@ -47,22 +48,33 @@ async function findNextPeriod(context: CompanyContext, company: Company): Promis
     : getVatPeriod('quarter', getLaterDate(today, company.vatRegisteredFrom ?? today));
 }
 
-function findReopenedPeriod(context: CompanyContext, { lockDate }: Company) {
-  const query = selectFiledPeriod(context).orderBy('periodTo');
-  return (lockDate ? query.where('periodTo', '>', lockDate) : query).executeTakeFirst();
+function listReopenedPeriods(context: CompanyContext, { lockDate }: Company) {
+  const query = selectFiledPeriods(context).distinct().orderBy('periodTo');
+  return (lockDate ? query.where('periodTo', '>', lockDate) : query).execute();
 }
 
-/** A filed period that was reopened comes first, since it may need a correction. */
+/** Returns the oldest reopened period whose figures differ from the filed ones. */
+async function findChangedPeriod(context: CompanyContext, company: Company) {
+  for (const period of await listReopenedPeriods(context, company)) {
+    if (findVatSettingsError(company, period.to)) continue;
+    if ((await getVatReturn(context, period)).status === 'changed') return period;
+  }
+  return null;
+}
+
+async function findPeriodToFile(context: CompanyContext, company: Company): Promise<DateRange> {
+  return (await findChangedPeriod(context, company)) ?? findNextPeriod(context, company);
+}
+
 export async function getNextVatDeadline(context: CompanyContext): Promise<VatDeadline> {
   const company = await getCompany(context);
-  const reopenedPeriod = await findReopenedPeriod(context, company);
-  return getVatDeadline(reopenedPeriod ?? (await findNextPeriod(context, company)));
+  return getVatDeadline(await findPeriodToFile(context, company));
 }
 
-/** Returns the ended period that is next to file. It reads no journal rows. */
+/** Returns the ended period that is next to file. It reads only reopened periods' journal rows. */
 export async function findDueVatReturn(context: CompanyContext): Promise<VatDeadline | null> {
   const company = await getCompany(context);
   if (findVatSettingsError(company, context.today)) return null;
-  const period = await findNextPeriod(context, company);
+  const period = await findPeriodToFile(context, company);
   return period.to < context.today ? getVatDeadline(period) : null;
 }

@@ -338,6 +338,17 @@ describe('a correction after reopening', () => {
     expect(await (await createChangedQuarter()).call('getNextVatDeadline')).toMatchObject(Q4);
   });
 
+  it('is a to-do', async () => {
+    expect((await (await createChangedQuarter()).call('getTodos')).dueVatReturn).toMatchObject(Q4);
+  });
+
+  it('is no to-do while the figures are unchanged', async () => {
+    const client = await createCompanyWithSale();
+    await client.call('fileVatReturn', Q4);
+    await client.call('reopenPeriod', { reason: 'Late accrual' });
+    expect((await client.call('getTodos')).dueVatReturn).toBeNull();
+  });
+
   it('is marked as a correction in the file', async () => {
     const { generalInformation } = await readDeclaration(await createChangedQuarter(), Q4);
     expect(generalInformation.typeOfSubmission).toBe('2');
