@@ -7,6 +7,7 @@ import {
 } from '@treuva/domain/dashboard/forecast';
 import { getMonthRange, toMonth, toZurichDate, type DateRange } from '@treuva/domain/dates';
 import { getFiscalYear, getFiscalYearRange, subtractYear } from '@treuva/domain/fiscalYear';
+import { findNextReminderDate, MAX_REMINDER_LEVEL } from '@treuva/domain/reminders/reminders';
 import { findInvoices, getInvoiceSummary } from './invoiceQueries';
 import type { CompanyContext, Handlers } from './records';
 
@@ -67,6 +68,11 @@ export const dashboardHandlers: Handlers = {
       companyId: context.company.id,
       overdueTotal,
       overdueCount: counts.overdue,
+      hasDueReminders: findInvoices(context, 'overdue').some(
+        invoice =>
+          invoice.reminderLevel < MAX_REMINDER_LEVEL &&
+          findNextReminderDate(invoice, context.today) === null,
+      ),
       readyToSendCount: counts.ready_to_send,
       failedDeliveryCount: 0,
       receiptsToBookCount: 0,

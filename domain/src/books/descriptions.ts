@@ -35,19 +35,19 @@ function getPrefix(row: JournalListRow, language: Language): string | null {
   return row.correctsEntryId && getEntryLabel('correction', language);
 }
 
-/** Describes an entry from its first row, as in "Reversal · Payment RE-00001" and "Keller AG". */
-export function describeEntry(firstRow: JournalListRow, language: Language) {
-  const { kind, sourceType, invoiceNumber, contactName, note } = firstRow;
-  const type = kind === 'fee' || kind === 'write_off' ? kind : sourceType;
+/** Describes an entry from any of its rows, as in "Reversal · Payment RE-00001" and "Keller AG". */
+export function describeEntry(row: JournalListRow, language: Language) {
+  const { netKind, sourceType, invoiceNumber, contactName, note } = row;
+  const type = netKind === 'fee' || netKind === 'write_off' ? netKind : sourceType;
   const source = joinParts([getEntryLabel(type, language), invoiceNumber], ' ');
   return {
-    title: joinParts([getPrefix(firstRow, language), source], ' · '),
+    title: joinParts([getPrefix(row, language), source], ' · '),
     detail: joinParts([contactName, note], ' · '),
   };
 }
 
 /** Returns the description on one line, for exports. */
-export function formatEntryText(firstRow: JournalListRow, language: Language): string {
-  const { title, detail } = describeEntry(firstRow, language);
+export function formatEntryText(row: JournalListRow, language: Language): string {
+  const { title, detail } = describeEntry(row, language);
   return joinParts([title, detail], ' · ');
 }

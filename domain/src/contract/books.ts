@@ -2,7 +2,7 @@ import { object } from 'yup';
 import type { JournalRow } from '../books/journal';
 import type { LocalizedText } from '../books/localizedText';
 import type { OpeningBalance } from '../books/openingBalances';
-import { SOURCE_TYPES } from '../books/postings';
+import { SOURCE_TYPES, type PostingKind } from '../books/postings';
 import {
   accountMoveSchema,
   accountSchema,
@@ -42,6 +42,8 @@ export interface JournalListRow extends JournalRow {
   invoiceNumber: string | null;
   contactName: string | null;
   isReversed: boolean;
+  /** `kind`, except on the VAT row of a fee or write-off, where it is the kind of the net row. */
+  netKind: PostingKind;
 }
 
 export interface JournalEntry {

@@ -43,6 +43,8 @@ export interface CompanyOverview {
 
 export interface Todos extends CompanyOverview {
   overdueCount: number;
+  /** True if an overdue invoice can be reminded today. */
+  hasDueReminders: boolean;
   readyToSendCount: number;
   failedDeliveryCount: number;
   bankReviewCount: number;

@@ -1,3 +1,4 @@
+import type { PostingKind } from '@treuva/domain/books/postings';
 import type { JournalEntry, JournalListRow } from '@treuva/domain/contract/books';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { Page, PageInput } from '@treuva/domain/contract/pagination';
@@ -33,6 +34,9 @@ const DETAIL_COLUMNS = [
   sql<boolean>`(
     select id from journal_rows where reverses_row_id = journal.id
   ) is not null`.as('isReversed'),
+  sql<PostingKind>`case when kind = 'vat' and source_id <> invoice_id then (
+    select min(kind) from journal_rows where entry_id = journal.entry_id and kind <> 'vat'
+  ) else kind end`.as('netKind'),
 ] as const;
 
 /** The columns of a JournalListRow. The table's alias must be `journal`. */

@@ -6,11 +6,13 @@ import { countDocumentsAwaitingBooking } from '../documents/summary';
 import { countProposedExpenses } from '../expenses/summary';
 import { getInvoiceSummary } from '../invoices/summary';
 import { countOpenQuestions } from '../notes/queries';
+import { hasDueReminders } from '../reminders/dueReminders';
 import { findDueVatReturn } from '../vat/deadlines';
 
 export async function getTodos(context: CompanyContext): Promise<Todos> {
   const [
     { counts, overdueTotal },
+    isReminderDue,
     documentCount,
     proposalCount,
     openQuestionCount,
@@ -18,6 +20,7 @@ export async function getTodos(context: CompanyContext): Promise<Todos> {
     dueVatReturn,
   ] = await Promise.all([
     getInvoiceSummary(context, {}),
+    hasDueReminders(context),
     countDocumentsAwaitingBooking(context),
     countProposedExpenses(context),
     countOpenQuestions(context),
@@ -28,6 +31,7 @@ export async function getTodos(context: CompanyContext): Promise<Todos> {
     companyId: context.companyId,
     overdueTotal,
     overdueCount: counts.overdue,
+    hasDueReminders: isReminderDue,
     readyToSendCount: counts.ready_to_send,
     failedDeliveryCount: counts.delivery_failed,
     receiptsToBookCount: documentCount + proposalCount,

@@ -24,9 +24,25 @@ function selectRemindableInvoices(context: CompanyContext) {
     .where('reminderLevel', '<', MAX_REMINDER_LEVEL);
 }
 
-async function findNextDate(context: CompanyContext, latestReminderDate: CalendarDate) {
+/** An invoice that was reminded after this day is still within the reminder interval. */
+function getLatestReminderDate({ today }: CompanyContext): CalendarDate {
+  return addDays(today, -REMINDER_INTERVAL_DAYS);
+}
+
+function selectDueInvoices(context: CompanyContext) {
+  return selectRemindableInvoices(context).where(eb =>
+    eb('lastReminderDate', 'is', null).or('lastReminderDate', '<=', getLatestReminderDate(context)),
+  );
+}
+
+export async function hasDueReminders(context: CompanyContext): Promise<boolean> {
+  const query = selectDueInvoices(context).clearSelect().select('id').orderBy('sortDate');
+  return (await query.limit(1).executeTakeFirst()) !== undefined;
+}
+
+async function findNextDate(context: CompanyContext) {
   const invoice = await selectRemindableInvoices(context)
-    .where('lastReminderDate', '>', latestReminderDate)
+    .where('lastReminderDate', '>', getLatestReminderDate(context))
     .orderBy('lastReminderDate')
     .limit(1)
     .executeTakeFirst();
@@ -34,13 +50,10 @@ async function findNextDate(context: CompanyContext, latestReminderDate: Calenda
 }
 
 /** Oldest first, those that can be mailed before the others. Two queries spare sorting them all. */
-async function listDueInvoices(context: CompanyContext, latestReminderDate: CalendarDate) {
+async function listDueInvoices(context: CompanyContext) {
   const limit = MAX_REMINDERS_PER_BATCH + 1;
-  const query = selectRemindableInvoices(context)
+  const query = selectDueInvoices(context)
     .select(contactEmail.as('recipient'))
-    .where(eb =>
-      eb('lastReminderDate', 'is', null).or('lastReminderDate', '<=', latestReminderDate),
-    )
     .orderBy('sortDate')
     .orderBy('sortSequence');
   const withEmail = await query.where(contactEmail, 'is not', null).limit(limit).execute();
@@ -53,13 +66,12 @@ async function listDueInvoices(context: CompanyContext, latestReminderDate: Cale
 
 export async function listDueReminders(context: CompanyContext): Promise<DueReminders> {
   const company = await getCompany(context);
-  const latestReminderDate = addDays(context.today, -REMINDER_INTERVAL_DAYS);
-  const rows = await listDueInvoices(context, latestReminderDate);
+  const rows = await listDueInvoices(context);
   const items = rows.slice(0, MAX_REMINDERS_PER_BATCH).map(({ recipient, ...row }) => {
     const { level, feeChf } = getNextReminder(row, company);
     const openAmount = sumMoney([row.openAmount, feeChf]);
     return { invoice: refreshStatus(row, context.today), level, feeChf, openAmount, recipient };
   });
-  const nextDate = await findNextDate(context, latestReminderDate);
+  const nextDate = await findNextDate(context);
   return { items, hasMore: rows.length > items.length, nextDate };
 }

@@ -1,3 +1,4 @@
+import { describeEntry } from '@treuva/domain/books/descriptions';
 import { calculateBalances } from '@treuva/domain/books/postings';
 import { beforeEach, expect, it } from 'vitest';
 import { createOwner } from '../../../dev/accounts';
@@ -84,6 +85,23 @@ it('lists only the reminders that are possible today', async () => {
     items: [{ invoice: { id }, level: 1, recipient: customer.email }],
     nextDate: '2027-01-17',
   });
+});
+
+it('is a to-do only while a reminder is possible', async () => {
+  await owner.call('sendReminder', { id, delivery: 'share' });
+  expect((await owner.call('getTodos')).hasDueReminders).toBe(false);
+  server.clock.setDate('2027-01-17');
+  expect((await owner.call('getTodos')).hasDueReminders).toBe(true);
+});
+
+it("describes a fee's VAT row as a reminder fee", async () => {
+  await advanceToSecondLevel();
+  await owner.call('sendReminder', { id, delivery: 'share' });
+  const { items } = await owner.call('listJournal', { account: '2200' });
+  expect(items.map(row => describeEntry(row, 'en').title)).toEqual([
+    'Reminder fee RE-00001',
+    'Invoice RE-00001',
+  ]);
 });
 
 it('lists the next level with its fee on the tenth day', async () => {
