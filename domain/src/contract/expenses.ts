@@ -40,7 +40,7 @@ export interface ExpenseSummary {
 }
 
 /** A supplier with the values of its latest booked expense. */
-export type RecentSupplier = Pick<Expense, 'supplier' | 'contactId' | 'account'>;
+export type RecentSupplier = Pick<Expense, 'supplier' | 'contactId' | 'account' | 'paymentMethod'>;
 
 export const expenseAmountSchema = object({
   gross: positiveMoneySchema.required('required'),
@@ -119,7 +119,7 @@ export const expenseEndpoints = {
     method: 'GET',
     path: '/expenses/suppliers',
     access: 'records.read',
-    summary: 'List the latest suppliers that match `q` or `contactId`, with the account last used.',
+    summary: 'List the latest suppliers that match `q` or `contactId`, with the values last used.',
     input: object({ q: createTextSchema(200), contactId: uuidSchema }),
     output: declareJson<Page<RecentSupplier>>(),
   },

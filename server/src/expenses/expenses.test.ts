@@ -368,11 +368,11 @@ describe('lists', () => {
     });
   });
 
-  it('a supplier is listed once, with the account of its latest booked expense', async () => {
-    await createExpense(owner, { date: '2026-12-01', account: '6570' });
+  it('a supplier is listed once, with the values of its latest booked expense', async () => {
+    await createExpense(owner, { date: '2026-12-01', account: '6570', paymentMethod: 'private' });
     await createExpense(owner, { date: '2026-11-01' });
     await createExpense(member, { account: '6600' });
     const { items } = await owner.call('listRecentSuppliers', { q: 'papeterie' });
-    expect(items).toMatchObject([{ account: '6570' }]);
+    expect(items).toMatchObject([{ account: '6570', paymentMethod: 'private' }]);
   });
 });

@@ -46,7 +46,7 @@ export async function listRecentSuppliers(
   if (contactId) await assertRecordExists(context, 'contacts', contactId);
   const key = normalizeSearchText(q);
   const expenses = await selectExpenseRows(context)
-    .select(['supplierKey', 'supplier', 'contactId', 'account'])
+    .select(['supplierKey', 'supplier', 'contactId', 'account', 'paymentMethod'])
     .where('status', 'not in', ['proposed', 'reversed'])
     .where(
       sql<boolean>`(
