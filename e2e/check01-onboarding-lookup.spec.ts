@@ -1,5 +1,12 @@
 import { generateEmail } from '../dev/accounts';
-import { expectText, fillFields, getField, signInWithCode, tapButton } from './support/actions';
+import {
+  expectText,
+  fillFields,
+  getButton,
+  getField,
+  signInWithCode,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 1: a register hit fills in the company and opens an empty dashboard', async ({
@@ -13,7 +20,7 @@ test('acceptance check 1: a register hit fills in the company and opens an empty
   await tapButton(page, /Muster AG/);
 
   await expect(getField(page, 'Legal name')).toHaveValue('Muster AG');
-  await expect(getField(page, 'Legal form')).toHaveValue('AG');
+  await expect(getButton(page, 'Legal form: AG')).toBeVisible();
   await expect(getField(page, 'Street')).toHaveValue('Bahnhofstrasse');
   await expect(getField(page, 'Town')).toHaveValue('Zürich');
   await expectText(page, 'The check digit does not match');

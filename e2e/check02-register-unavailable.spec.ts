@@ -17,6 +17,7 @@ test('acceptance check 2: an unreachable register leads to manual entry', async 
 
   await tapButton(page, 'Enter details by hand');
   await fillFields(page, { 'Legal name': 'Roth Gartenbau', Postcode: '6003', Town: 'Luzern' });
+  await selectOption(page, 'Legal form', 'Sole proprietorship');
   await tapButton(page, 'Continue');
   await selectOption(page, 'Fiscal year starts in', 'July');
   await tapButton(page, 'Create company');
@@ -24,6 +25,7 @@ test('acceptance check 2: an unreachable register leads to manual entry', async 
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   expect(await client.call('getCompany')).toMatchObject({
     legalName: 'Roth Gartenbau',
+    legalForm: 'Einzelunternehmen',
     uid: null,
     fiscalYearStart: 7,
   });

@@ -16,8 +16,8 @@ async function openProfile(page) {
 test('the user changes their name and language', async ({ page, server, openApp }) => {
   await openApp(await createOwner(server));
   await openProfile(page);
-  await tapButton(page, /^Name/);
-  await fillFields(page, { Name: 'Anna Meier-Favre' });
+  await tapButton(page, /^Your name/);
+  await fillFields(page, { 'Your name': 'Anna Meier-Favre' });
   await tapButton(page, 'Save');
   await tapButton(page, /^Language/);
   await tapOption(page, 'Français');

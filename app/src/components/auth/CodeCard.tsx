@@ -7,7 +7,7 @@ import { useLanguage } from '../../i18n/i18n';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../services/auth';
 import { useAppDispatch } from '../../store/hooks';
 import { completeSignIn } from '../../store/sessionThunks';
-import { Button, Card, Column, showErrorToast, Text } from '../common';
+import { Button, Card, Column, hideToast, showErrorToast, Text } from '../common';
 import { CodeInput } from './CodeInput';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -45,6 +45,7 @@ export function CodeCard({ email, onChangeEmail }: { email: string; onChangeEmai
 
   async function submitCode(digits: string) {
     if (isLoading) return;
+    hideToast();
     const { data: tokens, error } = await verifyCode({ email, code: digits, language });
     if (tokens) await dispatch(completeSignIn(tokens));
     else if (toFailure(error).code === 'invalid_code') setCode('');

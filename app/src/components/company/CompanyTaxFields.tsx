@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { getMonthName } from '../../i18n/i18n';
 import { Card } from '../common';
 import { DateField, SegmentedField, SelectField, UidField } from '../form';
-import type { CompanyFormControl } from './companyForm';
+import type { TaxFormControl } from './companyForm';
 
-function VatRegistrationFields({ control }: { control: CompanyFormControl }) {
+function VatRegistrationFields({ control }: { control: TaxFormControl }) {
   const { t } = useTranslation();
+  const [method, basis] = useWatch({ control, name: ['vatMethod', 'vatBasis'] });
+  const noReturnWarning = t('onboarding.company.noReturnWarning');
   return (
     <>
       <UidField control={control} name="vatNumber" label={t('onboarding.company.vatNumber')} />
@@ -22,6 +24,8 @@ function VatRegistrationFields({ control }: { control: CompanyFormControl }) {
         control={control}
         name="vatMethod"
         label={t('onboarding.company.vatMethod')}
+        hint={t('onboarding.company.vatMethodHint')}
+        warning={method === 'effective' ? undefined : noReturnWarning}
         options={VAT_METHODS.map(value => ({
           value,
           label: t(`onboarding.company.vatMethods.${value}`),
@@ -31,6 +35,8 @@ function VatRegistrationFields({ control }: { control: CompanyFormControl }) {
         control={control}
         name="vatBasis"
         label={t('onboarding.company.vatBasis')}
+        hint={t('onboarding.company.vatBasisHint')}
+        warning={basis === 'invoiced' ? undefined : noReturnWarning}
         options={VAT_BASES.map(value => ({
           value,
           label: t(`onboarding.company.vatBases.${value}`),
@@ -40,7 +46,7 @@ function VatRegistrationFields({ control }: { control: CompanyFormControl }) {
   );
 }
 
-export function CompanyTaxFields({ control }: { control: CompanyFormControl }) {
+export function CompanyTaxFields({ control }: { control: TaxFormControl }) {
   const { t } = useTranslation();
   const isVatRegistered = useWatch({ control, name: 'vatRegistered' });
   const monthOptions = Array.from({ length: 12 }, (_, index) => ({

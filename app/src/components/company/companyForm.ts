@@ -1,27 +1,33 @@
 import { COMPANY_DEFAULTS } from '@treuva/domain/companyDefaults';
 import { companySchema, type Company } from '@treuva/domain/contract/company';
 import { uidSchema } from '@treuva/domain/schemas/swiss';
+import { string } from 'yup';
 import { toAddressValues, useSchemaForm } from '../form';
 
-export const IDENTITY_FIELDS = ['legalName', 'legalForm', 'seat', 'uid', 'address'] as const;
+// The legal form decides which account a privately paid expense is credited to.
+const identitySchema = companySchema
+  .pick(['legalName', 'seat', 'uid', 'address'])
+  .shape({ legalForm: string().required('required') });
 
-const companyFormSchema = companySchema.shape({
-  vatNumber: uidSchema.when('vatRegistered', {
-    is: true,
-    then: schema => schema.required('required'),
-    // The field is hidden, so leftover text in it must not block saving.
-    otherwise: schema => schema.transform(() => null),
-  }),
-});
+const taxSchema = companySchema
+  .pick(['vatRegistered', 'vatRegisteredFrom', 'vatMethod', 'vatBasis', 'fiscalYearStart'])
+  .shape({
+    vatNumber: uidSchema.when('vatRegistered', {
+      is: true,
+      then: schema => schema.required('required'),
+      // The field is hidden, so leftover text in it must not block saving.
+      otherwise: schema => schema.transform(() => null),
+    }),
+  });
 
-export function toCompanyValues(company: Partial<Company> = {}) {
+export function toIdentityValues(company: Partial<Company> = {}) {
+  const { legalName = '', legalForm, seat, uid, address } = { ...COMPANY_DEFAULTS, ...company };
+  return { legalName, legalForm, seat, uid, address: toAddressValues(address) };
+}
+
+export function toTaxValues(company: Partial<Company> = {}) {
   const values = { ...COMPANY_DEFAULTS, ...company };
   return {
-    legalName: values.legalName ?? '',
-    legalForm: values.legalForm,
-    seat: values.seat,
-    uid: values.uid,
-    address: toAddressValues(values.address),
     vatRegistered: values.vatRegistered,
     vatNumber: values.vatNumber ?? values.uid,
     vatRegisteredFrom: values.vatRegisteredFrom,
@@ -31,9 +37,13 @@ export function toCompanyValues(company: Partial<Company> = {}) {
   };
 }
 
-/** The company's identity and tax fields, which onboarding and settings share. */
-export function useCompanyForm(company?: Company) {
-  return useSchemaForm(companyFormSchema, toCompanyValues(company));
+export function useIdentityForm(company?: Company) {
+  return useSchemaForm(identitySchema, toIdentityValues(company));
 }
 
-export type CompanyFormControl = ReturnType<typeof useCompanyForm>['control'];
+export function useTaxForm(company?: Company) {
+  return useSchemaForm(taxSchema, toTaxValues(company));
+}
+
+export type IdentityFormControl = ReturnType<typeof useIdentityForm>['control'];
+export type TaxFormControl = ReturnType<typeof useTaxForm>['control'];

@@ -24,7 +24,7 @@ export function RegisterLookupButton({ form }: { form: ContactForm }) {
       <Button label={label} icon={Search} variant="secondary" onPress={sheet.open} />
       {sheet.isOpen && (
         <Sheet title={label} onClose={sheet.close}>
-          <RegisterLookup onSelect={applyRecord} />
+          <RegisterLookup defaultQuery={form.getValues('name')} onSelect={applyRecord} />
         </Sheet>
       )}
     </>

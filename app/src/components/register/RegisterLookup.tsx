@@ -6,21 +6,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePendingAction } from '../../hooks/usePendingAction';
-import { translateError, useLanguage } from '../../i18n/i18n';
+import { translateError } from '../../i18n/i18n';
 import { useLazySearchRegisterQuery } from '../../services/register';
 import { Button, Column, DividedRows, IconTile, ListRow, Notice } from '../common';
 import { createSubmitAction, TextField, useSchemaForm } from '../form';
-import { translateLegalForm } from '@treuva/domain/swiss/legalForms';
+
+interface RegisterLookupProps {
+  defaultQuery: string;
+  onSearch?: (query: string) => void;
+  onSelect: (record: RegisterRecord) => void;
+}
 
 /** Searches on submit, not per keystroke, because the register allows few calls a minute. */
-export function RegisterLookup({ onSelect }: { onSelect: (record: RegisterRecord) => void }) {
+export function RegisterLookup({ defaultQuery, onSearch, onSelect }: RegisterLookupProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const isOnline = useIsOnline();
   const [searchRegister, { currentData, error }] = useLazySearchRegisterQuery();
-  const form = useSchemaForm(registerSearchSchema, { q: '' });
+  const form = useSchemaForm(registerSearchSchema, { q: defaultQuery });
   const { runAction: runSearch, isPending } = usePendingAction(
-    createSubmitAction(form, input => searchRegister(input)),
+    createSubmitAction(form, input => {
+      onSearch?.(input.q);
+      return searchRegister(input);
+    }),
   );
   const records = error ? undefined : currentData?.items;
 
@@ -56,9 +63,7 @@ export function RegisterLookup({ onSelect }: { onSelect: (record: RegisterRecord
                 title={record.legalName}
                 subtitle={`${formatAddressLines(record.address).join(', ')}\n${record.uid}`}
                 leading={<IconTile icon={Building} />}
-                onPress={() =>
-                  onSelect({ ...record, legalForm: translateLegalForm(record.legalForm, language) })
-                }
+                onPress={() => onSelect(record)}
               />
             ))}
           </DividedRows>

@@ -4,11 +4,12 @@ import { formatDate } from '@treuva/domain/dates';
 import { formatInvoiceNumber } from '@treuva/domain/invoices/issuing';
 import { formatChf } from '@treuva/domain/money';
 import { formatIban } from '@treuva/domain/swiss/iban';
+import { translateLegalForm } from '@treuva/domain/swiss/legalForms';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/usePermission';
-import { getMonthName } from '../../i18n/i18n';
+import { getMonthName, useLanguage } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import type { SettingsEditorName } from '../../screens/settings/routes';
 import { Card, Column, DetailRow, IconButton, Section, Text } from '../common';
@@ -42,6 +43,7 @@ function EditableSection({
 
 export function CompanySection({ company }: SectionProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   return (
     <EditableSection company={company} editor="CompanySettings">
       <Column $gap={0}>
@@ -50,8 +52,10 @@ export function CompanySection({ company }: SectionProps) {
           <Text key={line}>{line}</Text>
         ))}
       </Column>
-      <DetailRow label={t('onboarding.company.legalForm')}>{company.legalForm}</DetailRow>
-      <DetailRow label={t('onboarding.company.seat')}>{company.seat}</DetailRow>
+      <DetailRow label={t('onboarding.company.legalForm')}>
+        {translateLegalForm(company.legalForm, language)}
+      </DetailRow>
+      <DetailRow label={t('settings.seat')}>{company.seat}</DetailRow>
       <DetailRow label={t('settings.uid')}>{company.uid}</DetailRow>
     </EditableSection>
   );

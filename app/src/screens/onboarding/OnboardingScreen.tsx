@@ -1,31 +1,27 @@
-import type { RegisterRecord } from '@treuva/domain/contract/register';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
   IconButton,
+  RowGroup,
   ScreenFrame,
   ScreenHeader,
   StepHeading,
+  Text,
 } from '../../components/common';
 import { CompanyIdentityFields } from '../../components/company/CompanyIdentityFields';
 import { CompanyTaxFields } from '../../components/company/CompanyTaxFields';
-import {
-  IDENTITY_FIELDS,
-  toCompanyValues,
-  useCompanyForm,
-} from '../../components/company/companyForm';
-import { createSubmitAction } from '../../components/form';
+import { NameRow } from '../../components/more/NameRow';
+import { useOnboarding } from '../../components/onboarding/useOnboarding';
 import { RegisterLookup } from '../../components/register/RegisterLookup';
 import { ExpiredInviteNotices } from '../../components/team/ExpiredInviteNotices';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAppNavigation } from '../../navigation/routes';
-import { useCreateCompanyMutation } from '../../services/company';
-import { useAppDispatch } from '../../store/hooks';
-import { refreshProfile, signOut } from '../../store/sessionThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { signOut } from '../../store/sessionThunks';
+import { selectProfile } from '../../store/slices/session';
 
 const STEPS = ['search', 'details', 'taxes'] as const;
 
@@ -34,77 +30,71 @@ export function OnboardingScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [createCompany] = useCreateCompanyMutation();
-  const [step, setStep] = useState<(typeof STEPS)[number]>('search');
-  const form = useCompanyForm();
-  const stepIndex = STEPS.indexOf(step);
+  const user = useAppSelector(selectProfile)?.user;
+  const { step, query, identityForm, taxForm, ...actions } = useOnboarding();
   const isFirstCompany = !navigation.canGoBack();
-  useDiscardGuard(form.formState.isDirty && !isFirstCompany);
-  useAndroidBackButton(goBack, stepIndex > 0);
-
-  function goBack() {
-    const previousStep = STEPS[stepIndex - 1];
-    if (previousStep) setStep(previousStep);
-    else navigation.goBack();
-  }
-
-  function applyRecord(record: RegisterRecord) {
-    const values = toCompanyValues({ ...record, vatRegistered: record.vatNumber !== null });
-    form.reset(values, { keepDefaultValues: true });
-    setStep('details');
-  }
-
-  async function confirmDetails() {
-    if (await form.trigger(IDENTITY_FIELDS, { shouldFocus: true })) setStep('taxes');
-  }
-
-  const finishOnboarding = createSubmitAction(form, async values => {
-    const company = await createCompany(values).unwrap();
-    await dispatch(refreshProfile(company.id));
-  });
+  const isFirstStep = step === 'search';
+  const leaveScreen = isFirstCompany ? undefined : () => navigation.goBack();
+  useDiscardGuard(identityForm.formState.isDirty && !isFirstCompany);
+  useAndroidBackButton(actions.showPreviousStep, !isFirstStep);
 
   const footerButtons = {
     search: (
       <Button
         label={t('onboarding.enterByHand')}
         variant="secondary"
-        onPress={() => setStep('details')}
+        onPress={actions.startManualEntry}
       />
     ),
-    details: <Button label={t('common.continue')} onPress={confirmDetails} />,
-    taxes: <Button label={t('onboarding.finish')} onPress={finishOnboarding} />,
+    details: <Button label={t('common.continue')} onPress={actions.confirmDetails} />,
+    taxes: <Button label={t('onboarding.finish')} onPress={actions.finishOnboarding} />,
   };
+  const signOutButton = isFirstCompany && isFirstStep && (
+    <IconButton icon={LogOut} label={t('more.signOut')} onPress={() => dispatch(signOut())} />
+  );
   const header = (
     <ScreenHeader
       title={t('onboarding.title')}
-      onBack={stepIndex === 0 && isFirstCompany ? undefined : goBack}
-      actions={
-        isFirstCompany && (
-          <IconButton
-            icon={LogOut}
-            label={t('onboarding.signOut')}
-            onPress={() => dispatch(signOut())}
-          />
-        )
-      }
+      onBack={isFirstStep ? leaveScreen : actions.showPreviousStep}
+      actions={signOutButton}
     />
   );
 
   return (
     <ScreenFrame key={step} header={header} footer={footerButtons[step]}>
-      {isFirstCompany && step === 'search' && <ExpiredInviteNotices />}
+      {isFirstCompany && isFirstStep && <ExpiredInviteNotices />}
       <StepHeading
         title={t(`onboarding.steps.${step}`)}
-        stepIndex={stepIndex}
+        stepIndex={STEPS.indexOf(step)}
         stepCount={STEPS.length}
       />
       {step === 'search' && (
-        <Card>
-          <RegisterLookup onSelect={applyRecord} />
-        </Card>
+        <>
+          <Card>
+            <RegisterLookup
+              defaultQuery={query}
+              onSearch={actions.setQuery}
+              onSelect={actions.applyRecord}
+            />
+          </Card>
+          {isFirstCompany && user && (
+            <Text variant="caption" color="secondary" align="center">
+              {t('onboarding.signedInAs', { email: user.email })}
+            </Text>
+          )}
+        </>
       )}
-      {step === 'details' && <CompanyIdentityFields control={form.control} />}
-      {step === 'taxes' && <CompanyTaxFields control={form.control} />}
+      {step === 'details' && <CompanyIdentityFields control={identityForm.control} />}
+      {step === 'taxes' && (
+        <>
+          <CompanyTaxFields control={taxForm.control} />
+          {isFirstCompany && user && (
+            <RowGroup>
+              <NameRow displayName={user.displayName} />
+            </RowGroup>
+          )}
+        </>
+      )}
     </ScreenFrame>
   );
 }
