@@ -5,6 +5,7 @@ import {
   expectText,
   expectToast,
   fillFields,
+  getButton,
   getField,
   openFromMore,
   runMenuAction,
@@ -24,7 +25,7 @@ test('an item is created with a variant and an image', async ({ page, server, op
   await tapOption(page, 'Product');
   await fillFields(page, { Name: 'Desk', 'Unit price': "1'250,5", Unit: 'piece' });
   await tapButton(page, 'Add variant');
-  await fillFields(page, { Name: 'Oak', 'Own price': '1400', SKU: 'D-OAK' });
+  await fillFields(page, { Name: 'Oak', 'Variant price': '1400', SKU: 'D-OAK' });
   await tapButton(page, 'Done');
   await tapButton(page, 'Add image');
   await chooseFiles(page, 'Choose from photos', {
@@ -36,7 +37,7 @@ test('an item is created with a variant and an image', async ({ page, server, op
 
   await expectText(page, 'CHF 1’250.50 / piece');
   await expectText(page, 'CHF 1’400.00 · D-OAK');
-  await expectText(page, 'desk.png');
+  await expect(getButton(page, 'Image 1')).toBeVisible();
 });
 
 test('an invalid price is reported and the form keeps its input', async ({

@@ -3,30 +3,9 @@ import { formatPercentage } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, DetailRow, Fill, Row, RowGroup, Section, Text } from '../common';
 import { useIsVatRegistered } from '../company/useIsVatRegistered';
-import { formatItemPrice, ItemPicture } from './ItemCard';
-import { ItemFileRow } from './ItemFileRow';
+import { AttachmentRow } from './AttachmentRow';
+import { ImageGrid } from './ImageGrid';
 import { VariantRow } from './VariantRow';
-
-const FILE_LISTS = ['imageFileIds', 'attachmentFileIds'] as const;
-
-export function ItemHeaderCard({ item }: { item: Item }) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <Row $gap={12}>
-        <ItemPicture item={item} size={64} />
-        <Fill $gap={4}>
-          <Text variant="heading">{item.name}</Text>
-          <Text color="secondary">{formatItemPrice(item)}</Text>
-          <Row $wrap>
-            <Chip tone="brand" label={t(`items.types.${item.type}`)} />
-            {item.archived && <Chip tone="attention" label={t('items.archived')} />}
-          </Row>
-        </Fill>
-      </Row>
-    </Card>
-  );
-}
 
 export function ItemDetails({ item }: { item: Item }) {
   const { t } = useTranslation();
@@ -51,15 +30,22 @@ export function ItemDetails({ item }: { item: Item }) {
           </RowGroup>
         </Section>
       )}
-      {FILE_LISTS.filter(name => item[name].length > 0).map(name => (
-        <Section key={name} title={t(`items.${name}.title`)}>
+      {item.imageFileIds.length > 0 && (
+        <Section title={t('items.imageFileIds.title')}>
           <RowGroup>
-            {item[name].map(fileId => (
-              <ItemFileRow key={fileId} fileId={fileId} />
+            <ImageGrid fileIds={item.imageFileIds} />
+          </RowGroup>
+        </Section>
+      )}
+      {item.attachmentFileIds.length > 0 && (
+        <Section title={t('items.attachmentFileIds.title')}>
+          <RowGroup>
+            {item.attachmentFileIds.map(fileId => (
+              <AttachmentRow key={fileId} fileId={fileId} />
             ))}
           </RowGroup>
         </Section>
-      ))}
+      )}
     </>
   );
 }

@@ -8,7 +8,8 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useUploadFileMutation } from '../../services/files';
 import { Button, RowGroup, Section, Text } from '../common';
 import { FileSourceSheet } from '../files/FileSourceSheet';
-import { ItemFileRow } from './ItemFileRow';
+import { AttachmentRow } from './AttachmentRow';
+import { ImageGrid } from './ImageGrid';
 import type { ItemFormControl } from './useItemForm';
 
 interface ItemFilesFieldProps {
@@ -32,19 +33,23 @@ export function ItemFilesField({ control, name, onUploadStart }: ItemFilesFieldP
     setIsUploading(false);
   }
 
+  // A removal during an upload would be undone when the upload ends.
+  const removeFile = isUploading
+    ? undefined
+    : (fileId: string) => onChange(fileIds.filter(id => id !== fileId));
+  const holdsImages = name === 'imageFileIds';
+  const fileList = holdsImages ? (
+    <ImageGrid fileIds={fileIds} onRemove={removeFile} />
+  ) : (
+    fileIds.map(fileId => <AttachmentRow key={fileId} fileId={fileId} onRemove={removeFile} />)
+  );
   const counter = (
     <Text variant="caption" color="secondary">{`${fileIds.length} / ${MAX_ITEM_FILES}`}</Text>
   );
   return (
     <Section title={t(`items.${name}.title`)} action={counter}>
       <RowGroup>
-        {fileIds.map(fileId => (
-          <ItemFileRow
-            key={fileId}
-            fileId={fileId}
-            onRemove={isUploading ? undefined : () => onChange(fileIds.filter(id => id !== fileId))}
-          />
-        ))}
+        {fileIds.length > 0 && fileList}
         {fileIds.length < MAX_ITEM_FILES && (
           <Button
             label={t(`items.${name}.add`)}
@@ -52,6 +57,7 @@ export function ItemFilesField({ control, name, onUploadStart }: ItemFilesFieldP
             variant="link"
             isBusy={isUploading}
             disabled={isUploading}
+            requiresServer
             onPress={sourceSheet.open}
           />
         )}
@@ -59,7 +65,7 @@ export function ItemFilesField({ control, name, onUploadStart }: ItemFilesFieldP
       {sourceSheet.isOpen && (
         <FileSourceSheet
           title={t(`items.${name}.add`)}
-          filter={name === 'imageFileIds' ? 'images' : 'documents'}
+          filter={holdsImages ? 'images' : 'documents'}
           maxCount={MAX_ITEM_FILES - fileIds.length}
           onPick={files => onUploadStart(addFiles(files))}
           onClose={sourceSheet.close}

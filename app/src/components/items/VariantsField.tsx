@@ -1,4 +1,4 @@
-import { MAX_ITEM_VARIANTS, variantSchema } from '@treuva/domain/contract/items';
+import { MAX_ITEM_VARIANTS } from '@treuva/domain/contract/items';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -6,50 +6,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Row, RowGroup, Section } from '../common';
-import { FormSheet, TextField, useSchemaForm } from '../form';
-import type { ItemFormControl, ItemValues } from './useItemForm';
+import type { ItemFormControl } from './useItemForm';
 import { VariantRow } from './VariantRow';
-
-type Variant = ItemValues['variants'][number];
-
-interface VariantSheetProps {
-  variant?: Variant;
-  onSave: (variant: Variant) => void;
-  onClose: () => void;
-}
-
-const NEW_VARIANT: Variant = { name: '', sku: null, priceOverrideChf: null };
-
-function VariantSheet({ variant = NEW_VARIANT, onSave, onClose }: VariantSheetProps) {
-  const { t } = useTranslation();
-  const form = useSchemaForm(variantSchema, variant);
-  return (
-    <FormSheet
-      title={t('items.variants.one')}
-      form={form}
-      submitLabel={t('common.done')}
-      worksOffline
-      onSubmit={onSave}
-      onClose={onClose}
-    >
-      <TextField control={form.control} name="name" label={t('items.fields.name')} />
-      <TextField
-        control={form.control}
-        name="priceOverrideChf"
-        label={t('items.variants.price')}
-        hint={t('items.variants.priceHint')}
-        kind="decimal"
-        suffix="CHF"
-      />
-      <TextField
-        control={form.control}
-        name="sku"
-        label={t('items.variants.sku')}
-        kind="identifier"
-      />
-    </FormSheet>
-  );
-}
+import { VariantSheet, type Variant } from './VariantSheet';
 
 export function VariantsField({ control }: { control: ItemFormControl }) {
   const { t } = useTranslation();

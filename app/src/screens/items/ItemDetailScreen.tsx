@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback, Screen, SegmentedControl } from '../../components/common';
 import { InvoiceTabList } from '../../components/invoices/InvoiceTabList';
 import { ItemActions } from '../../components/items/ItemActions';
-import { ItemDetails, ItemHeaderCard } from '../../components/items/ItemDetails';
+import { ItemDetails } from '../../components/items/ItemDetails';
+import { ItemHeaderCard } from '../../components/items/ItemHeaderCard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetItemQuery } from '../../services/items';
 

@@ -75,12 +75,7 @@ export function ItemsScreen() {
       <PagedList
         query={query}
         emptyState={q || filterName !== 'all' ? <NoResults /> : firstItemPrompt}
-        renderItem={item => (
-          <ItemCard
-            item={item}
-            onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
-          />
-        )}
+        renderItem={item => <ItemCard item={item} />}
       />
     </Screen>
   );

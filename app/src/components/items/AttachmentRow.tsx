@@ -5,7 +5,12 @@ import { useGetFileInfoQuery } from '../../services/files';
 import { Fill, IconButton, ListRow, Row } from '../common';
 import { FileThumbnail } from '../files/FileThumbnail';
 
-export function ItemFileRow({ fileId, onRemove }: { fileId: string; onRemove?: () => void }) {
+interface AttachmentRowProps {
+  fileId: string;
+  onRemove?: (fileId: string) => void;
+}
+
+export function AttachmentRow({ fileId, onRemove }: AttachmentRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const title = useGetFileInfoQuery({ id: fileId }).currentData?.fileName ?? t('items.file');
@@ -24,7 +29,7 @@ export function ItemFileRow({ fileId, onRemove }: { fileId: string; onRemove?: (
           icon={X}
           label={t('common.removeNamed', { name: title })}
           color="secondary"
-          onPress={onRemove}
+          onPress={() => onRemove(fileId)}
         />
       )}
     </Row>

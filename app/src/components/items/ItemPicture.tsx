@@ -1,0 +1,12 @@
+import type { Item } from '@treuva/domain/contract/items';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Package from 'lucide-react-native/icons/package';
+import { IconTile } from '../common';
+import { FileThumbnail } from '../files/FileThumbnail';
+
+/** The item's first image, or else the icon of its type. */
+export function ItemPicture({ item, size }: { item: Item; size: number }) {
+  const [fileId] = item.imageFileIds;
+  if (fileId) return <FileThumbnail fileId={fileId} size={size} />;
+  return <IconTile icon={item.type === 'product' ? Package : Briefcase} size={size} />;
+}
