@@ -1,7 +1,7 @@
 import { getRowOutcome } from '@treuva/domain/contactImport/summary';
 import type { ImportFormat, ImportRow } from '@treuva/domain/contract/contactImport';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, Column, Row, Text } from '../common';
+import { Card, Chip, Column, Fill, Row, Text } from '../common';
 import { formatRowNumber, listRowMessages } from './importTexts';
 
 const CHIP_BY_OUTCOME = {
@@ -20,10 +20,12 @@ export function ImportRowCard({ row, format }: { row: ImportRow; format: ImportF
   return (
     <Card>
       <Column $gap={4}>
-        <Row $justify="space-between" $wrap>
-          <Text variant="strong" color={row.name ? 'default' : 'secondary'} numberOfLines={3}>
-            {row.name || t('contactImport.row.unnamed')}
-          </Text>
+        <Row $align="flex-start">
+          <Fill>
+            <Text variant="strong" color={row.name ? 'default' : 'secondary'} numberOfLines={3}>
+              {row.name || t('contactImport.row.unnamed')}
+            </Text>
+          </Fill>
           <Chip label={t(labelKey)} tone={tone} />
         </Row>
         <Text variant="caption" color="secondary">

@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
 import { useImportContactsMutation } from '../../services/contactImport';
-import { Card, FilterBar, FilterChip, SegmentedControl } from '../common';
+import { Card, FilterBar, FilterChip, Notice, SegmentedControl } from '../common';
 import { Field } from '../form';
 import type { PreviewedFile } from './FileStep';
 import { ImportRowList } from './ImportRowList';
@@ -36,7 +36,7 @@ export function PreviewStep({ file, preview, onImported, onBack }: PreviewStepPr
     ROW_FILTERS[0],
   );
   const { rows, mapping, format } = preview;
-  const importedCount = summarizeImport(rows, policy).imported;
+  const { imported: importedCount, failed: failedCount } = summarizeImport(rows, policy);
   const filterCounts = ROW_FILTERS.map(filter => ({
     filter,
     count: rows.filter(filter.matches).length,
@@ -68,6 +68,9 @@ export function PreviewStep({ file, preview, onImported, onBack }: PreviewStepPr
             />
           </Field>
         </Card>
+      )}
+      {failedCount > 0 && (
+        <Notice tone="attention" message={t('contactImport.failedRows', { count: failedCount })} />
       )}
       <FilterBar>
         {filterCounts.map(({ filter, count }) => (

@@ -1,4 +1,4 @@
-import { CONTACT_KINDS, CONTACT_TYPES, type ContactValues } from '@treuva/domain/contract/contacts';
+import { CONTACT_TYPES, type ContactValues } from '@treuva/domain/contract/contacts';
 import type { ComponentType, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import {
   UidField,
 } from '../form';
 import type { ContactForm } from './contactForm';
+import { ContactKindField } from './ContactKindField';
 import { RegisterLookupButton } from './RegisterLookupButton';
 
 interface ContactFieldsProps {
@@ -25,7 +26,6 @@ export function ContactFields({ form, Group }: ContactFieldsProps) {
   const { control } = form;
   const [kind, type, iban] = useWatch({ control, name: ['kind', 'type', 'iban'] });
   const isCompany = kind === 'company';
-  const kindOptions = CONTACT_KINDS.map(value => ({ value, label: t(`contacts.kinds.${value}`) }));
   const typeOptions = CONTACT_TYPES.map(value => ({ value, label: t(`contacts.types.${value}`) }));
   const bindField = (name: Exclude<keyof ContactValues, 'name'>) => ({
     control,
@@ -58,7 +58,7 @@ export function ContactFields({ form, Group }: ContactFieldsProps) {
   return (
     <>
       <Group>
-        <SegmentedField {...bindField('kind')} options={kindOptions} />
+        <ContactKindField form={form} />
         {isCompany ? companyNameFields : personNameFields}
         <TextField {...bindField('email')} kind="email" />
         <TextField {...bindField('phone')} kind="phone" />

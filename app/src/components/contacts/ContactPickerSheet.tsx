@@ -74,7 +74,7 @@ export function ContactPickerSheet({
         renderItem={contact => (
           <ContactRow contact={contact} onPress={() => selectContact(contact)} />
         )}
-        emptyState={search.q ? <NoResults /> : <NoContacts />}
+        emptyState={search.q ? <NoResults /> : <NoContacts type={type} />}
       />
     </Sheet>
   );

@@ -21,7 +21,7 @@ export function RegisterLookupButton({ form }: { form: ContactForm }) {
 
   return (
     <>
-      <Button label={label} icon={Search} variant="secondary" onPress={sheet.open} />
+      <Button label={label} icon={Search} variant="secondary" requiresServer onPress={sheet.open} />
       {sheet.isOpen && (
         <Sheet title={label} onClose={sheet.close}>
           <RegisterLookup defaultQuery={form.getValues('name')} onSelect={applyRecord} />

@@ -18,14 +18,15 @@ export function ContactImportScreen() {
   useDiscardGuard(state.step === 'mapping' || state.step === 'preview');
   const leaveScreen = () => navigation.goBack();
 
+  function openFile(previewedFile: PreviewedFile) {
+    // A vCard's fields are standardized, so there is no mapping to check.
+    const step = previewedFile.preview.format === 'vcard' ? 'preview' : 'mapping';
+    setState({ step, ...previewedFile });
+  }
+
   switch (state.step) {
     case 'file':
-      return (
-        <FileStep
-          onContinue={previewedFile => setState({ step: 'mapping', ...previewedFile })}
-          onBack={leaveScreen}
-        />
-      );
+      return <FileStep onContinue={openFile} onBack={leaveScreen} />;
     case 'mapping':
       return (
         <MappingStep
