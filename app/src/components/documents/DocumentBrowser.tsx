@@ -51,6 +51,7 @@ export function DocumentBrowser({
             {!isSearching && header}
           </>
         }
+        heading={scope || isSearching ? undefined : t('documents.recent')}
         emptyState={isSearching ? <NoResults /> : emptyState}
       />
     </Screen>

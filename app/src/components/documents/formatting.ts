@@ -3,6 +3,7 @@ import { formatDate, toZurichDate } from '@treuva/domain/dates';
 import type { DocumentHeader } from '@treuva/domain/documents/document';
 import { formatAmount } from '@treuva/domain/money';
 import type { ReceiptSuggestion } from '@treuva/domain/receipts/suggestion';
+import { i18n } from '../../i18n/i18n';
 
 export function formatTotal(suggestion: ReceiptSuggestion | null): string | null {
   if (!suggestion?.total) return null;
@@ -17,6 +18,6 @@ export function describeDocument({ suggestion, uploadedAt }: DocumentHeader): st
 
 export function formatFileSize(sizeBytes: number): string {
   return sizeBytes < BYTES_PER_MEGABYTE
-    ? `${Math.ceil(sizeBytes / 1024)} kB`
-    : `${(sizeBytes / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
+    ? i18n.t('files.kilobytes', { size: Math.ceil(sizeBytes / 1024) })
+    : i18n.t('files.megabytes', { size: (sizeBytes / BYTES_PER_MEGABYTE).toFixed(1) });
 }

@@ -1,8 +1,8 @@
 import type { PagePreview } from '@treuva/domain/contract/files';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
-import styled from 'styled-components/native';
+import { ActivityIndicator, Image } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
 import { toFailure } from '../../api/requestError';
 import { translateError } from '../../i18n/i18n';
 import { Button, Chip, Notice, Touchable, type QueryResult } from '../common';
@@ -33,6 +33,7 @@ const Corner = styled.View`
 /** The top of a document's first page. */
 export function PreviewCard({ query, onPress }: PreviewCardProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const preview = query.currentData;
   const page = preview?.pages[0];
 
@@ -59,15 +60,17 @@ export function PreviewCard({ query, onPress }: PreviewCardProps) {
             style={{ width: '100%', aspectRatio: page.width / page.height }}
           />
         )}
-        <Corner>
-          <Chip
-            tone="brand"
-            icon={Maximize}
-            label={
-              preview ? t('files.pageCount', { count: preview.pageCount }) : t('common.loading')
-            }
-          />
-        </Corner>
+        {preview ? (
+          <Corner>
+            <Chip
+              tone="brand"
+              icon={Maximize}
+              label={t('files.pageCount', { count: preview.pageCount })}
+            />
+          </Corner>
+        ) : (
+          <ActivityIndicator aria-hidden color={colors.secondaryText} style={{ flex: 1 }} />
+        )}
       </Frame>
     </Touchable>
   );

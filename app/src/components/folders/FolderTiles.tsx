@@ -53,7 +53,7 @@ function FolderTile({ tile: { name, documentCount, icon, tone, onPress } }: { ti
             {documentCount}
           </Text>
         </Row>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
       </TileCard>

@@ -2,7 +2,7 @@ import FileSearch from 'lucide-react-native/icons/file-search';
 import Receipt from 'lucide-react-native/icons/receipt-text';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Text } from '../../components/common';
+import { EmptyState } from '../../components/common';
 import { DocumentBrowser } from '../../components/documents/DocumentBrowser';
 import { UploadButton } from '../../components/documents/UploadButton';
 import { FolderTiles, type Tile } from '../../components/folders/FolderTiles';
@@ -41,18 +41,11 @@ export function DocuBoxScreen() {
           <UploadButton variant="icon" />
         </>
       }
-      header={
-        <>
-          <FolderTiles parentId={null} leadingTiles={listTiles} />
-          <Text role="heading" variant="heading">
-            {t('documents.recent')}
-          </Text>
-        </>
-      }
+      header={<FolderTiles parentId={null} leadingTiles={listTiles} />}
       emptyState={
         <EmptyState
           icon={FileSearch}
-          title={t('documents.empty.title')}
+          title={t('documents.empty.noUploads')}
           message={t('documents.empty.docuBox')}
         >
           <UploadButton />

@@ -12,18 +12,21 @@ import { SuggestionSection } from '../../components/documents/detail/SuggestionS
 import { TextSection } from '../../components/documents/detail/TextSection';
 import { usePolledDocument } from '../../components/documents/usePolledDocument';
 import { FilePreviewCard } from '../../components/files/FilePreviewCard';
+import { FINAL_FAILURE_CODES } from '../../components/files/finalFailures';
 import { NotesSection } from '../../components/notes/NotesSection';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../navigation/routes';
 
 function DocumentContent({ document }: { document: Document }) {
-  const { id, fileId, fileName, suggestion, ocrText, duplicateOfId } = document;
+  const { id, fileId, fileName, suggestion, ocrText, ocrError, duplicateOfId } = document;
+  const isUnreadable = ocrError !== null && FINAL_FAILURE_CODES.includes(ocrError.code);
+  const isBooked = document.voucherEntries.length > 0;
   return (
     <Column>
       <ReadingNotice document={document} />
       {duplicateOfId !== null && <DuplicateNotice duplicateOfId={duplicateOfId} />}
-      <FilePreviewCard fileId={fileId} fileName={fileName} />
-      {suggestion && <SuggestionSection suggestion={suggestion} />}
+      {!isUnreadable && <FilePreviewCard fileId={fileId} fileName={fileName} />}
+      {suggestion && <SuggestionSection suggestion={suggestion} isBooked={isBooked} />}
       <FilingSection document={document} />
       <LinksSection document={document} />
       {ocrText !== null && <TextSection text={ocrText} />}

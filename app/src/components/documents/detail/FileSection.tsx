@@ -5,12 +5,13 @@ import { Card, DetailRow, Section } from '../../common';
 import { formatFileSize } from '../formatting';
 
 export function FileSection({ document }: { document: Document }) {
-  const { uploadedAt, mimeType, sizeBytes, retainedUntil } = document;
+  const { fileName, uploadedAt, mimeType, sizeBytes, retainedUntil } = document;
   const { t } = useTranslation();
   const format = mimeType.replace(/^\w+\//, '').toUpperCase();
   return (
     <Section title={t('documents.file.title')}>
       <Card>
+        <DetailRow label={t('documents.name')}>{fileName}</DetailRow>
         <DetailRow label={t('documents.file.added')}>{formatTimestamp(uploadedAt)}</DetailRow>
         <DetailRow
           label={t('documents.file.format')}

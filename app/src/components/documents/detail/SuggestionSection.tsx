@@ -9,6 +9,11 @@ import { Card, Chip, DetailRow, Row, Section, Text } from '../../common';
 import { useIsVatRegistered } from '../../company/useIsVatRegistered';
 import { formatTotal } from '../formatting';
 
+interface SuggestionSectionProps {
+  suggestion: ReceiptSuggestion;
+  isBooked: boolean;
+}
+
 function formatValues(suggestion: ReceiptSuggestion) {
   const { supplier, date, vat, dueDate, supplierUid, iban, reference } = suggestion;
   const values = [
@@ -24,8 +29,8 @@ function formatValues(suggestion: ReceiptSuggestion) {
   return values.filter(({ text }) => text);
 }
 
-/** The values read from the document. Doubtful ones are marked. */
-export function SuggestionSection({ suggestion }: { suggestion: ReceiptSuggestion }) {
+/** The values read from the document. Doubtful ones are marked until a person has booked it. */
+export function SuggestionSection({ suggestion, isBooked }: SuggestionSectionProps) {
   const { t } = useTranslation();
   const isVatRegistered = useIsVatRegistered();
   const values = formatValues(suggestion).filter(({ field }) => isVatRegistered || field !== 'vat');
@@ -43,7 +48,7 @@ export function SuggestionSection({ suggestion }: { suggestion: ReceiptSuggestio
         {values.map(({ field, text }) => (
           <DetailRow key={field} label={t(`documents.values.${field}`)}>
             <Row style={{ flexShrink: 1 }}>
-              {suggestion.doubtfulFields.includes(field) && (
+              {!isBooked && suggestion.doubtfulFields.includes(field) && (
                 <Chip tone="attention" label={t('documents.values.doubtful')} />
               )}
               <Text selectable variant={field === 'total' ? 'strong' : 'body'}>
