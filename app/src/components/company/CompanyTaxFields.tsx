@@ -18,6 +18,7 @@ function VatRegistrationFields({ control }: { control: TaxFormControl }) {
         name="vatRegisteredFrom"
         label={t('onboarding.company.vatRegisteredFrom')}
         placeholder={t('onboarding.company.fromTheStart')}
+        hint={t('onboarding.company.vatRegisteredFromHint')}
         isClearable
       />
       <SegmentedField

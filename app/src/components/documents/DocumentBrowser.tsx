@@ -37,7 +37,7 @@ export function DocumentBrowser({
         filter={filter}
         onChange={setFilter}
         offersFolder={!scope?.folderId}
-        offersUploadsOnly={!scope && isSearching}
+        offersUploadsOnly={!scope && Boolean(q ?? filter.origin)}
       />
     </>
   );

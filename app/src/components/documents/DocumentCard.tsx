@@ -48,7 +48,7 @@ export const DocumentCard = memo(function DocumentCard({
         <Row $gap={12}>
           <FileThumbnail fileId={document.fileId} size={60} />
           <Fill $gap={2}>
-            <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
+            <Text variant="strong" numberOfLines={2}>
               {document.fileName}
             </Text>
             <Text variant="caption" color="secondary" numberOfLines={1}>

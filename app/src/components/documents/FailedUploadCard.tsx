@@ -7,7 +7,7 @@ import type { Failure } from '../../api/requestError';
 import { translateError } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import type { DocumentUpload } from '../../store/slices/documentUploads';
-import { Button, Card, Column, Fill, IconButton, IconTile, Row, Text } from '../common';
+import { Button, Card, Fill, IconButton, IconTile, Row, Text } from '../common';
 import { FINAL_FAILURE_CODES } from '../files/finalFailures';
 import { useDocumentUploads } from './useDocumentUploads';
 
@@ -35,41 +35,39 @@ export function FailedUploadCard({ upload, failure, onRetried }: FailedUploadCar
 
   return (
     <Card $tone={tone}>
-      <Column $gap={4}>
-        <Row $gap={12}>
-          <IconTile icon={isDuplicate ? Copy : CircleAlert} tone={tone} />
-          <Fill>
-            <Text variant="strong" numberOfLines={1}>
-              {upload.file.name}
-            </Text>
-            <Text color={tone}>{translateError(failure)}</Text>
-          </Fill>
-          <IconButton
-            icon={X}
-            color="secondary"
-            label={t('documents.upload.discard', { name: upload.file.name })}
-            onPress={() => discardUpload(upload)}
+      <Row $gap={12}>
+        <IconTile icon={isDuplicate ? Copy : CircleAlert} tone={tone} />
+        <Fill>
+          <Text variant="strong" numberOfLines={1}>
+            {upload.file.name}
+          </Text>
+          <Text color={tone}>{translateError(failure)}</Text>
+        </Fill>
+        <IconButton
+          icon={X}
+          color="secondary"
+          label={t('documents.upload.discard', { name: upload.file.name })}
+          onPress={() => discardUpload(upload)}
+        />
+      </Row>
+      {!FINAL_FAILURE_CODES.includes(failure.code) && (
+        <Row $justify="flex-end" $wrap>
+          {isDuplicate && (
+            <Button
+              label={t('documents.upload.openExisting')}
+              variant="link"
+              isCompact
+              onPress={openExistingDocument}
+            />
+          )}
+          <Button
+            label={isDuplicate ? t('documents.upload.addAnyway') : t('common.retry')}
+            variant="secondary"
+            isCompact
+            onPress={handleRetry}
           />
         </Row>
-        {!FINAL_FAILURE_CODES.includes(failure.code) && (
-          <Row $justify="flex-end" $wrap>
-            {isDuplicate && (
-              <Button
-                label={t('documents.upload.openExisting')}
-                variant="link"
-                isCompact
-                onPress={openExistingDocument}
-              />
-            )}
-            <Button
-              label={isDuplicate ? t('documents.upload.addAnyway') : t('common.retry')}
-              variant="secondary"
-              isCompact
-              onPress={handleRetry}
-            />
-          </Row>
-        )}
-      </Column>
+      )}
     </Card>
   );
 }

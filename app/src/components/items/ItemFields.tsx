@@ -18,7 +18,7 @@ export function ItemFields({ control }: { control: ItemFormControl }) {
       />
       <TextField control={control} name="name" label={t('items.fields.name')} />
       <Row $align="flex-start">
-        <Fill>
+        <Fill $weight={4}>
           <TextField
             control={control}
             name="unitPriceChf"
@@ -27,7 +27,7 @@ export function ItemFields({ control }: { control: ItemFormControl }) {
             suffix="CHF"
           />
         </Fill>
-        <Fill>
+        <Fill $weight={3}>
           <TextField
             control={control}
             name="unit"
@@ -37,7 +37,7 @@ export function ItemFields({ control }: { control: ItemFormControl }) {
         </Fill>
       </Row>
       <Row $align="flex-start">
-        <Fill>
+        <Fill $weight={4}>
           <TextField
             control={control}
             name="discountPct"
@@ -46,7 +46,7 @@ export function ItemFields({ control }: { control: ItemFormControl }) {
             suffix="%"
           />
         </Fill>
-        <Fill>
+        <Fill $weight={3}>
           {isVatRegistered && (
             <SelectField
               control={control}

@@ -56,6 +56,7 @@ export function TagsSheet({ document, onClose }: { document: Document; onClose: 
         control={form.control}
         name="newTag"
         label={t('documents.tags.new')}
+        autoFocus={tags.length + suggestedTags.length === 0}
         enterKeyHint="done"
         onSubmitEditing={() => void createSubmitAction(form, addTag)()}
       />
