@@ -1,4 +1,4 @@
-import { createApi, type EndpointBuilder } from '@reduxjs/toolkit/query/react';
+import { buildCreateApi, coreModule, type EndpointBuilder } from '@reduxjs/toolkit/query/react';
 import type {
   CallName,
   DownloadName,
@@ -10,6 +10,7 @@ import type { Page } from '@treuva/domain/contract/pagination';
 import { isConnectionFailure, type Failure, type FailureCode } from '../api/requestError';
 import { showErrorToast } from '../components/common/toasts';
 import type { LocalFile } from '../device/device';
+import { hooksModule } from './baseHooks';
 import { baseQuery } from './baseQuery';
 
 /**
@@ -20,6 +21,11 @@ const RECORDS_TAG = 'Records';
 
 const RECORD_RETENTION_SECONDS = 600;
 const TRANSIENT_RETENTION_SECONDS = 30;
+
+/** A refetch requests a list's pages one after the other, so it drops those beyond this count. */
+const MAX_REFETCHED_PAGE_COUNT = 10;
+
+const createApi = buildCreateApi(coreModule(), hooksModule);
 
 export const baseService = createApi({
   reducerPath: 'service',
@@ -95,6 +101,16 @@ export function defineList<Name extends CallName>(build: Builder, name: Name) {
     infiniteQueryOptions: {
       initialPageParam: '',
       getNextPageParam: page => (page as Page<unknown>).nextCursor,
+    },
+    onQueryStarted(_input, { getCacheEntry, updateCachedData }) {
+      // RTK Query types this entry without the flags of an infinite query.
+      const { data, ...flags } = getCacheEntry();
+      if ('isFetchingNextPage' in flags && flags.isFetchingNextPage) return;
+      if (!data || data.pages.length <= MAX_REFETCHED_PAGE_COUNT) return;
+      updateCachedData(() => ({
+        pages: data.pages.slice(0, MAX_REFETCHED_PAGE_COUNT),
+        pageParams: data.pageParams.slice(0, MAX_REFETCHED_PAGE_COUNT),
+      }));
     },
     providesTags: [RECORDS_TAG],
   });
