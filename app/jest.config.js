@@ -13,7 +13,10 @@ const PACKAGES_TO_TRANSFORM = [
 module.exports = {
   preset: '@react-native/jest-preset',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsole.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/reactNativeVersion.ts',
+    '<rootDir>/test/support/failOnConsole.ts',
+  ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`],
   testTimeout: 180_000,
