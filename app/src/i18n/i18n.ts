@@ -12,6 +12,8 @@ declare module 'i18next' {
   }
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
@@ -24,7 +26,9 @@ void i18n.use(initReactI18next).init({
 });
 
 // Used in texts as {{amount, chf}}, {{dueDate, date}} and {{firstMonth, month}}.
-i18n.services.formatter?.add('chf', formatChf);
+i18n.services.formatter?.add('chf', (amount: string) =>
+  formatChf(amount).replace(' ', NO_BREAK_SPACE),
+);
 i18n.services.formatter?.add('date', formatDate);
 i18n.services.formatter?.add('month', formatMonth);
 

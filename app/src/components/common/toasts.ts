@@ -5,13 +5,17 @@ import { translateError } from '../../i18n/i18n';
 const SUCCESS_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
 
+let lastMessage: string | undefined;
+
 function showToast(type: 'success' | 'error', message: string, visibilityTime: number): void {
+  lastMessage = message;
   Toast.show({ type, text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function hideToast(): void {
-  Toast.hide();
+/** With `message`, a toast that shows another text stays. */
+export function hideToast(message = lastMessage): void {
+  if (message === lastMessage) Toast.hide();
 }
 
 export function showSuccessToast(message: string): void {

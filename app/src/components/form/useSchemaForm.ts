@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -20,6 +21,8 @@ export function useSchemaForm<Values extends FieldValues, Schema extends AnyObje
   schema: Schema,
   defaultValues: Values,
 ) {
+  // This toast points to the form's fields, so it must not outlive them.
+  useEffect(() => () => hideToast(i18n.t('errors.invalid_input')), []);
   return useForm<Values, unknown, InferType<Schema>>({
     defaultValues: defaultValues as DefaultValues<Values>,
     resolver: yupResolver(schema, { abortEarly: false, stripUnknown: true }) as Resolver<
