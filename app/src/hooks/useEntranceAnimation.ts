@@ -22,6 +22,7 @@ export function useEntranceAnimation(distance: number) {
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
 
   useEffect(() => {
+    if (isMotionReduced) return progress.setValue(1);
     const animation = Animated.timing(progress, {
       toValue: 1,
       duration: DURATION_MS,
@@ -30,7 +31,7 @@ export function useEntranceAnimation(distance: number) {
     });
     animation.start();
     return () => animation.stop();
-  }, [progress]);
+  }, [progress, isMotionReduced]);
 
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [distance, 0] });
   return { opacity: progress, transform: [{ translateY }] };

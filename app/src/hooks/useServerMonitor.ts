@@ -2,18 +2,17 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useEnvironment } from '../environment';
 import { invalidateRecords } from '../services/baseService';
-import { useAppDispatch } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { refreshProfile } from '../store/sessionThunks';
-import { setOnline } from '../store/slices/connectivity';
-import { useIsOnline } from './useIsOnline';
+import { selectIsOnline, setOnline } from '../store/slices/connectivity';
 
 const PROBE_INTERVAL_MS = 5000;
 
-/** Tracks whether the server is reachable, and refreshes on a return to the foreground. */
-export function useServerMonitor(isSignedIn: boolean): void {
+/** Returns whether the server is reachable, and refreshes on a return to the foreground. */
+export function useServerMonitor(isSignedIn: boolean): boolean {
   const { device } = useEnvironment();
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
+  const isOnline = useAppSelector(selectIsOnline);
 
   useEffect(() => {
     if (!isSignedIn) return;
@@ -39,4 +38,6 @@ export function useServerMonitor(isSignedIn: boolean): void {
     });
     return () => subscription.remove();
   }, [isSignedIn, dispatch]);
+
+  return isOnline;
 }

@@ -4,6 +4,7 @@ import { use, type ComponentType } from 'react';
 import { useTheme } from 'styled-components/native';
 import { OverlayHost } from '../components/common/Overlay';
 import { ReducedMotionContext } from '../hooks/useEntranceAnimation';
+import { IsOnlineContext } from '../hooks/useIsOnline';
 import { useServerMonitor } from '../hooks/useServerMonitor';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -36,7 +37,7 @@ export function RootNavigator() {
   const isMotionReduced = use(ReducedMotionContext);
   const isSignedIn = useAppSelector(state => selectProfile(state) !== null);
   const scope = useAppSelector(selectScope);
-  useServerMonitor(isSignedIn);
+  const isOnline = useServerMonitor(isSignedIn);
 
   const navigationTheme = {
     ...DefaultTheme,
@@ -50,19 +51,23 @@ export function RootNavigator() {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <OverlayHost>
-        <Stack.Navigator
-          screenOptions={{
-            headerShown: false,
-            cardStyle: { flex: 1 },
-            animation: isMotionReduced ? 'none' : undefined,
-          }}
-        >
-          {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
-          {isSignedIn && !scope && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
-          {scope && companyScreens}
-        </Stack.Navigator>
-      </OverlayHost>
+      <IsOnlineContext value={isOnline}>
+        <OverlayHost>
+          <Stack.Navigator
+            screenOptions={{
+              headerShown: false,
+              cardStyle: { flex: 1 },
+              animation: isMotionReduced ? 'none' : undefined,
+            }}
+          >
+            {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
+            {isSignedIn && !scope && (
+              <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            )}
+            {scope && companyScreens}
+          </Stack.Navigator>
+        </OverlayHost>
+      </IsOnlineContext>
     </NavigationContainer>
   );
 }

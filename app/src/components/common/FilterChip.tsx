@@ -36,6 +36,7 @@ export function FilterChip({ label, count, icon: Icon, isSelected, onPress }: Fi
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
+      style={{ maxWidth: '100%' }}
       onPress={onPress}
     >
       <Pill $isSelected={isSelected ?? false}>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { useIsUnavailable } from '../../hooks/useIsOnline';
 import { usePendingAction, type Action } from '../../hooks/usePendingAction';
 import { getTextColor, type TextColor } from './Text';
@@ -19,13 +19,6 @@ interface IconButtonProps {
   requiresServer?: boolean;
 }
 
-const Target = styled.View`
-  align-items: center;
-  justify-content: center;
-  width: ${({ theme }) => theme.minTouchSize}px;
-  height: ${({ theme }) => theme.minTouchSize}px;
-`;
-
 export function IconButton({
   icon: Icon,
   label,
@@ -38,21 +31,22 @@ export function IconButton({
   const isUnavailable = useIsUnavailable(requiresServer);
   const { runAction, isPending } = usePendingAction(onPress);
   const showsProgress = isPending || isBusy;
-  const iconColor = getTextColor(useTheme(), color);
+  const theme = useTheme();
+  const iconColor = getTextColor(theme, color);
+  const size = theme.minTouchSize;
   return (
     <Touchable
       aria-label={label}
       aria-busy={showsProgress}
       disabled={disabled || isUnavailable}
+      style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
       onPress={runAction}
     >
-      <Target>
-        {showsProgress ? (
-          <ActivityIndicator aria-hidden color={iconColor} />
-        ) : (
-          <Icon size={22} color={iconColor} />
-        )}
-      </Target>
+      {showsProgress ? (
+        <ActivityIndicator aria-hidden color={iconColor} />
+      ) : (
+        <Icon size={22} color={iconColor} />
+      )}
     </Touchable>
   );
 }

@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useIsUnavailable } from '../../hooks/useIsOnline';
 import { usePendingAction, type Action } from '../../hooks/usePendingAction';
+import { i18n } from '../../i18n/i18n';
 import { Fill } from './Layout';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
@@ -13,6 +13,8 @@ interface ListRowProps {
   title: string;
   subtitle?: string | null;
   titleColor?: TextColor;
+  /** Limits the title to two lines and the subtitle to one. */
+  isTruncated?: boolean;
   /** Such as an <IconTile>, <Avatar> or <FileThumbnail>. */
   leading?: ReactNode;
   /** Replaces the chevron of a tappable row; null hides it. A button here excludes `onPress`. */
@@ -35,27 +37,27 @@ export function ListRow({
   title,
   subtitle,
   titleColor,
+  isTruncated = false,
   leading,
   trailing,
   onPress,
   disabled,
   requiresServer = false,
 }: ListRowProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const isUnavailable = useIsUnavailable(requiresServer);
   const { runAction, isPending } = usePendingAction(onPress);
   const showsChevron = onPress !== undefined && trailing === undefined && !isPending;
-  const caption = isUnavailable ? t('common.offline.action') : subtitle;
+  const caption = isUnavailable ? i18n.t('common.offline.action') : subtitle;
   const content = (
     <Container>
       {leading}
       <Fill $gap={2}>
-        <Text variant="strong" color={titleColor}>
+        <Text variant="strong" color={titleColor} numberOfLines={isTruncated ? 2 : undefined}>
           {title}
         </Text>
         {caption ? (
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" numberOfLines={isTruncated ? 1 : undefined}>
             {caption}
           </Text>
         ) : null}

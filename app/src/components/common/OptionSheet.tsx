@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -23,6 +23,8 @@ interface OptionSheetProps<Value> {
   title: string;
   options: readonly Option<Value>[];
   selectedValue?: Value;
+  /** Such as a button that creates another option. */
+  footer?: ReactNode;
   /** Called after `onClose`. */
   onSelect: (value: Value) => void;
   onClose: () => void;
@@ -35,6 +37,7 @@ export function OptionSheet<Value extends string | number | null>({
   title,
   options,
   selectedValue,
+  footer,
   onSelect,
   onClose,
 }: OptionSheetProps<Value>) {
@@ -61,7 +64,7 @@ export function OptionSheet<Value extends string | number | null>({
 
   if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet title={title} onClose={onClose} footer={footer}>
         <View>
           <DividedRows>{options.map(renderOption)}</DividedRows>
         </View>
@@ -78,7 +81,7 @@ export function OptionSheet<Value extends string | number | null>({
     />
   );
   return (
-    <Sheet title={title} onClose={onClose} layout="list" toolbar={toolbar}>
+    <Sheet title={title} onClose={onClose} layout="list" toolbar={toolbar} footer={footer}>
       <FlashList
         data={options.filter(({ label, description = '' }) =>
           matchesQuery(`${label} ${description}`, searchText),

@@ -4,6 +4,8 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { useHasPainted } from '../../hooks/useHasPainted';
+import { usePendingAction } from '../../hooks/usePendingAction';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { Button } from './Button';
 import { Divider } from './Layout';
@@ -24,7 +26,7 @@ interface PagedListProps<Item> {
   query: ListQueryResult<Item>;
   /**
    * Rows are recycled, so they must not hold state of their own. It runs for every visible row
-   * when a fetch starts or ends, so wrap the row's component in memo().
+   * whenever the list renders, so wrap the row's component in memo().
    */
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the list. */
@@ -45,15 +47,18 @@ const Header = styled.View`
 
 const SEPARATORS = { gap: () => <Gap />, line: () => <Divider /> };
 
-function NextPageFooter({ query }: { query: ListQueryResult<unknown> }) {
+/** How far beyond the viewport rows are rendered, in points. */
+const DRAW_DISTANCE = 250;
+
+function NextPageFooter({ isLoading, onLoad }: { isLoading: boolean; onLoad: () => void }) {
   const { t } = useTranslation();
   const { tones, screenMargin } = useTheme();
   return (
     <View style={{ padding: screenMargin }}>
-      {query.isFetching ? (
+      {isLoading ? (
         <ActivityIndicator aria-label={t('common.loading')} color={tones.brand.icon} />
       ) : (
-        <Button label={t('common.loadMore')} variant="link" onPress={query.fetchNextPage} />
+        <Button label={t('common.loadMore')} variant="link" onPress={onLoad} />
       )}
     </View>
   );
@@ -69,6 +74,10 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const { screenMargin } = useTheme();
   const refreshControl = usePullToRefresh();
+  const hasPainted = useHasPainted();
+  const { runAction: loadNextPage, isPending: isLoadingNextPage } = usePendingAction(
+    query.fetchNextPage,
+  );
   // The previous rows stay while a changed filter loads, so that typing does not flash a skeleton.
   const data = query.currentData ?? (query.isFetching ? query.data : undefined);
   const items = useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data]);
@@ -81,9 +90,14 @@ export function PagedList<Item extends { id: string }>({
       ItemSeparatorComponent={SEPARATORS[separator]}
       ListHeaderComponent={header ? <Header>{header}</Header> : null}
       ListEmptyComponent={data ? emptyState : <QueryFallback query={query} />}
-      ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <NextPageFooter isLoading={isLoadingNextPage} onLoad={loadNextPage} />
+        ) : null
+      }
+      onEndReached={() => query.hasNextPage && loadNextPage()}
       onEndReachedThreshold={2}
+      drawDistance={hasPainted ? DRAW_DISTANCE : 0}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       // Otherwise a record added at the top stays scrolled out of view.

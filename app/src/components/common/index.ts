@@ -1,6 +1,7 @@
 export * from './ActionMenu';
 export * from './Amount';
 export * from './ArchiveMenu';
+export * from './BelowTheFold';
 export * from './Button';
 export * from './Card';
 export * from './Chip';

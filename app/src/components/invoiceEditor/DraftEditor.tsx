@@ -1,6 +1,5 @@
 import type { Company } from '@treuva/domain/contract/company';
 import { useTranslation } from 'react-i18next';
-import { getCurrentValues, type LocalDraft } from '../../store/draftQueue/localDraft';
 import { translateDraftFailure } from '../../store/draftQueue/translateDraftFailure';
 import { Card, EditorScreen, Notice } from '../common';
 import { TotalRows } from '../invoices/TotalRows';
@@ -12,13 +11,14 @@ import { useCancelGuard } from './useCancelGuard';
 import { useDetailsForm } from './useDetailsForm';
 import { useDraftTotals } from './useDraftTotals';
 import { useEditorActions } from './useEditorActions';
+import type { OpenDraft } from './useOpenDraft';
 
-export function DraftEditor({ draft, company }: { draft: LocalDraft; company: Company }) {
+export function DraftEditor({ draft, company }: { draft: OpenDraft; company: Company }) {
   const { t } = useTranslation();
-  const values = getCurrentValues(draft);
-  const form = useDetailsForm(draft);
+  const { localId, contact, lines } = draft;
+  const form = useDetailsForm(localId);
   const actions = useEditorActions(draft, form);
-  const { totals, isVatRegistered } = useDraftTotals(company, values);
+  const { totals, isVatRegistered } = useDraftTotals(company, draft);
   useCancelGuard(draft);
 
   return (
@@ -39,9 +39,9 @@ export function DraftEditor({ draft, company }: { draft: LocalDraft; company: Co
       {draft.isConflictCopy && (
         <Notice tone="attention" message={t('invoiceEditor.queue.conflict')} />
       )}
-      <CustomerCard localId={draft.localId} contact={values.contact} />
-      <LinesSection localId={draft.localId} lines={values.lines} showsVat={isVatRegistered} />
-      {values.lines.length > 0 && (
+      <CustomerCard localId={localId} contact={contact} />
+      <LinesSection localId={localId} lines={lines} showsVat={isVatRegistered} />
+      {lines.length > 0 && (
         <Card>
           <TotalRows totals={totals} />
         </Card>

@@ -1,12 +1,12 @@
 import { draftSchema } from '@treuva/domain/invoices/schemas';
 import { useEffect } from 'react';
 import {
+  EMPTY_DRAFT_VALUES,
   getCurrentValues,
   type DraftDetails,
-  type LocalDraft,
 } from '../../store/draftQueue/localDraft';
-import { useAppDispatch } from '../../store/hooks';
-import { draftActions } from '../../store/slices/drafts';
+import { useAppDispatch, useAppStore } from '../../store/hooks';
+import { draftActions, selectDraft } from '../../store/slices/drafts';
 import { useSchemaForm } from '../form';
 
 const detailsSchema = draftSchema.pick([
@@ -22,11 +22,13 @@ function toDetails({ issueDate, serviceDateFrom, serviceDateTo, message }: Draft
 }
 
 /** The form for the dates and the message. Every change is also written to the local draft. */
-export function useDetailsForm(draft: LocalDraft) {
+export function useDetailsForm(localId: string) {
   const dispatch = useAppDispatch();
-  const form = useSchemaForm(detailsSchema, toDetails(getCurrentValues(draft)));
+  // The form only needs its initial values, so it does not subscribe to the store.
+  const draft = selectDraft(useAppStore().getState(), localId);
+  const initialValues = toDetails(draft ? getCurrentValues(draft) : EMPTY_DRAFT_VALUES);
+  const form = useSchemaForm(detailsSchema, initialValues);
   const { subscribe } = form;
-  const { localId } = draft;
 
   useEffect(
     () =>

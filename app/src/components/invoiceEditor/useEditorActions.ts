@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { saveDraft } from '../../store/draftQueue/editorThunks';
-import {
-  getCurrentValues,
-  hasUnsyncedChanges,
-  type LocalDraft,
-} from '../../store/draftQueue/localDraft';
+import { hasUnsyncedChanges, type LocalDraft } from '../../store/draftQueue/localDraft';
 import { useAppDispatch } from '../../store/hooks';
 import { draftActions } from '../../store/slices/drafts';
 import { showErrorToast, showSuccessToast } from '../common';
@@ -13,17 +9,17 @@ import { createSubmitAction } from '../form';
 import { toSendableDraft, type SendableDraft } from './send/sendableDraft';
 import type { DetailsForm } from './useDetailsForm';
 import { useLeaveEditor } from './useLeaveEditor';
+import type { OpenDraft } from './useOpenDraft';
 import { useSendInvoice } from './useSendInvoice';
 
 /** The actions of the editor's buttons. Each one saves the draft first. */
-export function useEditorActions(draft: LocalDraft, form: DetailsForm) {
+export function useEditorActions(draft: OpenDraft, form: DetailsForm) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const sendInvoice = useSendInvoice();
   const leaveEditor = useLeaveEditor();
-  const { localId } = draft;
-  const { contact, lines } = getCurrentValues(draft);
+  const { localId, contact, lines } = draft;
 
   /** `onSaved` is skipped if the server rejects the draft, or the user has left meanwhile. */
   function createSaveAction(onSaved: (savedDraft: LocalDraft) => unknown) {

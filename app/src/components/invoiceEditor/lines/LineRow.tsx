@@ -33,23 +33,21 @@ export const LineRow = memo(function LineRow({ localId, line, showsVat, onEdit }
 
   return (
     <Container $align="stretch">
-      <Touchable style={{ flex: 1 }} onPress={() => onEdit(line)}>
-        <Column $gap={2}>
-          <Text variant="strong" numberOfLines={3}>
-            {title}
+      <Touchable style={{ flex: 1, gap: 2 }} onPress={() => onEdit(line)}>
+        <Text variant="strong" numberOfLines={3}>
+          {title}
+        </Text>
+        {line.name && line.description ? (
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {line.description}
           </Text>
-          {line.name && line.description ? (
-            <Text variant="caption" color="secondary" numberOfLines={2}>
-              {line.description}
-            </Text>
-          ) : null}
-          <Text color="brand">{formatQuantityAndPrice(line)}</Text>
-          {rateTexts.length > 0 && (
-            <Text variant="caption" color="secondary">
-              {rateTexts.join(' · ')}
-            </Text>
-          )}
-        </Column>
+        ) : null}
+        <Text color="brand">{formatQuantityAndPrice(line)}</Text>
+        {rateTexts.length > 0 && (
+          <Text variant="caption" color="secondary">
+            {rateTexts.join(' · ')}
+          </Text>
+        )}
       </Touchable>
       <Column $gap={4} $align="flex-end">
         <Amount value={calculateLineNet(line)} showsCurrency={false} />

@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasPainted } from '../../../hooks/useHasPainted';
 import type { DraftLine } from '../../../store/draftQueue/localDraft';
 import { useAppDispatch } from '../../../store/hooks';
 import { draftActions } from '../../../store/slices/drafts';
@@ -15,7 +16,10 @@ interface LinesSectionProps {
   showsVat: boolean;
 }
 
-/** Memoized, like its rows, so that typing elsewhere in a long invoice renders no line. */
+/** Enough to fill a tall screen. The other lines follow after the first frame. */
+const FIRST_FRAME_LINE_COUNT = 8;
+
+/** Memoized, like its rows, so that a change elsewhere in a long invoice renders no line. */
 export const LinesSection = memo(function LinesSection({
   localId,
   lines,
@@ -25,6 +29,7 @@ export const LinesSection = memo(function LinesSection({
   const dispatch = useAppDispatch();
   const [editedLine, setEditedLine] = useState<DraftLine | null>(null);
   const [isReordering, setIsReordering] = useState(false);
+  const renderedLines = useHasPainted() ? lines : lines.slice(0, FIRST_FRAME_LINE_COUNT);
 
   function renderRow(line: DraftLine, index: number) {
     return isReordering ? (
@@ -57,7 +62,7 @@ export const LinesSection = memo(function LinesSection({
   return (
     <Section title={t('invoiceEditor.lines.title')} action={reorderButton}>
       {lines.length > 0 ? (
-        <RowGroup>{lines.map(renderRow)}</RowGroup>
+        <RowGroup>{renderedLines.map(renderRow)}</RowGroup>
       ) : (
         <Text color="secondary">{t('invoiceEditor.lines.empty')}</Text>
       )}
