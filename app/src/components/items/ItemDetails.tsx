@@ -1,7 +1,7 @@
 import type { Item } from '@treuva/domain/contract/items';
 import { formatPercentage } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, DetailRow, Fill, Row, RowGroup, Section, Text } from '../common';
+import { Card, DetailRow, RowGroup, Section, Text } from '../common';
 import { useIsVatRegistered } from '../company/useIsVatRegistered';
 import { AttachmentRow } from './AttachmentRow';
 import { ImageGrid } from './ImageGrid';
