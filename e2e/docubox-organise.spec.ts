@@ -65,6 +65,17 @@ test('a document is moved into a nested folder', async ({ page, openApp }) => {
   await expect(getButton(page, /\.pdf/)).toHaveText([/Quittung/]);
 });
 
+test('a folder is created while moving a document', async ({ page, openApp }) => {
+  await openApp(owner);
+  await openReceipt(page);
+  await tapButton(page, /No folder/);
+  await tapButton(page, 'New folder');
+  await fillFields(page, { Name: 'Belege' });
+  await tapButton(page, 'Save');
+
+  await expect(getButton(page, 'Folder Belege')).toBeVisible();
+});
+
 test('a renamed document is shared under its new name', async ({ page, openApp }) => {
   await openApp(owner);
   await openReceipt(page);

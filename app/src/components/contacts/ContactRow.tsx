@@ -8,6 +8,7 @@ export function ContactRow({ contact, onPress }: { contact: Contact; onPress: ()
       title={contact.name}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<Avatar name={contact.name} />}
+      isTruncated
       onPress={onPress}
     />
   );

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import FileText from 'lucide-react-native/icons/file-text';
 import { Image } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -8,16 +9,22 @@ interface FileThumbnailProps {
   fileId: string;
   size?: number;
   resizeMode?: 'cover' | 'contain';
+  /** Shown until the picture has loaded, and if it cannot be loaded. */
+  fallbackIcon?: LucideIcon;
 }
 
-/** Shows a file icon until the picture has loaded, and if it cannot be rendered. */
-export function FileThumbnail({ fileId, size = 48, resizeMode = 'cover' }: FileThumbnailProps) {
+export function FileThumbnail({
+  fileId,
+  size = 48,
+  resizeMode = 'cover',
+  fallbackIcon = FileText,
+}: FileThumbnailProps) {
   const { colors } = useTheme();
   const { currentData: image } = useGetFileThumbnailQuery(
     { id: fileId },
     { refetchOnMountOrArgChange: false },
   );
-  if (!image) return <IconTile icon={FileText} tone="neutral" size={size} />;
+  if (!image) return <IconTile icon={fallbackIcon} tone="neutral" size={size} />;
   return (
     <Image
       aria-hidden

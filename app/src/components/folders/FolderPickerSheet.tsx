@@ -1,5 +1,6 @@
 import type { Folder } from '@treuva/domain/contract/folders';
 import { formatFolderPath } from '@treuva/domain/documents/folderTree';
+import type { ReactNode } from 'react';
 import { OptionSheet, type Option } from '../common';
 import { useFolders } from './useFolders';
 
@@ -10,6 +11,7 @@ interface FolderPickerSheetProps {
   selectedId: string | null;
   /** This folder and its subfolders are not offered. */
   excludedId?: string;
+  footer?: ReactNode;
   onSelect: (folderId: string | null) => void;
   onClose: () => void;
 }

@@ -20,6 +20,7 @@ export function AttachmentRow({ fileId, onRemove }: AttachmentRowProps) {
         <ListRow
           title={title}
           leading={<FileThumbnail fileId={fileId} />}
+          isTruncated
           trailing={onRemove ? null : undefined}
           onPress={() => navigation.navigate('FileViewer', { fileId, title })}
         />

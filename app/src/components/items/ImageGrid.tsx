@@ -1,3 +1,4 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -39,7 +40,7 @@ export function ImageGrid({ fileIds, onRemove }: ImageGridProps) {
           aria-label={title}
           onPress={() => navigation.navigate('FileViewer', { fileId, title })}
         >
-          <FileThumbnail fileId={fileId} size={IMAGE_SIZE} />
+          <FileThumbnail fileId={fileId} size={IMAGE_SIZE} fallbackIcon={ImageIcon} />
         </Touchable>
         {onRemove && (
           <Touchable

@@ -6,16 +6,17 @@ import { ItemFields } from './ItemFields';
 import { useItemForm } from './useItemForm';
 
 interface ItemFormSheetProps {
+  initialName?: string;
   /** Called after `onClose`. */
   onSaved: (item: Item) => void;
   onClose: () => void;
 }
 
 /** Creates an item without leaving the current screen. */
-export function ItemFormSheet({ onSaved, onClose }: ItemFormSheetProps) {
+export function ItemFormSheet({ initialName = '', onSaved, onClose }: ItemFormSheetProps) {
   const { t } = useTranslation();
   const [createItem] = useCreateItemMutation();
-  const form = useItemForm();
+  const form = useItemForm({ name: initialName });
   return (
     <FormSheet
       title={t('common.create.item')}

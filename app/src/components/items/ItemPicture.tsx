@@ -7,6 +7,7 @@ import { FileThumbnail } from '../files/FileThumbnail';
 /** The item's first image, or else the icon of its type. */
 export function ItemPicture({ item, size }: { item: Item; size: number }) {
   const [fileId] = item.imageFileIds;
-  if (fileId) return <FileThumbnail fileId={fileId} size={size} />;
-  return <IconTile icon={item.type === 'product' ? Package : Briefcase} size={size} />;
+  const icon = item.type === 'product' ? Package : Briefcase;
+  if (fileId) return <FileThumbnail fileId={fileId} size={size} fallbackIcon={icon} />;
+  return <IconTile icon={icon} size={size} />;
 }

@@ -1,5 +1,5 @@
 import type { Input } from '@treuva/domain/contract/endpoints';
-import { ITEM_DEFAULTS, itemSchema, type Item } from '@treuva/domain/contract/items';
+import { ITEM_DEFAULTS, itemSchema } from '@treuva/domain/contract/items';
 import { useSchemaForm } from '../form';
 
 export type ItemValues = Required<Input<'createItem'>>;
@@ -13,8 +13,8 @@ const NEW_ITEM_VALUES: ItemValues = {
   variants: [],
 };
 
-export function useItemForm(item?: Item) {
-  const defaultValues: ItemValues = item ?? NEW_ITEM_VALUES;
+export function useItemForm(initialValues?: Partial<ItemValues>) {
+  const defaultValues: ItemValues = { ...NEW_ITEM_VALUES, ...initialValues };
   return useSchemaForm(itemSchema, defaultValues);
 }
 

@@ -41,7 +41,12 @@ export function LogoCard({ logoFileId }: { logoFileId: string | null }) {
     <Card>
       <Row $gap={12}>
         {logoFileId ? (
-          <FileThumbnail fileId={logoFileId} size={LOGO_SIZE} resizeMode="contain" />
+          <FileThumbnail
+            fileId={logoFileId}
+            size={LOGO_SIZE}
+            resizeMode="contain"
+            fallbackIcon={ImageIcon}
+          />
         ) : (
           <IconTile icon={ImageIcon} tone="neutral" size={LOGO_SIZE} />
         )}

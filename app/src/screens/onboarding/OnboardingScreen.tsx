@@ -4,6 +4,7 @@ import {
   Button,
   Card,
   IconButton,
+  OfflineHint,
   RowGroup,
   ScreenFrame,
   ScreenHeader,
@@ -47,7 +48,12 @@ export function OnboardingScreen() {
       />
     ),
     details: <Button label={t('common.continue')} onPress={actions.confirmDetails} />,
-    taxes: <Button label={t('onboarding.finish')} onPress={actions.finishOnboarding} />,
+    taxes: (
+      <>
+        <OfflineHint />
+        <Button label={t('onboarding.finish')} requiresServer onPress={actions.finishOnboarding} />
+      </>
+    ),
   };
   const signOutButton = isFirstCompany && isFirstStep && (
     <IconButton icon={LogOut} label={t('more.signOut')} onPress={() => dispatch(signOut())} />

@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '../../components/auth/useSignOut';
-import { Button, QueryView, RowGroup, Screen, Section } from '../../components/common';
+import {
+  BelowTheFold,
+  Button,
+  QueryView,
+  RowGroup,
+  Screen,
+  Section,
+} from '../../components/common';
 import { LanguageRow } from '../../components/more/LanguageRow';
 import { LogoCard } from '../../components/settings/LogoCard';
 import {
@@ -25,8 +32,10 @@ export function SettingsScreen() {
               <LogoCard logoFileId={company.logoFileId} />
             </Section>
             <BankSection company={company} />
-            <InvoicingSection company={company} />
-            <TaxSection company={company} />
+            <BelowTheFold>
+              <InvoicingSection company={company} />
+              <TaxSection company={company} />
+            </BelowTheFold>
           </>
         )}
       </QueryView>

@@ -6,21 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePermission } from '../../../hooks/usePermission';
-import { useUpdateDocumentMutation } from '../../../services/documents';
 import { IconTile, ListRow, RowGroup, Section } from '../../common';
-import { FolderPickerSheet } from '../../folders/FolderPickerSheet';
 import { useFolders } from '../../folders/useFolders';
+import { MoveDocumentSheet } from './MoveDocumentSheet';
 import { TagsSheet } from './TagsSheet';
 
 /** The document's folder and tags. */
 export function FilingSection({ document }: { document: Document }) {
   const { t } = useTranslation();
-  const canEdit = usePermission('documents.write');
   const isOnline = useIsOnline();
+  const canEdit = usePermission('documents.write') && isOnline;
   const folderPath = formatFolderPath(useFolders(), document.folderId);
   const folderSheet = useDisclosure();
   const tagsSheet = useDisclosure();
-  const [updateDocument] = useUpdateDocumentMutation();
 
   return (
     <Section title={t('documents.filing')}>
@@ -29,26 +27,16 @@ export function FilingSection({ document }: { document: Document }) {
           title={t('documents.filter.folderId')}
           subtitle={folderPath || t('documents.folder.none')}
           leading={<IconTile icon={Folder} />}
-          disabled={!isOnline}
           onPress={canEdit ? folderSheet.open : undefined}
         />
         <ListRow
           title={t('documents.tags.title')}
           subtitle={document.tags.join(', ') || t('documents.tags.none')}
           leading={<IconTile icon={Tag} />}
-          disabled={!isOnline}
           onPress={canEdit ? tagsSheet.open : undefined}
         />
       </RowGroup>
-      {folderSheet.isOpen && (
-        <FolderPickerSheet
-          title={t('documents.move')}
-          rootLabel={t('documents.folder.none')}
-          selectedId={document.folderId}
-          onSelect={folderId => void updateDocument({ id: document.id, folderId })}
-          onClose={folderSheet.close}
-        />
-      )}
+      {folderSheet.isOpen && <MoveDocumentSheet document={document} onClose={folderSheet.close} />}
       {tagsSheet.isOpen && <TagsSheet document={document} onClose={tagsSheet.close} />}
     </Section>
   );
