@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { formatBillingInformation } from './billingInformation';
 import { toQrBillText } from './characterSet';
+import { formatQrBillPayload } from './payload';
 import { createQrBill } from './qrBill';
 
 const PERMITTED_TEXT = /^[\u0020-\u007E\u00A0-\u017F\u0218-\u021B€]*$/;
@@ -152,5 +153,33 @@ describe('formatBillingInformation', () => {
     expect(formatBillingInformation(invoice, null, invoice.total)).toBe(
       '//S1/10/RE-00001/11/270107/40/0:30',
     );
+  });
+});
+
+describe('formatQrBillPayload', () => {
+  const listPayloadLines = bill => formatQrBillPayload(bill).split('\n');
+
+  it('marks a bill without a reference as NON', () => {
+    const bill = createBill({ invoice: { ...invoice, reference: null } });
+    expect(listPayloadLines(bill).slice(27, 29)).toEqual(['NON', '']);
+  });
+
+  it('ends with the trailer if there is no billing information', () => {
+    const bill = createBill({ message: 'x'.repeat(140) });
+    expect(listPayloadLines(bill).slice(30)).toEqual(['EPD']);
+  });
+
+  it('stays within 997 bytes for any length of the names', () => {
+    const wideAddress = { ...address, street: '€'.repeat(70), city: '€'.repeat(35) };
+    const byteCounts = Array.from({ length: 70 }, (_, index) => {
+      const bill = createBill({
+        supplier: { ...supplier, iban: QR_IBAN, name: '€'.repeat(50), address: wideAddress },
+        customer: { name: 'x'.repeat(index + 1), address: wideAddress },
+        invoice: { ...invoice, reference: '210000000003139471430009017' },
+        amount: '999999999.99',
+      });
+      return Buffer.byteLength(formatQrBillPayload(bill));
+    });
+    expect(Math.max(...byteCounts)).toBeLessThanOrEqual(997);
   });
 });

@@ -74,8 +74,8 @@ function drawAcceptancePoint(document: PdfDocument, text: string): void {
 }
 
 /**
- * Fills the bottom 105 mm of the current page. swissqrbill's own slip is not used because long
- * addresses run into its amount.
+ * Fills the bottom 105 mm of the current page. The swissqrbill package is not used because long
+ * addresses run into its amount, and its QR code alone takes half as long as the rest of a letter.
  */
 export function drawPaymentSlip(document: PdfDocument, bill: QrBill, language: Language): void {
   const labels = SLIP_LABELS[language];
@@ -83,5 +83,5 @@ export function drawPaymentSlip(document: PdfDocument, bill: QrBill, language: L
   drawPart(document, 'receipt', bill, labels);
   drawAcceptancePoint(document, labels.acceptancePoint);
   drawPart(document, 'paymentPart', bill, labels);
-  drawQrCode(document, bill, QR_CODE_BOX.x, QR_CODE_BOX.y);
+  drawQrCode(document, bill, QR_CODE_BOX);
 }
