@@ -10,7 +10,7 @@ import {
 import { buildRequest, toTextFields } from '@treuva/domain/contract/request';
 import type { ErrorBody } from '@treuva/domain/errors/apiError';
 
-export interface Credentials {
+interface Credentials {
   token?: string;
   companyId?: string;
 }

@@ -11,7 +11,7 @@ import escapeXml from 'escape-html';
 import { SAMPLE_COMPANY } from './accounts';
 import type { FileToUpload } from './apiClient';
 
-export interface CamtPayment {
+interface CamtPayment {
   amount: Money;
   reference?: string | null;
   counterparty?: string | null;

@@ -16,7 +16,7 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-export async function runAdminQuery<Row extends object>(text: string, values: unknown[] = []) {
+async function runAdminQuery<Row extends object>(text: string, values: unknown[] = []) {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect().catch((error: Error) => {
     throw new DatabaseUnavailableError(

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { openPdf, renderPdfPage } from '../server/src/files/pdfDocument';
 
-export interface DecodedQrCode {
+interface DecodedQrCode {
   /** The payload's lines. */
   lines: string[];
   widthMm: number;

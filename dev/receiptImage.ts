@@ -9,12 +9,12 @@ import { openPdf, renderPdfPage } from '../server/src/files/pdfDocument';
 /** A pair is printed as a left-aligned label and a right-aligned amount. */
 export type ReceiptLine = string | readonly [label: string, amount: string];
 
-export interface ReceiptOptions {
+interface ReceiptOptions {
   /** Adds a Swiss QR code below the text. */
   qrBill?: QrBillData;
 }
 
-export interface ReceiptImageOptions extends ReceiptOptions {
+interface ReceiptImageOptions extends ReceiptOptions {
   format?: 'jpeg' | 'png';
   longSidePixels?: number;
   /** Rotates the pixels clockwise, without an orientation tag. */

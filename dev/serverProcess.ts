@@ -4,7 +4,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { waitUntil } from './waitUntil';
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   pid: number;
   /** Sends SIGTERM and waits for the exit. */

@@ -5,11 +5,11 @@ import {
 } from '@treuva/domain/contacts/contactValues';
 import type { Contact, ContactValues } from '@treuva/domain/contract/contacts';
 import { ApiError } from '@treuva/domain/errors/apiError';
+import { matchesQuery } from '@treuva/domain/searchText';
 import {
   compareNames,
   deleteRecord,
   getRecord,
-  matchesSearch,
   upsertRecord,
   toPage,
   type CompanyContext,
@@ -33,9 +33,9 @@ export function insertContact(
 }
 
 export const contactHandlers: Handlers = {
-  listContacts({ contacts }, { q, type, archived = false, ...page }) {
+  listContacts({ contacts }, { q = '', type, archived = false, ...page }) {
     const matches = [...contacts.values()]
-      .filter(contact => contact.archived === archived && matchesSearch(contact.name, q))
+      .filter(contact => contact.archived === archived && matchesQuery(contact.name, q))
       .filter(contact => !type || listMatchingTypes(type).includes(contact.type));
     return toPage(matches.sort(compareNames), page);
   },

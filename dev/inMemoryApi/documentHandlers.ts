@@ -1,11 +1,5 @@
-import {
-  deleteRecord,
-  getRecord,
-  matchesSearch,
-  upsertRecord,
-  toPage,
-  type Handlers,
-} from './records';
+import { matchesQuery } from '@treuva/domain/searchText';
+import { deleteRecord, getRecord, upsertRecord, toPage, type Handlers } from './records';
 
 /** File contents are never read, so every document is one in which no text was found. */
 const DOCUMENT_DEFAULTS = {
@@ -38,9 +32,9 @@ export const documentHandlers: Handlers = {
     files.set(file.fileId, file);
     return file;
   },
-  listDocuments({ documents }, { q, contactId, invoiceId, ...page }) {
+  listDocuments({ documents }, { q = '', contactId, invoiceId, ...page }) {
     const matches = [...documents.values()]
-      .filter(({ fileName, tags }) => matchesSearch([fileName, ...tags].join(' '), q))
+      .filter(({ fileName, tags }) => matchesQuery([fileName, ...tags].join(' '), q))
       .filter(({ linkedContactId }) => !contactId || linkedContactId === contactId)
       .filter(({ linkedInvoiceId }) => !invoiceId || linkedInvoiceId === invoiceId);
     return toPage(matches.reverse(), page);

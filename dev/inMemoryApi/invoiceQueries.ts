@@ -7,7 +7,8 @@ import {
 import { isInvoiceOpen } from '@treuva/domain/invoices/changes';
 import { deriveStatus } from '@treuva/domain/invoices/status';
 import { isPositive, sumMoney } from '@treuva/domain/money';
-import { getRecord, matchesSearch, toPage, type CompanyContext, type Handlers } from './records';
+import { matchesQuery } from '@treuva/domain/searchText';
+import { getRecord, toPage, type CompanyContext, type Handlers } from './records';
 
 export function getInvoice({ invoices, today }: CompanyContext, { id }: { id: string }): Invoice {
   const invoice = getRecord(invoices, id);
@@ -52,10 +53,10 @@ export function getInvoiceSummary(
 
 export const invoiceQueryHandlers: Handlers = {
   getInvoice,
-  listInvoices(context, { status, contactId, itemId, q, ...page }) {
+  listInvoices(context, { status, contactId, itemId, q = '', ...page }) {
     const matches = findInvoices(context, status, contactId)
       .filter(({ lines }) => !itemId || lines.some(line => line.itemId === itemId))
-      .filter(({ number, contactName }) => matchesSearch(`${number ?? ''} ${contactName}`, q));
+      .filter(({ number, contactName }) => matchesQuery(`${number ?? ''} ${contactName}`, q));
     return toPage(matches.reverse(), page);
   },
   getInvoiceSummary,

@@ -1,11 +1,11 @@
 import type { Input } from '@treuva/domain/contract/endpoints';
 import { ITEM_DEFAULTS, type ItemVariant } from '@treuva/domain/contract/items';
 import { ApiError } from '@treuva/domain/errors/apiError';
+import { matchesQuery } from '@treuva/domain/searchText';
 import {
   compareNames,
   deleteRecord,
   getRecord,
-  matchesSearch,
   upsertRecord,
   toPage,
   type Handlers,
@@ -25,9 +25,9 @@ function completeVariants(
 }
 
 export const itemHandlers: Handlers = {
-  listItems({ items }, { q, type, archived = false, ...page }) {
+  listItems({ items }, { q = '', type, archived = false, ...page }) {
     const matches = [...items.values()]
-      .filter(item => item.archived === archived && matchesSearch(item.name, q))
+      .filter(item => item.archived === archived && matchesQuery(item.name, q))
       .filter(item => !type || item.type === type);
     return toPage(matches.sort(compareNames), page);
   },

@@ -10,7 +10,6 @@ import type { Membership, TeamMember } from '@treuva/domain/contract/team';
 import type { CalendarDate, Timestamp } from '@treuva/domain/dates';
 import type { Document } from '@treuva/domain/documents/document';
 import { createNotFoundError } from '@treuva/domain/errors/apiError';
-import { foldText } from '@treuva/domain/foldText';
 import type { EffectiveRow } from '@treuva/domain/invoices/changes';
 import type { LocalFile } from '../../app/src/device/device';
 
@@ -66,10 +65,6 @@ export function upsertRecord<Value extends { id: string }>(
 
 export function deleteRecord(records: Map<string, unknown>, id: string): undefined {
   if (!records.delete(id)) throw createNotFoundError();
-}
-
-export function matchesSearch(text: string, q = ''): boolean {
-  return foldText(text).includes(foldText(q));
 }
 
 export function compareNames(first: { name: string }, second: { name: string }): number {

@@ -13,40 +13,38 @@ export const TEAM_ACTIVITY_TYPES = [
   'member_left',
 ] as const;
 
-export const ACTIVITY_TYPES = [
-  ...TEAM_ACTIVITY_TYPES,
-  'company_created',
-  'settings_changed',
-  'bank_details_changed',
-  'company_exported',
-  'contacts_imported',
-  'invoice_created',
-  'invoice_sent',
-  'invoice_issued',
-  'invoice_resent',
-  'invoice_cancelled',
-  'invoice_carried_over',
-  'invoice_written_off',
-  'write_off_undone',
-  'payment_recorded',
-  'payment_reversed',
-  'reminder_sent',
-  'fees_waived',
-  'credit_applied',
-  'credit_refunded',
-  'document_deleted',
-  'voucher_detached',
-  'expense_booked',
-  'expense_paid',
-  'expense_reversed',
-  'entry_posted',
-  'posting_corrected',
-  'period_locked',
-  'period_reopened',
-  'statement_imported',
-  'vat_return_filed',
-] as const;
-export type ActivityType = (typeof ACTIVITY_TYPES)[number];
+export type ActivityType =
+  | (typeof TEAM_ACTIVITY_TYPES)[number]
+  | 'company_created'
+  | 'settings_changed'
+  | 'bank_details_changed'
+  | 'company_exported'
+  | 'contacts_imported'
+  | 'invoice_created'
+  | 'invoice_sent'
+  | 'invoice_issued'
+  | 'invoice_resent'
+  | 'invoice_cancelled'
+  | 'invoice_carried_over'
+  | 'invoice_written_off'
+  | 'write_off_undone'
+  | 'payment_recorded'
+  | 'payment_reversed'
+  | 'reminder_sent'
+  | 'fees_waived'
+  | 'credit_applied'
+  | 'credit_refunded'
+  | 'document_deleted'
+  | 'voucher_detached'
+  | 'expense_booked'
+  | 'expense_paid'
+  | 'expense_reversed'
+  | 'entry_posted'
+  | 'posting_corrected'
+  | 'period_locked'
+  | 'period_reopened'
+  | 'statement_imported'
+  | 'vat_return_filed';
 
 export function isTeamActivity(type: ActivityType): boolean {
   return TEAM_ACTIVITY_TYPES.some(teamType => teamType === type);

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../dates';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { getDetailedKey, type KnownEntry } from './identity';
 import type { BankEntry, EntryDetail, MessageType, Statement } from './statement';
 

@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import type { BankEntry, MessageType } from './statement';
 
 /** An entry from an earlier import. */

@@ -20,7 +20,7 @@ export type ReviewReason =
   | 'future_date';
 
 /** `match` links the line to an existing journal entry. The others post a new one. */
-export type Resolution = 'invoice_payment' | 'expense_payment' | 'expense' | 'account' | 'match';
+type Resolution = 'invoice_payment' | 'expense_payment' | 'expense' | 'account' | 'match';
 
 /** One payment on the bank account, and what the books made of it. */
 export interface BankLine

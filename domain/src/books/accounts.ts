@@ -12,6 +12,8 @@ export const ACCOUNTS = {
   customerCredit: '2030',
   vatOwed: '2200',
   vatSettlement: '2201',
+  shareholders: '2260',
+  ownerPrivate: '2850',
   carriedForward: '2970',
   revenue: '3200',
   reminderFees: '3600',

@@ -1,5 +1,5 @@
 import { addDays, getLaterDate, type CalendarDate, type Timestamp } from '../dates';
-import { ApiError } from '../errors/apiError';
+import { ApiError, createValidationError } from '../errors/apiError';
 import { reversePosting, type Posting, type SourceType } from './postings';
 
 /** A stored posting. The rows of one entry share `entryId`, `entryNo`, date, source and note. */
@@ -31,6 +31,10 @@ export function isPeriodOpen(lockDate: CalendarDate | null, date: CalendarDate):
 
 export function assertPeriodOpen(lockDate: CalendarDate | null, date: CalendarDate): void {
   if (lockDate && !isPeriodOpen(lockDate, date)) throw new ApiError('period_locked', { lockDate });
+}
+
+export function assertNotInFuture(date: CalendarDate, today: CalendarDate, field = 'date'): void {
+  if (date > today) throw createValidationError({ [field]: 'date_in_future' });
 }
 
 export function createReversalPostings(

@@ -25,7 +25,7 @@ export interface OwnMembership extends Membership {
   companyName: string;
 }
 
-export interface ExpiredInvite {
+interface ExpiredInvite {
   id: string;
   companyName: string;
   expiryDate: CalendarDate;

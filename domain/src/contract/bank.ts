@@ -33,8 +33,6 @@ export interface BankImportSummary {
   pending: number;
   /** Not zero if the entries do not lead from the opening to the closing balance. */
   balanceGap: Money;
-  /** The file has bytes that are not UTF-8, so a name or text may lack characters. */
-  hasInvalidCharacters: boolean;
 }
 
 export interface Reconciliation {

@@ -16,7 +16,7 @@ import type { VatRegistration } from '../vatRates';
 import { declareJson, type Endpoints } from './endpoint';
 
 export const VAT_METHODS = ['effective', 'net_tax_rate'] as const;
-export type VatMethod = (typeof VAT_METHODS)[number];
+type VatMethod = (typeof VAT_METHODS)[number];
 
 export const VAT_BASES = ['invoiced', 'received'] as const;
 export type VatBasis = (typeof VAT_BASES)[number];

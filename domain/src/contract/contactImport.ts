@@ -52,7 +52,7 @@ export interface InvalidValue {
   value: string;
 }
 
-export type ImportProblemReason =
+type ImportProblemReason =
   'duplicate_email' | 'duplicate_uid' | 'missing_name' | 'invalid_value' | 'malformed_row';
 
 export interface ImportRow {

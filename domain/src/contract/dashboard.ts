@@ -34,14 +34,11 @@ export interface ForecastExplanation extends ForecastBasis {
   hasMoreDueInvoices: boolean;
 }
 
-export interface CompanyOverview {
+export interface Todos {
   companyId: string;
   overdueTotal: Money;
   receiptsToBookCount: number;
   openQuestionCount: number;
-}
-
-export interface Todos extends CompanyOverview {
   overdueCount: number;
   /** True if an overdue invoice can be reminded today. */
   hasDueReminders: boolean;

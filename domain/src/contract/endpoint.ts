@@ -14,7 +14,7 @@ export interface FileOutput {
   type: 'file';
 }
 
-export interface EmptyOutput {
+interface EmptyOutput {
   type: 'empty';
 }
 

@@ -18,7 +18,7 @@ import { pageFields, type Page } from './pagination';
 import type { Payment } from './payments';
 import type { Reminder } from './reminders';
 
-export const DELIVERY_METHODS = ['email', 'share'] as const;
+const DELIVERY_METHODS = ['email', 'share'] as const;
 export type DeliveryMethod = (typeof DELIVERY_METHODS)[number];
 
 /** `open` matches every invoice with an open amount. */

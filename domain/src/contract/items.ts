@@ -15,7 +15,7 @@ export const MAX_ITEM_FILES = 10;
 export const MAX_ITEM_VARIANTS = 100;
 
 export const ITEM_TYPES = ['service', 'product'] as const;
-export type ItemType = (typeof ITEM_TYPES)[number];
+type ItemType = (typeof ITEM_TYPES)[number];
 
 export interface ItemVariant {
   id: string;

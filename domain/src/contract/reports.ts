@@ -34,7 +34,7 @@ export const AGE_BUCKETS = [
   'overdue61To90',
   'overdueOver90',
 ] as const;
-export type AgedAmounts = Record<(typeof AGE_BUCKETS)[number] | 'total', Money>;
+type AgedAmounts = Record<(typeof AGE_BUCKETS)[number] | 'total', Money>;
 
 export interface AccountBalance {
   account: string;

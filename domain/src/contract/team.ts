@@ -6,7 +6,7 @@ import { emailSchema } from '../schemas/text';
 import { declareJson, EMPTY_OUTPUT, type Endpoints } from './endpoint';
 import { pageFields, type Page } from './pagination';
 
-export type MembershipStatus = 'invited' | 'active' | 'removed';
+type MembershipStatus = 'invited' | 'active' | 'removed';
 
 export interface Membership {
   id: string;

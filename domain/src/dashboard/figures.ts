@@ -2,8 +2,7 @@ import { isExpenseAccount, isRevenueAccount } from '../books/accounts';
 import { addMonths, type Month } from '../dates';
 import { Decimal, isZero, negateMoney, subtractMoney, sumMoney, ZERO, type Money } from '../money';
 
-export const FIGURE_NAMES = ['revenue', 'expenses', 'result'] as const;
-export type FigureName = (typeof FIGURE_NAMES)[number];
+export type FigureName = 'revenue' | 'expenses' | 'result';
 
 /** Net of VAT. */
 export type Figures = Record<FigureName, Money>;

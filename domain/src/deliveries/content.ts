@@ -3,7 +3,7 @@ import type { CalendarDate } from '../dates';
 import type { Money } from '../money';
 
 /** The contact as it is on the day of a reminder or cancellation notice. */
-export type Addressee = Pick<Contact, 'name' | 'address' | 'language'>;
+type Addressee = Pick<Contact, 'name' | 'address' | 'language'>;
 
 export interface ReminderContent {
   kind: 'reminder';

@@ -5,9 +5,9 @@ import type { Snippet } from '../search/snippet';
 
 /** `issued` marks the invoices, reminders and cancellations that the server files itself. */
 export const DOCUMENT_ORIGINS = ['upload', 'issued'] as const;
-export type DocumentOrigin = (typeof DOCUMENT_ORIGINS)[number];
+type DocumentOrigin = (typeof DOCUMENT_ORIGINS)[number];
 
-export type OcrStatus = 'pending' | 'done' | 'failed';
+type OcrStatus = 'pending' | 'done' | 'failed';
 
 /** A document as lists show it, without its text. */
 export interface DocumentHeader {

@@ -1,7 +1,7 @@
 import { ERROR_CATALOG, type ErrorCode } from './catalog';
 import { FIELD_ERROR_MESSAGES, type FieldErrors } from './fieldErrors';
 
-export type ErrorParams = Record<string, string | number>;
+type ErrorParams = Record<string, string | number>;
 
 /** The JSON body of every error response. */
 export interface ErrorBody {

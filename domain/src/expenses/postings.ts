@@ -1,6 +1,6 @@
 import { ACCOUNTS } from '../books/accounts';
 import { canClaimInputVat, createCostPostings, type VatSettings } from '../books/inputVat';
-import { createReversalPostings, type JournalRow } from '../books/journal';
+import { assertNotInFuture, createReversalPostings, type JournalRow } from '../books/journal';
 import { normalizePostings, type Posting } from '../books/postings';
 import type { Company } from '../contract/company';
 import type { CalendarDate } from '../dates';
@@ -13,15 +13,12 @@ import type { Expense, ExpenseValues, PaymentChoice, PaymentMethod } from './exp
 type PostingSettings = VatSettings & Pick<Company, 'legalForm'>;
 type TaxedValues = Pick<ExpenseValues, 'date' | 'amounts'>;
 
-const PRIVATE_ACCOUNT = '2850';
-const SHAREHOLDER_ACCOUNT = '2260';
-
 /** A sole trader's or partner's own money is equity. A legal entity owes it to the payer. */
 function getOwnerAccount(legalForm: string): string {
   const isUnincorporated = /proprietorship|partnership|einzel|individu/i.test(
     translateLegalForm(legalForm, 'en'),
   );
-  return isUnincorporated ? PRIVATE_ACCOUNT : SHAREHOLDER_ACCOUNT;
+  return isUnincorporated ? ACCOUNTS.ownerPrivate : ACCOUNTS.shareholders;
 }
 
 function getCreditAccount(choice: PaymentChoice, { legalForm }: PostingSettings): string {
@@ -62,7 +59,7 @@ export function createPaymentPostings(
   { company, today }: { company: PostingSettings; today: CalendarDate },
 ): Posting[] {
   if (expense.status !== 'unpaid') throw new ApiError('expense_not_unpaid');
-  if (date > today) throw createValidationError({ date: 'date_in_future' });
+  assertNotInFuture(date, today);
   return createTransfer(ACCOUNTS.payables, getCreditAccount(paymentMethod, company), expense.total);
 }
 

@@ -1,3 +1,4 @@
+import { assertNotInFuture } from '../books/journal';
 import { addDays, type CalendarDate } from '../dates';
 import { createValidationError } from '../errors/apiError';
 import { sumMoney, type Money } from '../money';
@@ -26,7 +27,7 @@ export function resolveExpenseValues(input: ExpenseInput, today: CalendarDate): 
   const paymentMethod = input.paymentMethod ?? (input.dueDate ? 'unpaid' : 'bank');
   const dueDate = paymentMethod === 'unpaid' ? (input.dueDate ?? getDefaultDueDate(date)) : null;
   const isForeign = currency !== HOME_CURRENCY;
-  if (date > today) throw createValidationError({ date: 'date_in_future' });
+  assertNotInFuture(date, today);
   if (dueDate && dueDate < date) throw createValidationError({ dueDate: 'date_before_start' });
   return {
     date,

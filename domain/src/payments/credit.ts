@@ -1,4 +1,5 @@
 import { ACCOUNTS } from '../books/accounts';
+import { assertNotInFuture } from '../books/journal';
 import { normalizePostings } from '../books/postings';
 import type { CalendarDate } from '../dates';
 import { ApiError } from '../errors/apiError';
@@ -9,12 +10,7 @@ import {
   type PlannedEntry,
 } from '../invoices/changes';
 import { getMinMoney, isGreaterThan, isZero, negateMoney, sumMoney, type Money } from '../money';
-import {
-  assertNotInFuture,
-  createRefundPostings,
-  type PaymentPlan,
-  type Transfer,
-} from './payments';
+import { createRefundPostings, type PaymentPlan, type Transfer } from './payments';
 
 function assertCreditCovers(balance: Money, amount: Money): void {
   if (isZero(balance) || isGreaterThan(amount, balance)) {

@@ -1,10 +1,10 @@
 import { ACCOUNTS } from '../books/accounts';
 import { getCorrectionDate } from '../books/corrections';
-import { createReversalPostings } from '../books/journal';
+import { assertNotInFuture, createReversalPostings } from '../books/journal';
 import { calculateBalances, normalizePostings, type Posting } from '../books/postings';
 import type { Payment } from '../contract/payments';
 import type { CalendarDate } from '../dates';
-import { ApiError, createValidationError } from '../errors/apiError';
+import { ApiError } from '../errors/apiError';
 import {
   assertInvoiceOpen,
   changeInvoice,
@@ -45,10 +45,6 @@ interface ReversalRequest {
   rows: readonly EffectiveRow[];
   creditBalance: Money;
   lockDate: CalendarDate | null;
-}
-
-export function assertNotInFuture(date: CalendarDate, today: CalendarDate): void {
-  if (date > today) throw createValidationError({ date: 'date_in_future' });
 }
 
 export function createRefundPostings(amount: Money): Posting[] {

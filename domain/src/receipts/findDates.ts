@@ -1,5 +1,6 @@
 import { addDays, getYear, type CalendarDate } from '../dates';
 import { foldText } from '../foldText';
+import { groupBy } from '../groupBy';
 import { scoreSignals, selectBest, type Candidate } from './candidates';
 import { createLabelPattern, toLabel } from './lineKinds';
 import { findPrintedDates } from './printedDates';
@@ -69,8 +70,7 @@ export function findIssueDate(
       entry.date <= today &&
       getYear(today) - getYear(entry.date) <= MAX_AGE_YEARS,
   );
-  const countByDate = new Map<CalendarDate, number>();
-  for (const { date } of plausibleDates) countByDate.set(date, (countByDate.get(date) ?? 0) + 1);
+  const entriesByDate = groupBy(plausibleDates, ({ date }) => date);
 
   const candidates = plausibleDates.map(({ date, label, hasTime }): Candidate<CalendarDate> => ({
     value: date,
@@ -78,7 +78,7 @@ export function findIssueDate(
       hasIssueLabel: ISSUE_LABEL.test(label),
       hasDateLabel: DATE_LABEL.test(label),
       hasTime,
-      isRepeated: countByDate.get(date) !== 1,
+      isRepeated: entriesByDate.get(date)?.length !== 1,
       hasOtherLabel: OTHER_LABEL.test(label),
     }),
   }));

@@ -1,6 +1,7 @@
 import { isPositive, toMoney, type Money } from '../money';
 import { isSwissIban, normalizeIban } from '../swiss/iban';
 import { normalizeReference } from '../swiss/reference';
+import { truncateCodePoints } from '../textLength';
 
 export interface QrBill {
   iban: string;
@@ -51,7 +52,7 @@ export function parseQrBill(payload: string): QrBill | null {
 
   return {
     iban,
-    creditorName: [...getField('creditorName')].slice(0, MAX_NAME_LENGTH).join(''),
+    creditorName: truncateCodePoints(getField('creditorName'), MAX_NAME_LENGTH),
     amount: parseAmount(getField('amount')),
     currency,
     reference: normalizeReference(getField('reference')).slice(0, MAX_REFERENCE_LENGTH) || null,

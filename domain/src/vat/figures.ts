@@ -15,7 +15,7 @@ export const ZERO_RATE_REASONS = ['220', '221', '230'] as const;
 export type ZeroRateReason = (typeof ZERO_RATE_REASONS)[number];
 
 /** In the order of the form. */
-export const TAXED_RATES = ['8.1', '2.6', '3.8'] as const;
+const TAXED_RATES = ['8.1', '2.6', '3.8'] as const;
 export const FIGURE_BY_RATE = {
   '8.1': '303',
   '2.6': '313',
@@ -36,7 +36,7 @@ export const VAT_FIGURES = [...BASE_FIGURES, '289', '299', '479', '500', '510'] 
 export type VatFigure = (typeof VAT_FIGURES)[number];
 
 export type PostedAmounts = Partial<Record<(typeof BASE_FIGURES)[number], Money>>;
-export type VatFigures = Record<VatFigure, Money>;
+type VatFigures = Record<VatFigure, Money>;
 
 export interface VatAmounts {
   figures: VatFigures;

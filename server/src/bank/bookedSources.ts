@@ -1,8 +1,8 @@
-import { groupBy } from '@treuva/domain/bank/groupBy';
 import { canMatchAmounts, listBookedAmounts } from '@treuva/domain/bank/matching';
 import { getSignedAmount, type DirectedAmount } from '@treuva/domain/bank/statement';
 import { ACCOUNTS } from '@treuva/domain/books/accounts';
 import type { JournalRow } from '@treuva/domain/books/journal';
+import { groupBy } from '@treuva/domain/groupBy';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
 import { findLineRows } from './lineRows';

@@ -1,10 +1,10 @@
-import { groupBy } from '@treuva/domain/bank/groupBy';
 import { planImport, type EntryPlan } from '@treuva/domain/bank/planImport';
 import { calculateBalanceGap, type Statement } from '@treuva/domain/bank/statement';
 import type { BankImportSummary } from '@treuva/domain/contract/bank';
 import type { Company } from '@treuva/domain/contract/company';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import { ApiError } from '@treuva/domain/errors/apiError';
+import { groupBy } from '@treuva/domain/groupBy';
 import { sumMoney } from '@treuva/domain/money';
 import { formatIban } from '@treuva/domain/swiss/iban';
 import { recordActivity } from '../activity/recordActivity';
@@ -65,8 +65,7 @@ export async function importBankStatement(
   { acceptOtherAccount }: Input<'importBankStatement'>,
   { bytes, fileName }: UploadedFile,
 ): Promise<BankImportSummary> {
-  const file = await context.services.compute.run('readCamtFile', bytes);
-  const { messageType, statements, hasInvalidCharacters } = file;
+  const { messageType, statements } = await context.services.compute.run('readCamtFile', bytes);
   // The lock makes a concurrent import wait, and then see this one's entries as known.
   const ledger = await lockLedger(context);
   if (!acceptOtherAccount) assertOwnAccounts(ledger.company, statements);
@@ -96,6 +95,5 @@ export async function importBankStatement(
     duplicates: entries.flatMap(entry => entry.details).length - lines.length,
     pending: statements.reduce((count, { pendingCount }) => count + pendingCount, 0),
     balanceGap: sumMoney(statements.map(calculateBalanceGap)),
-    hasInvalidCharacters,
   };
 }

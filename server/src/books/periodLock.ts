@@ -1,8 +1,8 @@
-import { assertPeriodOpen } from '@treuva/domain/books/journal';
+import { assertNotInFuture, assertPeriodOpen } from '@treuva/domain/books/journal';
 import type { Company } from '@treuva/domain/contract/company';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { CalendarDate } from '@treuva/domain/dates';
-import { ApiError, createValidationError } from '@treuva/domain/errors/apiError';
+import { ApiError } from '@treuva/domain/errors/apiError';
 import { recordActivity } from '../activity/recordActivity';
 import type { WriteContext } from '../context';
 import { lockLedger } from './ledger';
@@ -20,7 +20,7 @@ export async function lockPeriod(
   context: WriteContext,
   { lockDate }: Input<'lockPeriod'>,
 ): Promise<Company> {
-  if (lockDate > context.today) throw createValidationError({ lockDate: 'date_in_future' });
+  assertNotInFuture(lockDate, context.today, 'lockDate');
   const { company } = await lockLedger(context);
   if (lockDate === company.lockDate) return company;
   // An earlier date would reopen a period, which needs another permission and a reason.

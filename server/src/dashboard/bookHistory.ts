@@ -10,6 +10,7 @@ import {
   type CalendarDate,
   type Month,
 } from '@treuva/domain/dates';
+import { groupBy } from '@treuva/domain/groupBy';
 import type { Money } from '@treuva/domain/money';
 import { sql } from 'kysely';
 import { getAccountBalances } from '../books/balances';
@@ -18,7 +19,7 @@ import type { CompanyContext } from '../context';
 const HALF_MONTH_DAYS = 15;
 
 /** The balance of one account class in one month. `account` is the class digit. */
-export interface ClassBalance {
+interface ClassBalance {
   month: Month;
   account: string;
   isOpening: boolean;
@@ -82,12 +83,10 @@ export function buildBookHistory(
   company: Company,
   balances: ClassBalance[],
 ): BookHistory {
-  const balancesByMonth = new Map<Month, ClassBalance[]>();
-  for (const balance of balances.filter(({ isOpening }) => !isOpening)) {
-    balancesByMonth.set(balance.month, [...(balancesByMonth.get(balance.month) ?? []), balance]);
-  }
+  const movements = balances.filter(({ isOpening }) => !isOpening);
   const actuals: FiguresByMonth = {};
-  for (const [month, monthBalances] of balancesByMonth)
+  for (const [month, monthBalances] of groupBy(movements, balance => balance.month)) {
     actuals[month] = calculateFigures(monthBalances);
+  }
   return { today, actuals, signUpMonth: toMonth(toZurichDate(new Date(company.createdAt))) };
 }

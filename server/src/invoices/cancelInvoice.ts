@@ -1,7 +1,7 @@
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { DeliveryMethod, Invoice } from '@treuva/domain/contract/invoices';
 import { toAddressee } from '@treuva/domain/deliveries/content';
-import { ApiError } from '@treuva/domain/errors/apiError';
+import { assertDeliverable } from '@treuva/domain/deliveries/recipient';
 import { planCancellation } from '@treuva/domain/invoices/cancelling';
 import type { InvoiceChange } from '@treuva/domain/invoices/changes';
 import { ZERO } from '@treuva/domain/money';
@@ -20,7 +20,7 @@ async function queueNotice(
   method: DeliveryMethod,
 ) {
   const contact = await getContact(context, { id: invoice.contactId });
-  if (method === 'email' && !contact.email) throw new ApiError('contact_has_no_email');
+  assertDeliverable(method, contact);
   await queueDelivery(context, {
     invoiceId: invoice.id,
     method,

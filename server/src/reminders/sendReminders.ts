@@ -2,6 +2,7 @@ import type { Contact } from '@treuva/domain/contract/contacts';
 import type { Input, Output } from '@treuva/domain/contract/endpoints';
 import type { DeliveryMethod, Invoice } from '@treuva/domain/contract/invoices';
 import type { ReminderOutcome } from '@treuva/domain/contract/reminders';
+import { assertDeliverable } from '@treuva/domain/deliveries/recipient';
 import { ApiError, createNotFoundError } from '@treuva/domain/errors/apiError';
 import type { InvoiceState } from '@treuva/domain/invoices/changes';
 import {
@@ -31,8 +32,8 @@ async function prepareReminder(
 ): Promise<AddressedReminder> {
   const plan = planReminder(invoice, ledger.company, ledger.today);
   const contact = await getContact(ledger, { id: invoice.contactId });
-  if (delivery === 'email' && !contact.email) throw new ApiError('contact_has_no_email');
   const method = delivery ?? (contact.email ? 'email' : 'share');
+  assertDeliverable(method, contact);
   return { ...plan, sourceId: crypto.randomUUID(), contact, method };
 }
 

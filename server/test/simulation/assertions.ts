@@ -46,7 +46,7 @@ async function assertBankLinesMatch(client: ApiClient, { bankLines }: Model) {
   );
 }
 
-export async function assertRecordsMatch(client: ApiClient, model: Model) {
+async function assertRecordsMatch(client: ApiClient, model: Model) {
   await assertInvoicesMatch(client, model);
   await assertBankLinesMatch(client, model);
   await assertJournalMatches(client, model);

@@ -16,15 +16,12 @@ import { findNodes, findText, parseXml, type XmlNode } from './xml';
 interface CamtFile {
   messageType: MessageType;
   statements: Statement[];
-  hasInvalidCharacters: boolean;
 }
 
 const MESSAGE_FORMATS = [
   { messageType: 'camt.053', messageName: 'BkToCstmrStmt', statementName: 'Stmt' },
   { messageType: 'camt.054', messageName: 'BkToCstmrDbtCdtNtfctn', statementName: 'Ntfctn' },
 ] as const;
-
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 function readBalance(statement: XmlNode, typeCode: string): StatementBalance | null {
   const node = findNodes(statement, 'Bal').find(
@@ -72,9 +69,5 @@ export function readCamtFile(bytes: Uint8Array): CamtFile {
   if (payments.length > MAX_STATEMENT_PAYMENTS) {
     throw new ApiError('camt_too_many_payments', { maxPayments: MAX_STATEMENT_PAYMENTS });
   }
-  return {
-    messageType: format.messageType,
-    statements,
-    hasInvalidCharacters: text.includes(REPLACEMENT_CHARACTER),
-  };
+  return { messageType: format.messageType, statements };
 }

@@ -21,7 +21,7 @@ export interface Expense {
   payment: Entry | null;
 }
 
-export interface ManualEntry extends Entry {
+interface ManualEntry extends Entry {
   id: string;
   isReversed: boolean;
 }
