@@ -40,7 +40,7 @@ export const transferSchema = object({
 });
 
 export const writeOffSchema = object({
-  /** By default discounts if part of the invoice was paid, otherwise bad debts. */
+  /** By default discounts if at least 90% of the total was paid, otherwise bad debts. */
   account: createChoiceSchema(WRITE_OFF_ACCOUNTS),
   reason: noteSchema,
 });

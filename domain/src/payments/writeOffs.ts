@@ -19,8 +19,9 @@ import {
 } from '../invoices/changes';
 import { createChargePostings } from '../invoices/vatShares';
 import {
+  Decimal,
+  isGreaterThan,
   isNegative,
-  isPositive,
   isZero,
   subtractMoney,
   sumMoney,
@@ -34,8 +35,13 @@ interface WriteOffRequest {
   reason?: string | null;
 }
 
-export function getDefaultWriteOffAccount(invoice: InvoiceState): WriteOffAccount {
-  return isPositive(invoice.paidAmount) ? ACCOUNTS.discounts : ACCOUNTS.badDebts;
+/** A larger unpaid share of the total is a bad debt, not a discount that the customer took. */
+const MAX_DISCOUNT_SHARE = '0.1';
+
+export function getDefaultWriteOffAccount({ total, paidAmount }: InvoiceState): WriteOffAccount {
+  const maxDiscount = new Decimal(total).times(MAX_DISCOUNT_SHARE);
+  const isBadDebt = isGreaterThan(subtractMoney(total, paidAmount), maxDiscount);
+  return isBadDebt ? ACCOUNTS.badDebts : ACCOUNTS.discounts;
 }
 
 export function createWriteOffPostings(

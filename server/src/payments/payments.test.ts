@@ -198,6 +198,15 @@ describe('a write-off', () => {
     expect(await sumJournalRows(server, owner)).toEqual({ 3200: '-270.00', 3805: '270.00' });
   });
 
+  it.each([
+    ['262.67', '3800'],
+    ['262.66', '3805'],
+  ])('after a payment of %s defaults to account %s', async (amount, expectedAccount) => {
+    await payInvoice(amount);
+    await owner.call('writeOffInvoice', { id });
+    expect(await sumJournalRows(server, owner)).toHaveProperty(expectedAccount);
+  });
+
   it('in two parts reclaims exactly the VAT charged', async () => {
     await payInvoice('280.00');
     await reverseLastPayment(await owner.call('writeOffInvoice', { id }));
