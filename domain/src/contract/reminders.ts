@@ -31,7 +31,7 @@ export interface DueReminder {
 }
 
 export interface DueReminders {
-  /** At most MAX_REMINDERS_PER_BATCH: those that can be mailed first, then by due date. */
+  /** At most MAX_REMINDERS_PER_BATCH: those that can be mailed first, then the oldest. */
   items: DueReminder[];
   hasMore: boolean;
   /** The first later day on which an invoice that has been reminded can be reminded again. */
