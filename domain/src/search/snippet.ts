@@ -44,16 +44,17 @@ function findMatches(text: string, terms: QueryTerm[]): TextRange[] {
   return matches.sort((first, second) => first.start - second.start);
 }
 
-/** A cheap test that spares tokenizing most lines of a long document. */
-function canLineMatch(line: string, { patterns }: QueryTerm): boolean {
-  const removeSeparators = (text: string) => text.replace(/[^a-z\d]+/g, '');
-  const foldedLine = removeSeparators(foldText(line));
-  return patterns.some(({ text }) => foldedLine.includes(removeSeparators(text)));
+function removeSeparators(text: string): string {
+  return text.replace(/[^a-z\d]+/g, '');
 }
 
 function findFirstMatch(text: string, term: QueryTerm): TextRange | undefined {
+  const substrings = term.patterns.map(pattern => removeSeparators(pattern.text));
   for (const { 0: line, index } of text.matchAll(/.+/g)) {
-    const [match] = canLineMatch(line, term) ? findMatches(line, [term]) : [];
+    // A cheap test that spares tokenizing most lines of a long document.
+    const foldedLine = removeSeparators(foldText(line));
+    if (!substrings.some(substring => foldedLine.includes(substring))) continue;
+    const [match] = findMatches(line, [term]);
     if (match) return { start: index + match.start, end: index + match.end };
   }
   return undefined;

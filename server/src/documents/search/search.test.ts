@@ -1,9 +1,11 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createOwner } from '../../../../dev/accounts';
 import { insertDocuments } from '../../../../dev/bulkDocuments';
+import { readAllPages } from '../../../../dev/readAllPages';
 import { createCustomer } from '../../../../dev/sampleRecords';
 import { startTestServer } from '../../../test/testServer';
-import { SCAN_WINDOW_SIZE } from './findSequences';
+import { MAX_WORDS_PER_PROBE } from './dictionary';
+import { SCAN_WINDOW_SIZE } from './scanWindow';
 
 const server = await startTestServer();
 
@@ -126,6 +128,31 @@ describe.each([
 
   test('a malformed cursor gets 400', async () => {
     await expect(searchTexts('miete', { cursor: 'abc' })).rejects.toMatchObject({ status: 400 });
+  });
+});
+
+describe('a search over several scan windows', async () => {
+  const owner = await createOwner(server);
+  const createTexts = (count, getText) =>
+    Array.from({ length: count }, (_, index) => getText(index));
+  const deliveryNotes = createTexts(MAX_WORDS_PER_PROBE + 1, index => `Lieferung 9${index}`);
+  const receipts = createTexts(2 * SCAN_WINDOW_SIZE, index =>
+    index % 25 === 0 ? `Lieferung 1${index}` : `Quittung 1${index}`,
+  );
+  const texts = ['Liefenung 90', ...deliveryNotes, ...receipts];
+  await insertDocuments(server, owner, texts);
+
+  test.each([
+    ['a word in each window and before them', 'lieferung', /Lieferung/, ['Liefenung 90']],
+    ['a term that takes several probes', '9', / 9/, []],
+    ['such a term beside a more common word', 'lieferung 9', /Lieferung 9/, ['Liefenung 90']],
+    ['such a term beside a rarer word', 'efenung 9', /Liefenung/, []],
+  ])('lists every hit once for %s', async (_description, q, exactPattern, misspeltTexts) => {
+    const items = await readAllPages(({ cursor }) => owner.call('listDocuments', { q, cursor }));
+    expect(items.map(({ snippet }) => snippet.text)).toEqual([
+      ...texts.filter(text => exactPattern.test(text)).reverse(),
+      ...misspeltTexts,
+    ]);
   });
 });
 

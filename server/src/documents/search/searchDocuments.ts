@@ -1,7 +1,7 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageInput } from '@treuva/domain/contract/pagination';
 import type { DocumentListItem } from '@treuva/domain/documents/document';
 import { sequenceSchema } from '@treuva/domain/schemas/primitives';
-import { listMisspellings, parseQuery, type QueryTerm } from '@treuva/domain/search/query';
+import { parseQuery, type QueryTerm } from '@treuva/domain/search/query';
 import { listSearchableTexts } from '@treuva/domain/search/searchableText';
 import { createSnippet } from '@treuva/domain/search/snippet';
 import { sql } from 'kysely';
@@ -9,7 +9,9 @@ import { boolean } from 'yup';
 import type { CompanyContext } from '../../context';
 import { decodeCursor, encodeCursor } from '../../db/pagination';
 import { selectDocuments, selectHeaders, type DocumentQuery } from '../queries';
-import { findSequences, type SequenceSearch } from './findSequences';
+import type { SequenceSearch } from './conditions';
+import { addMisspellings, createTermExpander, type TermExpander } from './dictionary';
+import { findSequences } from './findSequences';
 
 interface Hit {
   sequence: number;
@@ -27,30 +29,27 @@ function decodePosition(cursor?: string): Position {
   return decodeCursor(cursor, [boolean(), sequenceSchema]) as Position;
 }
 
-/** Extends `term` by those of its misspellings that occur in the company's documents. */
-async function addMisspellings(context: CompanyContext, term: QueryTerm): Promise<QueryTerm> {
-  const rows = await context.db
-    .selectFrom('searchWords')
-    .select('word')
-    .where('companyId', '=', context.companyId)
-    .where(sql<boolean>`word = any(${listMisspellings(term)})`)
-    .execute();
-  const patterns = rows.map(({ word }) => ({ text: word, position: 'whole' as const }));
-  return { ...term, patterns: [...term.patterns, ...patterns] };
-}
-
-async function findExactHits(context: CompanyContext, search: SequenceSearch): Promise<Hit[]> {
-  const sequences = await findSequences(context, search);
+async function findExactHits(
+  context: CompanyContext,
+  search: SequenceSearch,
+  expandTerm: TermExpander,
+): Promise<Hit[]> {
+  const sequences = await findSequences(context, search, expandTerm);
   return sequences.map(sequence => ({ sequence, isExact: true, terms: search.terms }));
 }
 
-async function findMisspeltHits(context: CompanyContext, search: SequenceSearch): Promise<Hit[]> {
+async function findMisspeltHits(
+  context: CompanyContext,
+  search: SequenceSearch,
+  expandTerm: TermExpander,
+): Promise<Hit[]> {
   const terms: QueryTerm[] = [];
   for (const term of search.terms) terms.push(await addMisspellings(context, term));
   const patterns = terms.flatMap(term => term.patterns);
   if (!patterns.some(({ position }) => position === 'whole')) return [];
 
-  const sequences = await findSequences(context, { ...search, terms, excludedTerms: search.terms });
+  const misspeltSearch = { ...search, terms, excludedTerms: search.terms };
+  const sequences = await findSequences(context, misspeltSearch, expandTerm);
   return sequences.map(sequence => ({ sequence, isExact: false, terms }));
 }
 
@@ -80,14 +79,15 @@ export async function searchDocuments(
   if (terms.length === 0) return { items: [], nextCursor: null };
 
   const search = { documents, terms, beforeSequence, limit: limit + 1 };
-  const hits = startsInExactHits ? await findExactHits(context, search) : [];
+  const expandTerm = createTermExpander(context);
+  const hits = startsInExactHits ? await findExactHits(context, search, expandTerm) : [];
   if (hits.length < search.limit) {
-    const misspeltHits = await findMisspeltHits(context, {
+    const remainder = {
       ...search,
       beforeSequence: startsInExactHits ? MAX_SEQUENCE : beforeSequence,
       limit: search.limit - hits.length,
-    });
-    hits.push(...misspeltHits);
+    };
+    hits.push(...(await findMisspeltHits(context, remainder, expandTerm)));
   }
 
   const lastHit = hits.length > limit ? hits[limit - 1] : undefined;
