@@ -26,12 +26,30 @@ export function buildContactSearchText(contact: ContactValues): string {
   return normalizeSearchText([...parts].join(' '));
 }
 
-/** Maps the index of each text that matches `term` to its score. */
-function scoreTerm(texts: string[], term: string): Map<number, number | undefined> {
+function getMaxScore(term: string): number {
   // A number or e-mail address that differs by one character belongs to someone else.
   const allowsTypos = term.length >= MIN_FUZZY_TERM_LENGTH && !/[\d@]/.test(term);
+  return allowsTypos ? MAX_TERM_SCORE : 0;
+}
+
+/**
+ * Splits `term` into one part more than a result may have edits, so every result contains at least
+ * one part intact. Beside an exact match, rankContacts() allows fewer edits.
+ */
+export function listRequiredParts(term: string, hasExactMatch: boolean): string[] {
+  const maxScore = Math.min(getMaxScore(term), hasExactMatch ? MAX_SCORE_ABOVE_BEST : Infinity);
+  const partCount = Math.floor(maxScore * term.length) + 1;
+  const characters = Array.from(term);
+  const getOffset = (index: number) => Math.round((index * characters.length) / partCount);
+  return Array.from({ length: partCount }, (_, index) =>
+    characters.slice(getOffset(index), getOffset(index + 1)).join(''),
+  );
+}
+
+/** Maps the index of each text that matches `term` to its score. */
+function scoreTerm(texts: string[], term: string): Map<number, number | undefined> {
   const fuse = new Fuse(texts, {
-    threshold: allowsTypos ? MAX_TERM_SCORE : 0,
+    threshold: getMaxScore(term),
     includeScore: true,
     ignoreLocation: true,
     ignoreFieldNorm: true,
