@@ -2,6 +2,7 @@ import type { InvoiceFilter } from '@treuva/domain/contract/invoices';
 import { normalizeSearchText, parseSearchTerms } from '@treuva/domain/searchText';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../context';
+import { escapeLikePattern } from '../db/likePattern';
 
 type Condition = RawBuilder<boolean>;
 
@@ -54,13 +55,21 @@ export function buildInvoiceSearchText(number: string, customerName: string): st
   return normalizeSearchText(`${number} ${customerName}`);
 }
 
+/** One or two letters must start a word: inside one they form no trigram for the index. */
+function matchTerm(column: string, term: string): Condition {
+  const matchLike = (pattern: string): Condition => sql`${sql.ref(column)} like ${pattern}`;
+  return /^\p{L}{1,2}$/u.test(term)
+    ? sql`(${matchLike(`${term}%`)} or ${matchLike(`% ${term}%`)})`
+    : matchLike(`%${escapeLikePattern(term)}%`);
+}
+
 /** Every word of `query` must occur in the number or the customer's name. */
 export function matchSearch(query: string): Condition {
-  const patterns = parseSearchTerms(query).map(term => `%${term.replace(/[\\%_]/g, '\\$&')}%`);
-  if (patterns.length === 0) return sql`false`;
+  const terms = parseSearchTerms(query);
+  if (terms.length === 0) return sql`false`;
   const matchWords = (column: string) =>
     sql.join(
-      patterns.map(pattern => sql`${sql.ref(column)} like ${pattern}`),
+      terms.map(term => matchTerm(column, term)),
       sql` and `,
     );
   return sql`(${matchWords('invoices.searchText')} or (

@@ -81,6 +81,9 @@ it('sums the open amounts per due date, with everything overdue under yesterday'
 it.each([
   ['re-00003', ['dueToday']],
   ['mueller BACK', ['draft', 'partPaidAndLate']],
+  ['mü', ['draft', 'partPaidAndLate']],
+  ['ck', []],
+  ['03', ['dueToday']],
   ['%', []],
   ['_', []],
   ['\\', []],
