@@ -23,6 +23,17 @@ function sumAmounts(column: 'openAmount' | 'paidAmount', condition: RawBuilder<u
   return sql<Money>`coalesce(sum(${sql.ref(column)}) filter (where ${condition}), 0)::chf`;
 }
 
+/** The stored groups cover the whole company, so one contact's invoices are grouped on demand. */
+function groupInvoices(condition: RawBuilder<unknown>) {
+  return sql`(
+    select state, groups.due_date, sum(invoice_count) as invoice_count,
+      sum(groups.open_amount) as open_amount, sum(groups.paid_amount) as paid_amount
+    from invoices, to_invoice_group(invoices, 1) groups
+    where ${condition}
+    group by state, groups.due_date
+  )`;
+}
+
 /** Overdue is the total less what is not due yet, so the groups of past dates are never read. */
 export async function getInvoiceSummary(
   context: CompanyContext,
@@ -33,9 +44,8 @@ export async function getInvoiceSummary(
   const scope = contactId
     ? sql`invoices.company_id = ${companyId} and invoices.contact_id = ${contactId}`
     : sql`invoices.company_id = ${companyId}`;
-  // The stored groups cover the whole company, so one contact's invoices are grouped on demand.
   const groups = contactId
-    ? sql`(select groups.* from invoices, to_invoice_group(invoices, 1) groups where ${scope})`
+    ? groupInvoices(scope)
     : sql`(select * from invoice_groups where company_id = ${companyId})`;
   const countUngrouped = (filter: 'draft' | 'ready_to_send' | 'delivery_failed') =>
     sql<number>`(select count(*) from invoices where ${scope} and ${matchFilter(context, filter)})`;

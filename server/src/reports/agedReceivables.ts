@@ -1,20 +1,27 @@
 import { ACCOUNTS } from '@treuva/domain/books/accounts';
 import type { Input } from '@treuva/domain/contract/endpoints';
+import { DEFAULT_PAGE_SIZE } from '@treuva/domain/contract/pagination';
 import type { AgedCustomer, AgedReceivables } from '@treuva/domain/contract/reports';
 import type { DateRange } from '@treuva/domain/dates';
+import { sequenceSchema } from '@treuva/domain/schemas/primitives';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
-import { slicePage } from '../db/pagination';
+import { decodeCursor, slicePage } from '../db/pagination';
 
 /** An invoice's open amount on a past date is today's, less its later rows on account 1100. */
 export async function calculateAgedReceivables(
   { db, companyId, today }: CompanyContext,
   { to: date = today }: Partial<DateRange>,
+  maxItemCount: number | null = null,
 ): Promise<AgedReceivables> {
   const { rows } = await sql<AgedCustomer>`
     with movements as (
-      select contact_id, ${date}::date - due_date as days_overdue, open_amount as amount
-      from invoices where company_id = ${companyId} and open_amount > 0
+      (
+        select contact_id, ${date}::date - due_date as days_overdue, open_amount::numeric as amount
+        from invoices where company_id = ${companyId} and open_amount > 0
+        -- Sorted rows are grouped without a hash table, which many customers would spill to disk.
+        order by contact_id
+      )
       union all
       select contact_id, ${date}::date - due_date, credit - debit from account_rows
       join invoices on invoices.id = invoice_id and invoices.company_id = account_rows.company_id
@@ -34,17 +41,19 @@ export async function calculateAgedReceivables(
     left join contacts on contacts.id = sums.id and contacts.company_id = ${companyId}
     where sums.id is null
       or 0 <> any(array[not_due, overdue_1_to_30, overdue_31_to_60, overdue_61_to_90, overdue_over_90])
-    order by sums.id is null, total desc, contacts.name, sums.id
+    order by sums.id is not null, total desc, contacts.name, sums.id
+    limit 1 + ${maxItemCount}::bigint
   `.execute(db);
-  // The rollup always adds the row of totals, which sorts last.
-  const { id, name, ...totals } = rows.pop() as AgedCustomer;
+  // The rollup always adds the row of totals, which sorts first.
+  const { id, name, ...totals } = rows.shift() as AgedCustomer;
   return { date, items: rows, nextCursor: null, totals };
 }
 
 export async function getAgedReceivables(
   context: CompanyContext,
-  input: Input<'getAgedReceivables'>,
+  { limit = DEFAULT_PAGE_SIZE, cursor, to }: Input<'getAgedReceivables'>,
 ): Promise<AgedReceivables> {
-  const report = await calculateAgedReceivables(context, input);
-  return { ...report, ...slicePage(report.items, input) };
+  const start = cursor ? Number(decodeCursor(cursor, [sequenceSchema])[0]) : 0;
+  const report = await calculateAgedReceivables(context, { to }, start + limit + 1);
+  return { ...report, ...slicePage(report.items, { limit, cursor }) };
 }
