@@ -2,6 +2,9 @@ import { listIndexWords, type SearchableDocument } from '@treuva/domain/search/s
 import { sql } from 'kysely';
 import type { CompanyContext, Transactional } from '../../context';
 import { acquireAdvisoryLock } from '../../db/advisoryLocks';
+import { compileOnce, type Placeholders } from '../../db/compileOnce';
+import { awaitSteps } from '../../db/transactions';
+import type { DocumentTables } from '../tables';
 
 type IndexContext = Transactional<CompanyContext>;
 type IndexedDocument = SearchableDocument & { sequence: number };
@@ -15,18 +18,22 @@ async function lockDictionary({ db, companyId }: IndexContext, mode: 'shared' | 
 }
 
 /** Inserts the words in sorted order, so that concurrent transactions cannot deadlock on them. */
-async function writeEntry({ db, companyId }: IndexContext, sequence: number, words: string[]) {
-  await sql`
+const upsertEntry = compileOnce(
+  (_db, { sequence, companyId, words }: Placeholders<DocumentTables['searchEntries']>) => sql`
     with entry as (
       insert into search_entries (sequence, company_id, words)
-      values (${sequence}, ${companyId}, ${words.join(' ')})
+      values (${sequence}, ${companyId}, ${words})
       on conflict (sequence) do update set words = excluded.words
       returning company_id, words
     )
     insert into search_words (company_id, word)
     select company_id, word from entry, string_to_table(words, ' ') as word order by word
     on conflict do nothing
-  `.execute(db);
+  `,
+);
+
+function writeEntry({ db, companyId }: IndexContext, sequence: number, words: string[]) {
+  return upsertEntry(db, { sequence, companyId, words: words.join(' ') });
 }
 
 /** Deletes those of `words` that no entry of the company contains any more. */
@@ -48,8 +55,11 @@ async function pruneWords({ db, companyId }: IndexContext, words: string[]) {
 }
 
 export async function addToIndex(context: IndexContext, document: IndexedDocument): Promise<void> {
-  await lockDictionary(context, 'shared');
-  await writeEntry(context, document.sequence, listIndexWords(document));
+  const words = listIndexWords(document);
+  await awaitSteps([
+    lockDictionary(context, 'shared'),
+    writeEntry(context, document.sequence, words),
+  ]);
 }
 
 export async function updateIndex(
