@@ -30,6 +30,7 @@ export interface DocumentHeader {
   /** True if a total was read and the document was neither booked nor dismissed. */
   awaitsBooking: boolean;
   linkedContactId: string | null;
+  linkedContactName: string | null;
   linkedInvoiceId: string | null;
   uploadedBy: string;
   uploadedAt: Timestamp;
@@ -54,7 +55,6 @@ export interface Voucher extends VoucherEntry {
 
 export interface Document extends DocumentHeader {
   ocrText: string | null;
-  linkedContactName: string | null;
   /** Null for a draft. */
   linkedInvoiceNumber: string | null;
   suggestedContactName: string | null;

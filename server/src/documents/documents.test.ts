@@ -294,6 +294,12 @@ describe('issued PDFs', () => {
     expect(await listIds({ q: 'consulting 291.85' })).toEqual([document.id]);
   });
 
+  test('the list names its customer', async () => {
+    await createIssuedDocument();
+    const { items } = await owner.call('listDocuments');
+    expect(items).toMatchObject([{ linkedContactName: 'Keller Bau GmbH' }]);
+  });
+
   test('invoices sent at the same time are all filed', async () => {
     await Promise.all(Array.from({ length: 8 }, () => createSentInvoice(owner)));
     await waitForJobs(server);

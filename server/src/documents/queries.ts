@@ -1,6 +1,7 @@
 import type { Document } from '@treuva/domain/documents/document';
 import { getRetentionEnd } from '@treuva/domain/documents/retention';
 import { createNotFoundError } from '@treuva/domain/errors/apiError';
+import { sql } from 'kysely';
 import { getCompany } from '../company/queries';
 import type { CompanyContext, Transactional } from '../context';
 
@@ -9,6 +10,11 @@ export function selectDocuments({ db, companyId }: CompanyContext) {
 }
 
 export type DocumentQuery = ReturnType<typeof selectDocuments>;
+
+const linkedContactName = sql<string | null>`(
+  select name from contacts
+  where contacts.id = documents.linked_contact_id and contacts.company_id = documents.company_id
+)`.as('linkedContactName');
 
 export function selectHeaders(documents: DocumentQuery) {
   return documents
@@ -28,6 +34,7 @@ export function selectHeaders(documents: DocumentQuery) {
       'documents.suggestedContactId',
       'documents.awaitsBooking',
       'documents.linkedContactId',
+      linkedContactName,
       'documents.linkedInvoiceId',
       'documents.uploadedBy',
       'documents.uploadedAt',
@@ -82,13 +89,11 @@ export async function getDocument(
   { id }: { id: string },
 ): Promise<Document> {
   const { issueDate, ...document } = await selectHeaders(selectDocuments(context))
-    .leftJoin('contacts as linkedContact', 'linkedContact.id', 'documents.linkedContactId')
     .leftJoin('contacts as suggestedContact', 'suggestedContact.id', 'documents.suggestedContactId')
     .leftJoin('invoices', 'invoices.id', 'documents.linkedInvoiceId')
     .select([
       'documents.ocrText',
       'documents.issueDate',
-      'linkedContact.name as linkedContactName',
       'suggestedContact.name as suggestedContactName',
       'invoices.number as linkedInvoiceNumber',
     ])

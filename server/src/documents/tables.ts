@@ -3,9 +3,9 @@ import type { CalendarDate } from '@treuva/domain/dates';
 import type { DocumentHeader, VoucherEntry } from '@treuva/domain/documents/document';
 import type { Generated, GeneratedAlways } from 'kysely';
 
-type FileProperty = 'mimeType' | 'sizeBytes' | 'sha256';
+type JoinedProperty = 'mimeType' | 'sizeBytes' | 'sha256' | 'linkedContactName';
 
-interface DocumentTable extends Omit<DocumentHeader, FileProperty | 'tags' | 'awaitsBooking'> {
+interface DocumentTable extends Omit<DocumentHeader, JoinedProperty | 'tags' | 'awaitsBooking'> {
   /** Rises with each new document, and orders lists and search results. */
   sequence: GeneratedAlways<number>;
   /** Set if `origin` is `issued`. */

@@ -10,10 +10,14 @@ export function formatTotal(suggestion: ReceiptSuggestion | null): string | null
   return [suggestion.currency, formatAmount(suggestion.total)].filter(Boolean).join(' ');
 }
 
-/** The date on the document, or else that of its upload, and the supplier. */
-export function describeDocument({ suggestion, uploadedAt }: DocumentHeader): string {
+/** The date on the document, or else that of its upload, and the linked contact or supplier. */
+export function describeDocument({
+  suggestion,
+  uploadedAt,
+  linkedContactName,
+}: DocumentHeader): string {
   const date = suggestion?.date ?? toZurichDate(new Date(uploadedAt));
-  return [formatDate(date), suggestion?.supplier].filter(Boolean).join(' · ');
+  return [formatDate(date), linkedContactName ?? suggestion?.supplier].filter(Boolean).join(' · ');
 }
 
 export function formatFileSize(sizeBytes: number): string {
