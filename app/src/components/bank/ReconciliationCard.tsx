@@ -31,6 +31,8 @@ function DifferenceHint() {
 export function ReconciliationCard({ reconciliation }: { reconciliation: Reconciliation }) {
   const { t } = useTranslation();
   const { date, closingBalance, bookBalance, reviewTotal, difference } = reconciliation;
+  // A line that is yet to be matched to its posting counts twice, so the difference is premature.
+  const isReviewed = isZero(reviewTotal);
   return (
     <Card>
       <Column $gap={2} $align="flex-start">
@@ -42,19 +44,18 @@ export function ReconciliationCard({ reconciliation }: { reconciliation: Reconci
           <Amount value={bookBalance} />
         </DetailRow>
         <DetailRow label={t('bank.balance.review')}>
-          {!isZero(reviewTotal) && <Amount value={reviewTotal} />}
+          {!isReviewed && <Amount value={reviewTotal} />}
         </DetailRow>
         <DetailRow label={t('bank.balance.difference')}>
-          {!isZero(difference) && <Amount value={difference} color="attention" />}
+          {isReviewed && !isZero(difference) && <Amount value={difference} color="attention" />}
         </DetailRow>
       </Column>
-      {isZero(difference) ? (
+      {isZero(difference) && (
         <Text variant="label" color="good">
-          {t(isZero(reviewTotal) ? 'bank.balance.agrees' : 'bank.balance.explained')}
+          {t(isReviewed ? 'bank.balance.agrees' : 'bank.balance.explained')}
         </Text>
-      ) : (
-        <DifferenceHint />
       )}
+      {isReviewed && !isZero(difference) && <DifferenceHint />}
     </Card>
   );
 }

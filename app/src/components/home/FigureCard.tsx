@@ -19,6 +19,8 @@ interface FigureCardProps {
   value: Money;
   /** The same figure a year earlier. */
   previousValue?: Money;
+  /** Shown if there is no `previousValue`. */
+  caption?: string;
   icon: LucideIcon;
   tone: Tone;
   isWide?: boolean;
@@ -51,13 +53,14 @@ export function FigureCard({
   label,
   value,
   previousValue,
+  caption,
   icon,
   tone,
   isWide = false,
   onPress,
 }: FigureCardProps) {
   const { t } = useTranslation();
-  const change = previousValue && describeChange(t, value, previousValue);
+  const detail = previousValue ? describeChange(t, value, previousValue) : caption;
   // A short amount counts as a long one, so that large text moves every card to its own row.
   const scaledLength =
     Math.max(formatAmount(value).length, HALF_WIDTH_CAPACITY.title) *
@@ -67,7 +70,7 @@ export function FigureCard({
 
   return (
     <Touchable
-      aria-label={[label, formatChf(value), change].filter(Boolean).join(', ')}
+      aria-label={[label, formatChf(value), detail].filter(Boolean).join(', ')}
       style={{ flexGrow: 1, flexBasis: isWide || !fitsHalfWidth ? '100%' : '48%' }}
       onPress={onPress}
     >
@@ -79,9 +82,9 @@ export function FigureCard({
           </Text>
         </Row>
         <Amount value={value} showsCurrency={isWide} variant={isWide ? 'display' : narrowVariant} />
-        {change ? (
+        {detail ? (
           <Text variant="caption" color="neutral">
-            {change}
+            {detail}
           </Text>
         ) : null}
       </Surface>

@@ -10,6 +10,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { Column, Fill, FilterChip, OptionSheet, Row, Text } from '../common';
 import { FigureCard } from './FigureCard';
@@ -24,6 +25,7 @@ export function FigureSection({ dashboard, onYearChange }: FigureSectionProps) {
   const navigation = useAppNavigation();
   const yearSheet = useDisclosure();
   const { from, to, availableYears } = dashboard;
+  const receivablesCaption = to < useToday() ? t('home.asOfToday') : undefined;
 
   const formatYear = (year: number) =>
     getMonthNumber(from) === 1 ? String(year) : `${year}/${String(year + 1).slice(2)}`;
@@ -65,6 +67,7 @@ export function FigureSection({ dashboard, onYearChange }: FigureSectionProps) {
         <FigureCard
           label={t('home.figures.open')}
           value={dashboard.openReceivables}
+          caption={receivablesCaption}
           icon={Hourglass}
           tone="neutral"
           onPress={() => navigation.navigate('InvoiceList', { filter: 'open' })}
@@ -72,6 +75,7 @@ export function FigureSection({ dashboard, onYearChange }: FigureSectionProps) {
         <FigureCard
           label={t('home.figures.overdue')}
           value={dashboard.overdueTotal}
+          caption={receivablesCaption}
           icon={ClockAlert}
           tone={isZero(dashboard.overdueTotal) ? 'neutral' : 'danger'}
           onPress={() => navigation.navigate('InvoiceList', { filter: 'overdue' })}

@@ -3,6 +3,7 @@ import type { Money } from '@treuva/domain/money';
 import type { Transfer } from '@treuva/domain/payments/payments';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday';
+import { useGetCompanyQuery } from '../../services/company';
 import { DateField, FormSheet, TextField, useSchemaForm } from '../form';
 
 interface TransferSheetProps {
@@ -18,6 +19,7 @@ interface TransferSheetProps {
 export function TransferSheet({ defaultAmount, amountHint, ...sheetProps }: TransferSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const lockDate = useGetCompanyQuery().data?.lockDate;
   const form = useSchemaForm(transferSchema, { amount: defaultAmount, date: today, note: '' });
   const { control } = form;
   return (
@@ -30,7 +32,13 @@ export function TransferSheet({ defaultAmount, amountHint, ...sheetProps }: Tran
         kind="decimal"
         suffix="CHF"
       />
-      <DateField control={control} name="date" label={t('common.date')} maxDate={today} />
+      <DateField
+        control={control}
+        name="date"
+        label={t('common.date')}
+        hint={lockDate ? t('books.lock.lockedUntil', { lockDate }) : undefined}
+        maxDate={today}
+      />
       <TextField control={control} name="note" label={t('payments.note')} />
     </FormSheet>
   );

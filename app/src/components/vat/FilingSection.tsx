@@ -1,4 +1,5 @@
 import { getFirstOpenDate } from '@treuva/domain/books/journal';
+import type { Company } from '@treuva/domain/contract/company';
 import type { VatReturn } from '@treuva/domain/contract/vat';
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -6,13 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/usePermission';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import { useLanguage } from '../../i18n/i18n';
-import { useGetCompanyQuery } from '../../services/company';
 import { useExportVatReturnMutation } from '../../services/vat';
-import { IconTile, ListRow, Notice, RowGroup, Section, Text } from '../common';
+import { UnbookedWorkNotice } from '../books/UnbookedWorkNotice';
+import { IconTile, ListRow, RowGroup, Section, Text } from '../common';
 import { CorrectionRow } from './CorrectionRow';
 import { MarkFiledButton } from './MarkFiledButton';
+import { ReopenedNotice } from './ReopenedNotice';
 
-export function FilingSection({ vatReturn }: { vatReturn: VatReturn }) {
+export function FilingSection({ vatReturn, company }: { vatReturn: VatReturn; company: Company }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const canFile = usePermission('periods.lock');
@@ -20,7 +22,7 @@ export function FilingSection({ vatReturn }: { vatReturn: VatReturn }) {
   const [exportVatReturn] = useExportVatReturnMutation();
   const shareVatReturn = useShareDownload(exportVatReturn);
   const { from, to, status } = vatReturn;
-  const isLocked = getFirstOpenDate(to, useGetCompanyQuery().data?.lockDate ?? null) > to;
+  const isLocked = getFirstOpenDate(to, company.lockDate) > to;
   const isAssigned = vatReturn.unassignedCount === 0;
   return (
     <Section title={t('vat.filing.title')}>
@@ -43,14 +45,21 @@ export function FilingSection({ vatReturn }: { vatReturn: VatReturn }) {
         {canReopen && status === 'filed' && isLocked && <CorrectionRow period={vatReturn} />}
       </RowGroup>
       {canFile && (status === 'due' || status === 'changed') && (
-        <MarkFiledButton vatReturn={vatReturn} disabled={!isAssigned} />
+        <>
+          <UnbookedWorkNotice />
+          <MarkFiledButton
+            vatReturn={vatReturn}
+            fiscalYearStart={company.fiscalYearStart}
+            disabled={!isAssigned}
+          />
+        </>
       )}
       {canFile && status === 'running' && (
         <Text variant="caption" color="secondary">
           {t('vat.filing.runningHint', { to })}
         </Text>
       )}
-      {canFile && status === 'filed' && !isLocked && <Notice message={t('vat.reopen.notice')} />}
+      {canFile && status === 'filed' && !isLocked && <ReopenedNotice period={vatReturn} />}
     </Section>
   );
 }

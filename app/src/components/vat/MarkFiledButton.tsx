@@ -1,14 +1,17 @@
 import type { VatReturn } from '@treuva/domain/contract/vat';
+import { addDays } from '@treuva/domain/dates';
+import { getFiscalYear } from '@treuva/domain/fiscalYear';
 import { useTranslation } from 'react-i18next';
 import { useFileVatReturnMutation } from '../../services/vat';
 import { Button, showSuccessToast, useConfirm } from '../common';
 
 interface MarkFiledButtonProps {
   vatReturn: VatReturn;
+  fiscalYearStart: number;
   disabled: boolean;
 }
 
-export function MarkFiledButton({ vatReturn, disabled }: MarkFiledButtonProps) {
+export function MarkFiledButton({ vatReturn, fiscalYearStart, disabled }: MarkFiledButtonProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const [fileVatReturn] = useFileVatReturnMutation();
@@ -16,9 +19,12 @@ export function MarkFiledButton({ vatReturn, disabled }: MarkFiledButtonProps) {
   const kind = status === 'changed' ? 'correction' : 'first';
 
   async function confirmFiling() {
+    const message = t(`vat.filing.${kind}.message`, { to });
+    const endsFiscalYear =
+      getFiscalYear(addDays(to, 1), fiscalYearStart) > getFiscalYear(from, fiscalYearStart);
     const isConfirmed = await confirm({
       title: t('vat.filing.confirmTitle'),
-      message: t(`vat.filing.${kind}.message`, { to }),
+      message: endsFiscalYear ? `${message}\n\n${t('vat.filing.yearEnd')}` : message,
       confirmLabel: t('vat.filing.confirm'),
     });
     if (!isConfirmed) return;

@@ -6,7 +6,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { useSetZeroRateReasonMutation } from '../../services/vat';
 import { EntryHeading } from '../books/EntryCard';
-import { Amount, Card, Column, Fill, Row, Text, Touchable } from '../common';
+import { Amount, Card, Text, Touchable } from '../common';
 import { ReasonButton } from './ReasonButton';
 
 export const VatPostingCard = memo(function VatPostingCard({ posting }: { posting: VatPosting }) {
@@ -18,19 +18,15 @@ export const VatPostingCard = memo(function VatPostingCard({ posting }: { postin
   return (
     <Card>
       <Touchable onPress={() => navigation.push('JournalEntry', { entryId })}>
-        <Row>
-          <Fill>
-            <EntryHeading rows={[posting]} />
-          </Fill>
-          <Column $gap={2} $align="flex-end">
-            <Amount value={figureAmount} showsCurrency={false} />
-            {vatRate && (
-              <Text variant="caption" color="secondary">
-                {formatPercentage(vatRate)}
-              </Text>
-            )}
-          </Column>
-        </Row>
+        <EntryHeading
+          rows={[posting]}
+          trailing={<Amount value={figureAmount} showsCurrency={false} />}
+        />
+        {vatRate && (
+          <Text variant="caption" color="secondary">
+            {t('vat.postings.rate', { rate: formatPercentage(vatRate) })}
+          </Text>
+        )}
       </Touchable>
       {vatRate === '0' && canAssign && (
         <ReasonButton

@@ -17,7 +17,7 @@ export function VatReturnView({ period, company }: { period: DateRange; company:
           <ResultCard vatReturn={vatReturn} company={company} />
           <VatNotices vatReturn={vatReturn} />
           <FormSections vatReturn={vatReturn} />
-          <FilingSection vatReturn={vatReturn} />
+          <FilingSection vatReturn={vatReturn} company={company} />
           <FilingHistory filings={vatReturn.filings} />
         </Column>
       )}

@@ -16,7 +16,9 @@ function LineContent({ line }: { line: BankLine }) {
       <LineDetailsCard line={line} />
       {line.status === 'review' ? (
         <>
-          {line.reviewReason && <Notice message={t(`bank.reasons.${line.reviewReason}`)} />}
+          {line.reviewReason && line.reviewReason !== 'debit' && (
+            <Notice message={t(`bank.reasons.${line.reviewReason}`)} />
+          )}
           {canResolve && <ReviewActions line={line} />}
         </>
       ) : (
