@@ -1,15 +1,17 @@
+import { toZurichDate } from '@treuva/domain/dates';
+import { getPreviousVatPeriod, getVatPeriod } from '@treuva/domain/vat/periods';
 import { addMember, createOwner } from '../dev/accounts';
 import { createSentInvoice } from '../dev/sampleRecords';
 import {
   expectText,
   fillFields,
-  selectOption,
+  getButton,
   tapButton,
   tapFilter,
   tapOption,
 } from './support/actions';
 import { createStatement, openBank } from './support/bank';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test('the Operator reviews a statement until bank and books agree', async ({
   page,
@@ -18,6 +20,12 @@ test('the Operator reviews a statement until bank and books agree', async ({
 }) => {
   const owner = await createOwner(server);
   await createSentInvoice(owner);
+  await owner.call('createExpense', {
+    supplier: 'Papeterie Müller AG',
+    account: '6600',
+    amounts: [{ gross: '54.05', vatRate: '8.1' }],
+    paymentMethod: 'cash',
+  });
   const statement = createStatement([
     { amount: '291.85', counterparty: 'KELLER BAU' },
     { amount: '108.10', direction: 'debit', counterparty: 'Papeterie Müller' },
@@ -32,7 +40,8 @@ test('the Operator reviews a statement until bank and books agree', async ({
 
   await tapButton(page, /Papeterie Müller/);
   await tapButton(page, 'Book as a new expense');
-  await selectOption(page, 'VAT rate', '8.1%');
+  await expect(getButton(page, 'Category: Advertising')).toBeVisible();
+  await expect(getButton(page, 'VAT rate: 8.1%')).toBeVisible();
   await tapButton(page, 'Book CHF 108.10');
 
   await tapButton(page, /Account fee/);
@@ -40,11 +49,34 @@ test('the Operator reviews a statement until bank and books agree', async ({
   await tapButton(page, /^Account: /);
   await page.getByPlaceholder('Search').fill('6940');
   await tapOption(page, /^6940/);
-  await selectOption(page, 'VAT rate', 'No VAT');
   await tapButton(page, 'Book CHF 5.00');
 
   await expectText(page, 'Nothing to review');
   await expectText(page, 'Bank and books agree');
+});
+
+test('a debit that equals the filed VAT is booked as its payment', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const owner = await createOwner(server);
+  const quarter = getPreviousVatPeriod(getVatPeriod('quarter', toZurichDate(new Date())));
+  await createSentInvoice(owner, { issueDate: quarter.to });
+  await owner.call('fileVatReturn', quarter);
+  await owner.upload(
+    'importBankStatement',
+    createStatement([{ amount: '21.87', direction: 'debit', counterparty: 'ESTV' }]),
+  );
+  await openApp(owner);
+  await openBank(page);
+
+  await tapButton(page, /ESTV/);
+  await tapButton(page, 'Book as VAT payment');
+
+  await expectText(page, 'Nothing to review');
+  const { items } = await owner.call('getBalances');
+  expect(items.find(({ account }) => account === '2201').balance).toBe('0.00');
 });
 
 test('a payment moves to another invoice through review', async ({ page, server, openApp }) => {

@@ -20,6 +20,7 @@ test('every overdue customer is reminded in two taps from Home', async ({
   await tapButton(page, 'Send 2 reminders');
 
   await expectText(page, '2 reminders sent');
+  await expectText(page, '1 reminder has no e-mail address.');
   const { items } = await owner.call('listInvoices', {});
   expect(items.map(invoice => invoice.reminderLevel)).toEqual([1, 1, 0]);
 });

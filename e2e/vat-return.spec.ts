@@ -1,11 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import { toZurichDate } from '@treuva/domain/dates';
+import { addDays, toZurichDate } from '@treuva/domain/dates';
 import { getPreviousVatPeriod, getVatPeriod } from '@treuva/domain/vat/periods';
 import { addMember, createOwner } from '../dev/accounts';
 import { sendInvoiceWithRates } from '../dev/sampleVatInvoice';
+import { readBalances } from '../server/test/books';
 import {
   expectText,
   expectToast,
+  fillFields,
   getButton,
   openFromMore,
   tapButton,
@@ -15,7 +17,7 @@ import { expect, test } from './support/fixtures';
 
 const endedQuarter = getPreviousVatPeriod(getVatPeriod('quarter', toZurichDate(new Date())));
 
-test('an Owner assigns an export, downloads the file and marks the return as filed', async ({
+test('an Owner assigns an export, files the return, pays it and reopens it', async ({
   page,
   server,
   openApp,
@@ -45,6 +47,25 @@ test('an Owner assigns an export, downloads the file and marks the return as fil
   await expectToast(page, 'Marked as filed');
   await expectText(page, 'Filed so far');
   expect(await owner.call('getCompany')).toMatchObject({ lockDate: endedQuarter.to });
+
+  await expectText(page, 'You still owe the tax office CHF 21.87');
+  await tapButton(page, 'Record payment');
+  await tapButton(page, 'Record payment');
+  await expectToast(page, 'Payment recorded');
+  expect(await readBalances(owner)).toMatchObject({ 1020: '-21.87' });
+
+  await tapOption(page, 'Year');
+  await tapOption(page, 'Quarter');
+  await tapButton(page, /^Correct this return/);
+  await fillFields(page, { Reason: 'Forgotten receipt' });
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Reopen/ })
+    .click();
+  await expectText(page, 'The period is open again.');
+  expect(await owner.call('getCompany')).toMatchObject({
+    lockDate: addDays(endedQuarter.from, -1),
+  });
 });
 
 test('a Viewer opens the postings behind a figure but cannot file', async ({

@@ -51,7 +51,9 @@ export function NewExpenseSheet({ line, lastExpense, onResolve, onClose }: NewEx
     >
       <TextField control={control} name="supplier" label={t('bank.form.supplier')} />
       <CategoryField control={control} name="account" />
-      {canCarryVat && <VatRateField control={control} name="vatRate" />}
+      {canCarryVat && (
+        <VatRateField control={control} name="vatRate" hint={t('bank.form.vatHint')} />
+      )}
       <TextField control={control} name="description" label={t('bank.form.text')} />
     </FormSheet>
   );

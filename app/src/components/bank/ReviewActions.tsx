@@ -27,7 +27,9 @@ export function ReviewActions({ line }: { line: BankLine }) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const { assignToInvoice, setAside, finishReview } = useLineResolution(line);
-  const lastExpense = useLastExpense(line.direction === 'debit' ? line.counterparty : null);
+  const { lastExpense, isLoading } = useLastExpense(
+    line.direction === 'debit' ? line.counterparty : null,
+  );
   const isBookable = line.currency === HOME_CURRENCY;
   const sheetNames = isBookable ? SHEETS_BY_DIRECTION[line.direction] : [];
   const closeSheet = () => setOpenSheet(null);
@@ -65,7 +67,10 @@ export function ReviewActions({ line }: { line: BankLine }) {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'expense' && <NewExpenseSheet {...sheetProps} lastExpense={lastExpense} />}
+      {/* The form reads its default values once, so it waits for the lookup. */}
+      {openSheet === 'expense' && !isLoading && (
+        <NewExpenseSheet {...sheetProps} lastExpense={lastExpense} />
+      )}
       {openSheet === 'account' && <AccountPostingSheet {...sheetProps} />}
     </>
   );

@@ -1,13 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { isBooked, type Expense } from '@treuva/domain/expenses/expense';
+import { isBooked } from '@treuva/domain/expenses/expense';
 import { isSameSupplier } from '@treuva/domain/expenses/suppliers';
 import { useListExpensesInfiniteQuery } from '../../services/expenses';
 
-/** Returns the latest booked expense of `supplier`. */
-export function useLastExpense(supplier: string | null): Expense | undefined {
-  const { currentData } = useListExpensesInfiniteQuery(supplier ? { q: supplier } : skipToken);
-  if (!supplier) return undefined;
-  return currentData?.pages[0]?.items.find(
-    expense => isBooked(expense) && isSameSupplier(expense, { supplier, contactId: null }),
+/** Looks up the latest booked expense of `supplier`. */
+export function useLastExpense(supplier: string | null) {
+  const { currentData, isLoading } = useListExpensesInfiniteQuery(
+    supplier ? { q: supplier } : skipToken,
   );
+  const lastExpense = currentData?.pages[0]?.items.find(
+    expense =>
+      supplier && isBooked(expense) && isSameSupplier(expense, { supplier, contactId: null }),
+  );
+  return { lastExpense, isLoading };
 }

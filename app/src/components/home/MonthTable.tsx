@@ -10,16 +10,16 @@ interface MonthTableRow extends Omit<Figures, 'result'> {
 
 const COLUMNS = ['revenue', 'expenses'] as const;
 
-/** Fits a negative seven-figure amount. */
+/** Fits a negative seven-figure amount and a gap before it. */
 const AmountCell = styled.View`
-  min-width: 100px;
+  min-width: 110px;
 `;
 
 export function MonthTable({ rows }: { rows: MonthTableRow[] }) {
   const { t } = useTranslation();
   return (
     <Column $gap={8}>
-      <Row $gap={4}>
+      <Row $gap={0}>
         <Fill>
           <Text variant="caption" color="secondary">
             CHF
@@ -37,7 +37,7 @@ export function MonthTable({ rows }: { rows: MonthTableRow[] }) {
       {rows.map(row => {
         const variant = row.isTotal ? 'strong' : 'body';
         return (
-          <Row key={row.label} $gap={4} accessible>
+          <Row key={row.label} $gap={0} accessible>
             <Fill>
               <Text variant={variant}>{row.label}</Text>
             </Fill>

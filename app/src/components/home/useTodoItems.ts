@@ -31,11 +31,10 @@ export function useTodoItems(todos: Todos | undefined): TodoItem[] | undefined {
   const role = useRole();
   if (!todos) return undefined;
 
-  const getActionLabel = (
-    permission: Permission,
-    action: 'remind' | 'send' | 'book' | 'answer' | 'review',
-  ) => t(`home.todos.actions.${hasPermission(role, permission) ? action : 'view'}`);
+  const getActionLabel = (permission: Permission, action: 'send' | 'book' | 'answer' | 'review') =>
+    t(`home.todos.actions.${hasPermission(role, permission) ? action : 'view'}`);
   const { dueVatReturn } = todos;
+  const canRemind = todos.hasDueReminders && hasPermission(role, 'invoices.send');
 
   const items: (TodoItem | false)[] = [
     todos.failedDeliveryCount > 0 && {
@@ -50,11 +49,9 @@ export function useTodoItems(todos: Todos | undefined): TodoItem[] | undefined {
       tone: 'danger',
       title: t('home.todos.overdueInvoices', { count: todos.overdueCount }),
       chipLabel: t('home.companies.overdue', { amount: todos.overdueTotal }),
-      actionLabel: getActionLabel('invoices.send', 'remind'),
+      actionLabel: t(canRemind ? 'home.todos.actions.remind' : 'home.todos.actions.view'),
       onPress: () =>
-        hasPermission(role, 'invoices.send')
-          ? navigate('RemindAll')
-          : navigate('InvoiceList', { filter: 'overdue' }),
+        canRemind ? navigate('RemindAll') : navigate('InvoiceList', { filter: 'overdue' }),
     },
     todos.openQuestionCount > 0 && {
       icon: MessageCircleQuestion,

@@ -72,6 +72,7 @@ export function useSettlementActions(
     },
     cancel: {
       label: t('invoices.cancel.action'),
+      description: invoice.status === 'draft' ? t('invoices.cancel.draftHint') : undefined,
       icon: Ban,
       isDestructive: true,
       onPress: () => openSheet('cancel'),

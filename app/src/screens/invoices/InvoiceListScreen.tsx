@@ -13,7 +13,7 @@ import {
 } from '../../components/common';
 import { InvoiceCard } from '../../components/invoices/InvoiceCard';
 import { OverdueStrip } from '../../components/invoices/OverdueStrip';
-import { usePermission } from '../../hooks/usePermission';
+import { useCanRemindToday } from '../../components/reminders/useCanRemindToday';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useGetInvoiceSummaryQuery, useListInvoicesInfiniteQuery } from '../../services/invoices';
 
@@ -41,11 +41,11 @@ export function InvoiceListScreen({ route }: ScreenProps<'InvoiceList'>) {
   const { filter } = route.params;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canRemind = usePermission('invoices.send');
+  const canRemind = useCanRemindToday();
   const { currentData: summary } = useGetInvoiceSummaryQuery({});
   const listQuery = useListInvoicesInfiniteQuery({ status: filter });
   const hasSum = filter === 'open' || filter === 'overdue';
-  const remindButton = filter === 'overdue' && canRemind && Boolean(summary?.counts.overdue) && (
+  const remindButton = filter === 'overdue' && canRemind && (
     <Button label={t('reminders.batch.title')} onPress={() => navigation.navigate('RemindAll')} />
   );
 
