@@ -17,7 +17,7 @@ test('an Operator writes off a short payment, undoes that and reverses the payme
 
   await runMenuAction(page, 'Write off the rest');
   await tapButton(page, 'Write off CHF 5.85');
-  await expectText(page, 'This invoice is settled and locked.');
+  await expectText(page, 'is written off. The invoice is locked.');
   await runMenuAction(page, 'Undo write-off');
   await tapButton(page, 'Undo write-off');
   await expectText(page, 'Partially paid');
