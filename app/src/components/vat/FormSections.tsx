@@ -4,7 +4,7 @@ import { getFormNumber, listFormSections, type VatFormLine } from '@treuva/domai
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
-import { Amount, Fill, Row, RowGroup, Section, Text, Touchable } from '../common';
+import { Amount, BelowTheFold, Fill, Row, RowGroup, Section, Text, Touchable } from '../common';
 import { useOpenFigure } from './useOpenFigure';
 import { useVatLabel } from './useVatLabel';
 
@@ -55,20 +55,24 @@ function FormLineRow({ line, onPress }: { line: VatFormLine; onPress: () => void
 export function FormSections({ vatReturn }: { vatReturn: VatReturn }) {
   const getLabel = useVatLabel();
   const openFigure = useOpenFigure(vatReturn);
+  const [firstSection, ...otherSections] = listFormSections(vatReturn).map(({ key, lines }) => (
+    <Section key={key} title={getLabel(key)}>
+      <RowGroup>
+        {lines.map(line => (
+          <FormLineRow key={line.figure} line={line} onPress={() => openFigure(line.figure)} />
+        ))}
+      </RowGroup>
+    </Section>
+  ));
   return (
     <>
-      {listFormSections(vatReturn).map(({ key, lines }) => (
-        <Section key={key} title={getLabel(key)}>
-          <RowGroup>
-            {lines.map(line => (
-              <FormLineRow key={line.figure} line={line} onPress={() => openFigure(line.figure)} />
-            ))}
-          </RowGroup>
-        </Section>
-      ))}
-      <Text variant="caption" color="secondary">
-        {getLabel('otherFigures')}
-      </Text>
+      {firstSection}
+      <BelowTheFold>
+        {otherSections}{' '}
+        <Text variant="caption" color="secondary">
+          {getLabel('otherFigures')}
+        </Text>
+      </BelowTheFold>
     </>
   );
 }

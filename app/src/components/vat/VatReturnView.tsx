@@ -1,7 +1,7 @@
 import type { Company } from '@treuva/domain/contract/company';
 import type { DateRange } from '@treuva/domain/dates';
 import { useGetVatReturnQuery } from '../../services/vat';
-import { Column, QueryView } from '../common';
+import { BelowTheFold, Column, QueryView } from '../common';
 import { FilingHistory } from './FilingHistory';
 import { FilingSection } from './FilingSection';
 import { FormSections } from './FormSections';
@@ -17,8 +17,10 @@ export function VatReturnView({ period, company }: { period: DateRange; company:
           <ResultCard vatReturn={vatReturn} company={company} />
           <VatNotices vatReturn={vatReturn} />
           <FormSections vatReturn={vatReturn} />
-          <FilingSection vatReturn={vatReturn} company={company} />
-          <FilingHistory filings={vatReturn.filings} />
+          <BelowTheFold>
+            <FilingSection vatReturn={vatReturn} company={company} />
+            <FilingHistory filings={vatReturn.filings} />
+          </BelowTheFold>
         </Column>
       )}
     </QueryView>

@@ -2,7 +2,7 @@ import type { Invoice } from '@treuva/domain/contract/invoices';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostingsSection } from '../../components/books/PostingsSection';
-import { ActionMenu, FadeIn, QueryFallback, Screen } from '../../components/common';
+import { ActionMenu, BelowTheFold, FadeIn, QueryFallback, Screen } from '../../components/common';
 import { DeliverySection } from '../../components/deliveries/DeliverySection';
 import { InvoicePreviewCard } from '../../components/deliveries/InvoicePreviewCard';
 import { LinkedDocumentsSection } from '../../components/documents/LinkedDocumentsSection';
@@ -50,13 +50,15 @@ function LoadedInvoice({ invoice }: { invoice: Invoice }) {
         {allowed.applyCredit && <CreditOffer invoice={invoice} />}
         {hasPreview && <InvoicePreviewCard invoice={invoice} />}
         <DeliverySection invoice={invoice} />
-        <LinesSection invoice={invoice} />
-        <PaymentsSection payments={invoice.payments} canReverse={allowed.reversePayment} />
-        <RemindersSection invoice={invoice} />
-        {invoice.number !== null && <PostingsSection filter={{ invoiceId: invoice.id }} />}
-        <LinkedDocumentsSection invoiceId={invoice.id} />
-        <HistorySection history={invoice.history} />
-        <NotesSection target={{ type: 'invoice', id: invoice.id }} />
+        <BelowTheFold>
+          <LinesSection invoice={invoice} />
+          <PaymentsSection payments={invoice.payments} canReverse={allowed.reversePayment} />
+          <RemindersSection invoice={invoice} />
+          {invoice.number !== null && <PostingsSection filter={{ invoiceId: invoice.id }} />}
+          <LinkedDocumentsSection invoiceId={invoice.id} />
+          <HistorySection history={invoice.history} />
+          <NotesSection target={{ type: 'invoice', id: invoice.id }} />
+        </BelowTheFold>
       </FadeIn>
       {sheetName === 'payment' && <PaymentSheet {...sheetProps} />}
       {sheetName === 'writeOff' && <WriteOffSheet {...sheetProps} />}
