@@ -52,7 +52,7 @@ test('a company that starts mid-year is led from opening balances to its open in
   await openApp(await createOwner(server, { vatRegistered: false }));
 
   await tapButton(page, 'Opening balances');
-  await fillFields(page, { Balance: '12500' });
+  await fillFields(page, { '1020 Bank': '12500' });
   await tapButton(page, 'Post');
   await expectToast(page, 'Posted');
   await page.reload();

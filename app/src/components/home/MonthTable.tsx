@@ -12,7 +12,7 @@ const COLUMNS = ['revenue', 'expenses'] as const;
 
 /** Fits a negative seven-figure amount and a gap before it. */
 const AmountCell = styled.View`
-  min-width: 110px;
+  min-width: 108px;
 `;
 
 export function MonthTable({ rows }: { rows: MonthTableRow[] }) {
