@@ -14,7 +14,7 @@ export function EntryDateField<Values extends FieldValues, Output>({
     <DateField
       {...fieldProps}
       minDate={addDays(lockDate, 1)}
-      hint={t('books.lock.lockedUntil', { lockDate })}
+      hint={t('books.lock.dateHint', { lockDate })}
     />
   );
 }

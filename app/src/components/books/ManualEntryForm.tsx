@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card } from '../common';
+import { Button, Card, Text } from '../common';
 import { TextField } from '../form';
 import { EntryDateField } from './EntryDateField';
 import { EMPTY_ROW, type ManualEntryValues } from './manualEntryValues';
@@ -71,6 +71,9 @@ export function ManualEntryForm<Output extends Input<'createManualEntry'>>({
           onPress={() => append(EMPTY_ROW, { shouldFocus: false })}
         />
       )}
+      <Text variant="caption" color="secondary">
+        {t('books.manual.controlAccountHint')}
+      </Text>
     </PostingEditor>
   );
 }

@@ -41,12 +41,14 @@ export const ExpenseCard = memo(function ExpenseCard({ expense }: { expense: Exp
             {`${formatDate(date)} · ${description ?? getCategoryName(account)}`}
           </Text>
           {status !== 'paid' && (
-            <Row $wrap={status === 'unpaid'}>
+            <Row>
               <ExpenseStatusChip expense={expense} />
-              <Text variant="caption" color="secondary" numberOfLines={1}>
-                {status === 'unpaid' && t('expenses.dueOn', { dueDate })}
-                {status === 'proposed' && expense.createdByName}
-              </Text>
+              <Fill>
+                <Text variant="caption" color="secondary" numberOfLines={2}>
+                  {status === 'unpaid' && t('expenses.dueOn', { dueDate })}
+                  {status === 'proposed' && expense.createdByName}
+                </Text>
+              </Fill>
             </Row>
           )}
         </Fill>

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AccountMenu } from '../../components/books/AccountMenu';
 import { LedgerRowCard } from '../../components/books/LedgerRowCard';
 import { LedgerSummaryCard } from '../../components/books/LedgerSummaryCard';
-import { PeriodPicker } from '../../components/books/PeriodPicker';
 import { useAccountName } from '../../components/books/useAccountName';
 import { usePeriodState } from '../../components/books/usePeriodPresets';
 import { EmptyState, FilterBar, PagedList, Screen, Text } from '../../components/common';
 import { ExportMenu } from '../../components/reports/ExportMenu';
+import { ReportPeriodPicker } from '../../components/reports/ReportPeriodPicker';
 import { usePermission } from '../../hooks/usePermission';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import type { ScreenProps } from '../../navigation/routes';
@@ -41,7 +41,7 @@ export function AccountLedgerScreen({ route }: ScreenProps<'AccountLedger'>) {
     <>
       <Text variant="heading">{getAccountName(account)}</Text>
       <FilterBar>
-        <PeriodPicker value={period} onChange={setPeriod} />
+        <ReportPeriodPicker value={period} onChange={setPeriod} />
       </FilterBar>
     </>
   );

@@ -1,8 +1,8 @@
 import { getAbsoluteMoney, isNegative, type Money } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
-import { PeriodPicker } from '../../components/books/PeriodPicker';
 import { usePeriodState } from '../../components/books/usePeriodPresets';
 import { Amount, Card, Column, QueryView, Text } from '../../components/common';
+import { ReportPeriodPicker } from '../../components/reports/ReportPeriodPicker';
 import { ReportScreen } from '../../components/reports/ReportScreen';
 import { StatementCard } from '../../components/reports/StatementCard';
 import { useReportLabel } from '../../components/reports/useReportLabel';
@@ -32,7 +32,7 @@ export function IncomeStatementScreen() {
     <ReportScreen
       type="incomeStatement"
       range={period}
-      picker={<PeriodPicker value={period} onChange={setPeriod} />}
+      picker={<ReportPeriodPicker value={period} onChange={setPeriod} />}
     >
       <QueryView query={query}>
         {({ lines, result }) => (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { PeriodPicker } from '../../components/books/PeriodPicker';
 import { useAccountLabel } from '../../components/books/useAccountName';
 import { usePeriodState } from '../../components/books/usePeriodPresets';
 import { Column, QueryView, Text, Touchable } from '../../components/common';
 import { AmountsCard } from '../../components/reports/AmountsCard';
+import { ReportPeriodPicker } from '../../components/reports/ReportPeriodPicker';
 import { ReportScreen } from '../../components/reports/ReportScreen';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetTrialBalanceQuery } from '../../services/reports';
@@ -20,7 +20,7 @@ export function TrialBalanceScreen() {
     <ReportScreen
       type="trialBalance"
       range={period}
-      picker={<PeriodPicker value={period} onChange={setPeriod} />}
+      picker={<ReportPeriodPicker value={period} onChange={setPeriod} />}
     >
       <QueryView query={query}>
         {({ items, totals }) => (
