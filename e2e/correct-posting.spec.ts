@@ -43,6 +43,24 @@ test('an Operator corrects a posting and a Member sees both entries', async ({
   await expect(getButton(page, 'Correct entry')).toHaveCount(0);
 });
 
+test('wages are posted again from an earlier entry', async ({ page, server, openApp }) => {
+  const owner = await createOwner(server);
+  await postManualEntry(owner, '2026-03-25', '5000/1020 5616', '5000/2270 384');
+
+  await openApp(owner);
+  await openJournal(page);
+  await tapButton(page, /Manual entry/);
+  await tapButton(page, 'Enter a similar entry');
+  await tapButton(page, 'Post');
+
+  await expectToast(page, 'Posted');
+  expect(await readBalances(owner, { from: '2026-04-01' })).toEqual({
+    1020: '-5616.00',
+    2270: '-384.00',
+    5000: '6000.00',
+  });
+});
+
 test('a manual entry gets a voucher and is replaced without its first row', async ({
   page,
   server,

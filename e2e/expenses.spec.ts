@@ -59,7 +59,7 @@ test('a Member proposes an expense and the Operator books it', async ({
   await tapFilter(page, /To book/);
   await tapButton(page, /Taxi Frei/);
   await tapButton(page, 'Book');
-  await expectToast(page, 'booked');
+  await expectText(page, 'Everything is booked');
   expect(await readBalances(owner)).toMatchObject({ 6700: '50.00' });
 });
 
@@ -84,13 +84,13 @@ test('a wrong expense is reversed and entered again from its values', async ({
   expect(await readBalances(owner)).toEqual({ 1020: '-216.20', 1171: '16.20', 6500: '200.00' });
 });
 
-test('a likely duplicate is booked only after a confirmation', async ({
+test("a likely duplicate takes its supplier's last values and needs a confirmation", async ({
   page,
   server,
   openApp,
 }) => {
   const owner = await createOwner(server);
-  await createExpense(owner);
+  await createExpense(owner, { paymentMethod: 'cash' });
   await openApp(owner);
   await openFromMore(page, 'Expenses');
   await tapButton(page, 'New expense');
@@ -102,7 +102,7 @@ test('a likely duplicate is booked only after a confirmation', async ({
   await expectText(page, 'Already entered?');
   await tapButton(page, 'Enter anyway');
   await expectToast(page, 'booked');
-  expect(await readBalances(owner)).toMatchObject({ 6500: '200.00' });
+  expect(await readBalances(owner)).toMatchObject({ 1000: '-216.20', 6500: '200.00' });
 });
 
 test('a receipt from a locked period is picked from DocuBox and posted today', async ({

@@ -1,12 +1,12 @@
 import { TABLE_FORMATS, type LedgerRow } from '@treuva/domain/contract/reports';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 import { AccountMenu } from '../../components/books/AccountMenu';
 import { LedgerRowCard } from '../../components/books/LedgerRowCard';
 import { LedgerSummaryCard } from '../../components/books/LedgerSummaryCard';
+import { NoPostings } from '../../components/books/NoPostings';
 import { useAccountName } from '../../components/books/useAccountName';
 import { usePeriodState } from '../../components/books/usePeriodPresets';
-import { EmptyState, FilterBar, PagedList, Screen, Text } from '../../components/common';
+import { FilterBar, PagedList, Screen, Text } from '../../components/common';
 import { ExportMenu } from '../../components/reports/ExportMenu';
 import { ReportPeriodPicker } from '../../components/reports/ReportPeriodPicker';
 import { usePermission } from '../../hooks/usePermission';
@@ -56,14 +56,7 @@ export function AccountLedgerScreen({ route }: ScreenProps<'AccountLedger'>) {
         query={query}
         header={firstPage && <LedgerSummaryCard account={account} movement={firstPage} />}
         renderItem={row => <LedgerRowCard account={account} row={row} />}
-        emptyState={
-          <EmptyState
-            icon={BookOpen}
-            tone="neutral"
-            title={t('books.ledger.emptyTitle')}
-            message={t('books.ledger.emptyMessage')}
-          />
-        }
+        emptyState={<NoPostings />}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { AGE_BUCKETS, type AgedCustomer } from '@treuva/domain/contract/reports';
+import { isZero } from '@treuva/domain/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,8 @@ export function AgedReceivablesScreen() {
       <PagedList<AgedCustomer>
         query={query}
         header={
-          totals && (
+          totals &&
+          !isZero(totals.total) && (
             <AmountsCard
               title={t('reports.totalOpen')}
               total={totals.total}

@@ -1,5 +1,6 @@
-import { getAbsoluteMoney, isNegative, type Money } from '@treuva/domain/money';
+import { getAbsoluteMoney, isNegative, isZero, type Money } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
+import { NoPostings } from '../../components/books/NoPostings';
 import { usePeriodState } from '../../components/books/usePeriodPresets';
 import { Amount, Card, Column, QueryView, Text } from '../../components/common';
 import { ReportPeriodPicker } from '../../components/reports/ReportPeriodPicker';
@@ -25,6 +26,7 @@ function ResultCard({ result }: { result: Money }) {
 }
 
 export function IncomeStatementScreen() {
+  const { t } = useTranslation();
   const getLabel = useReportLabel();
   const [period, setPeriod] = usePeriodState();
   const query = useGetIncomeStatementQuery(period);
@@ -35,17 +37,21 @@ export function IncomeStatementScreen() {
       picker={<ReportPeriodPicker value={period} onChange={setPeriod} />}
     >
       <QueryView query={query}>
-        {({ lines, result }) => (
-          <Column>
-            <ResultCard result={result} />
-            <StatementCard
-              lines={lines}
-              currentLabel={getLabel('currentPeriod')}
-              previousLabel={getLabel('previousYear')}
-              range={period}
-            />
-          </Column>
-        )}
+        {({ lines, result }) =>
+          lines.every(line => line.accounts.length === 0) ? (
+            <NoPostings message={t('reports.noIncomeOrExpenses')} />
+          ) : (
+            <Column>
+              {!isZero(result) && <ResultCard result={result} />}
+              <StatementCard
+                lines={lines}
+                currentLabel={getLabel('currentPeriod')}
+                previousLabel={getLabel('previousYear')}
+                range={period}
+              />
+            </Column>
+          )
+        }
       </QueryView>
     </ReportScreen>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { NoPostings } from '../../components/books/NoPostings';
 import { useAccountLabel } from '../../components/books/useAccountName';
 import { usePeriodState } from '../../components/books/usePeriodPresets';
 import { Column, QueryView, Text, Touchable } from '../../components/common';
@@ -23,35 +24,39 @@ export function TrialBalanceScreen() {
       picker={<ReportPeriodPicker value={period} onChange={setPeriod} />}
     >
       <QueryView query={query}>
-        {({ items, totals }) => (
-          <Column>
-            <AmountsCard
-              title={t('reports.allAccounts')}
-              total={totals.closingBalance}
-              keys={['debit', 'credit']}
-              amounts={totals}
-              isSummary
-            />
-            <Text variant="caption" color="secondary">
-              {items.length > 0 ? t('reports.signHint') : t('books.ledger.emptyMessage')}
-            </Text>
-            {items.map(row => (
-              <Touchable
-                key={row.account}
-                onPress={() =>
-                  navigation.push('AccountLedger', { account: row.account, ...period })
-                }
-              >
-                <AmountsCard
-                  title={getAccountLabel(row.account)}
-                  total={row.closingBalance}
-                  keys={DETAIL_KEYS}
-                  amounts={row}
-                />
-              </Touchable>
-            ))}
-          </Column>
-        )}
+        {({ items, totals }) =>
+          items.length === 0 ? (
+            <NoPostings />
+          ) : (
+            <Column>
+              <AmountsCard
+                title={t('reports.allAccounts')}
+                total={totals.closingBalance}
+                keys={['debit', 'credit']}
+                amounts={totals}
+                isSummary
+              />
+              <Text variant="caption" color="secondary">
+                {t('reports.signHint')}
+              </Text>
+              {items.map(row => (
+                <Touchable
+                  key={row.account}
+                  onPress={() =>
+                    navigation.push('AccountLedger', { account: row.account, ...period })
+                  }
+                >
+                  <AmountsCard
+                    title={getAccountLabel(row.account)}
+                    total={row.closingBalance}
+                    keys={DETAIL_KEYS}
+                    amounts={row}
+                  />
+                </Touchable>
+              ))}
+            </Column>
+          )
+        }
       </QueryView>
     </ReportScreen>
   );

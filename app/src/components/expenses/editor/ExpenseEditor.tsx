@@ -57,7 +57,7 @@ export function ExpenseEditor(source: ExpenseSource) {
         <AttachReceipt onAttach={setDocumentId} />
       )}
       <AmountsCard form={form} warnings={warnings} company={company} />
-      <SupplierCard form={form} warnings={warnings} proposesCategory={!expense} />
+      <SupplierCard form={form} warnings={warnings} preselectsLastValues={!expense} />
       <PaymentCard form={form} warnings={warnings} />
       <DetailsCard form={form} warnings={warnings} />
     </EditorScreen>

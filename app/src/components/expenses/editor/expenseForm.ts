@@ -51,7 +51,7 @@ export function applyDocument(
   today: CalendarDate,
 ): ExpenseFormValues {
   if (!suggestion) return { ...values, documentId: id };
-  const { amounts, supplier, ...receiptValues } = toExpenseValues(suggestion, today);
+  const { amounts, supplier, paymentMethod, ...receiptValues } = toExpenseValues(suggestion, today);
   const hasCategory = values.account !== DEFAULT_EXPENSE_ACCOUNT;
   return {
     ...values,
@@ -59,6 +59,8 @@ export function applyDocument(
     documentId: id,
     supplier: suggestedContactName ?? (supplier || values.supplier),
     contactId: suggestedContactId,
+    // A reading recognizes a bill, but not whose money paid a receipt.
+    paymentMethod: paymentMethod === 'unpaid' ? paymentMethod : values.paymentMethod,
     account: hasCategory ? values.account : (inferAccount(ocrText ?? '') ?? values.account),
     amounts: amounts.length > 0 ? amounts : [{ gross: '', vatRate: null }],
   };

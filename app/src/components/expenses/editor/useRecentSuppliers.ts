@@ -9,8 +9,8 @@ import type { ExpenseForm } from './expenseForm';
 const MAX_COMPLETION_COUNT = 6;
 
 interface RecentSuppliers {
-  /** The account of the entered supplier's latest expense. */
-  lastAccount: string | undefined;
+  /** The entered supplier, if it has a booked expense. */
+  knownSupplier: RecentSupplier | undefined;
   /** Empty once the entered name is a known supplier. */
   completions: RecentSupplier[];
 }
@@ -23,7 +23,7 @@ export function useRecentSuppliers({ control }: ExpenseForm): RecentSuppliers {
   const candidates = data?.items ?? [];
   const match = candidates.find(candidate => isSameSupplier(candidate, { supplier, contactId }));
   return {
-    lastAccount: match?.account,
+    knownSupplier: match,
     completions: match || contactId ? [] : candidates.slice(0, MAX_COMPLETION_COUNT),
   };
 }
