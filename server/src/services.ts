@@ -33,8 +33,8 @@ export function createServices(
     ...adapters,
     ...createDatabaseHandles(databaseUrl, adapters.logger),
     rateLimiter: createRateLimiter(databaseUrl, adapters.logger, rateLimits),
-    compute: createComputePool(),
-    ocr: createOcrPool(),
+    compute: createComputePool(adapters.logger),
+    ocr: createOcrPool(adapters.logger),
   };
 }
 

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import type { Logger } from 'pino';
 import type { computeTasks } from './computeProcess';
 import { createProcessPool, resolveSiblingModule, type ProcessPool } from './processPool';
 import { WARM_UP_LETTER } from './warmUpLetter';
@@ -8,11 +9,12 @@ export type ComputePool = ProcessPool<typeof computeTasks>;
 const TASK_TIMEOUT_MS = 60_000;
 const PROCESS_COUNT = Math.min(4, Math.max(2, Math.floor(availableParallelism() / 2)));
 
-export function createComputePool(): ComputePool {
+export function createComputePool(logger: Logger): ComputePool {
   return createProcessPool({
     scriptPath: resolveSiblingModule(import.meta.url, 'computeProcess'),
     maxProcesses: PROCESS_COUNT,
     timeoutMs: TASK_TIMEOUT_MS,
+    logger,
   });
 }
 

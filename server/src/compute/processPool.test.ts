@@ -1,12 +1,17 @@
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { pino } from 'pino';
 import { afterAll, expect, test } from 'vitest';
+import { waitUntil } from '../../../dev/waitUntil';
 import { createProcessPool } from './processPool';
 
 const EXIT_DELAY_MS = 200;
 
 const scriptPath = path.join(import.meta.dirname, '../../test/fixtures/pidProcess.ts');
-const pool = createProcessPool({ scriptPath, maxProcesses: 1, timeoutMs: 60_000 });
+const logEntries = [];
+const logger = pino({}, { write: line => logEntries.push(JSON.parse(line)) });
+const poolOptions = { scriptPath, maxProcesses: 1, timeoutMs: 60_000, logger };
+const pool = createProcessPool(poolOptions);
 afterAll(() => pool.close());
 
 function blockEventLoop() {
@@ -29,8 +34,18 @@ test('a task that crashes its process fails', async () => {
 });
 
 test('the pool closes although a process died while idle', async () => {
-  const ownPool = createProcessPool({ scriptPath, maxProcesses: 1, timeoutMs: 60_000 });
+  const ownPool = createProcessPool(poolOptions);
   process.kill(await ownPool.run('getPid'), 'SIGTERM');
   await sleep(EXIT_DELAY_MS);
   await expect(ownPool.close()).resolves.toBeUndefined();
+});
+
+test('what a running task prints is logged as a JSON line', async () => {
+  const ownPool = createProcessPool(poolOptions);
+  const task = ownPool.run('printAndHang', 'Decoding image failed').catch(() => undefined);
+  await waitUntil('the output is logged', () => logEntries.length > 0);
+  await Promise.all([ownPool.close(), task]);
+  expect(logEntries).toMatchObject([
+    { task: 'printAndHang', output: { stdout: 'Decoding image failed\n' } },
+  ]);
 });

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { ApiError } from '@treuva/domain/errors/apiError';
+import type { Logger } from 'pino';
 import workerpool from 'workerpool';
 
 type TaskMap = Record<string, (input: never) => unknown>;
@@ -20,6 +21,8 @@ interface ProcessPoolOptions {
   maxProcesses: number;
   /** A task that runs longer is rejected with workerpool's TimeoutError, and its process killed. */
   timeoutMs: number;
+  /** Receives what a task prints. Libraries such as libheif print plain text, not JSON lines. */
+  logger: Logger;
   environment?: Record<string, string>;
 }
 
@@ -54,6 +57,7 @@ export function createProcessPool<Tasks extends TaskMap>(
   const pool = workerpool.pool(options.scriptPath, {
     workerType: 'process',
     maxWorkers: options.maxProcesses,
+    emitStdStreams: true,
     forkOpts: {
       serialization: 'advanced',
       execArgv: process.execArgv,
@@ -62,10 +66,14 @@ export function createProcessPool<Tasks extends TaskMap>(
   });
   return {
     async run(name, input) {
+      const logOutput = (output: unknown) =>
+        options.logger.warn({ task: name, output }, 'task printed output');
       // workerpool discards one dead process per failed call, and all of them can be dead.
       for (let retryCount = 0; ; retryCount++) {
         try {
-          return (await pool.exec(name, [input]).timeout(options.timeoutMs)) as never;
+          return (await pool
+            .exec(name, [input], { on: logOutput })
+            .timeout(options.timeoutMs)) as never;
         } catch (error) {
           const isRetried = wasInterrupted(error) && retryCount < options.maxProcesses;
           if (!isRetried) throw restoreError(error);

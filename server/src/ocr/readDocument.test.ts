@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { pino } from 'pino';
 import workerpool from 'workerpool';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { renderReceiptImage, renderReceiptPdf, renderScannedPdf } from '../../../dev/receiptImage';
@@ -23,7 +24,8 @@ const qrBill = {
   },
 };
 
-const pool = createOcrPool();
+const logger = pino({ level: 'silent' });
+const pool = createOcrPool(logger);
 afterAll(() => pool.close());
 
 const readJpeg = bytes => readDocument(pool, { bytes, mimeType: 'image/jpeg' });
@@ -145,7 +147,7 @@ describe('failures', () => {
   });
 
   test('a page past the timeout is aborted', async () => {
-    const shortTimeoutPool = createOcrPool(1);
+    const shortTimeoutPool = createOcrPool(logger, 1);
     onTestFinished(() => shortTimeoutPool.close());
     const file = { bytes: await createPdf(1), mimeType: 'application/pdf' };
     await expect(readDocument(shortTimeoutPool, file)).rejects.toMatchObject({
