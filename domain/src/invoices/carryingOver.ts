@@ -1,5 +1,5 @@
 import { ACCOUNTS } from '../books/accounts';
-import { getFirstOpenDate } from '../books/journal';
+import { assertNotInFuture, getFirstOpenDate } from '../books/journal';
 import { normalizePostings } from '../books/postings';
 import type { Company } from '../contract/company';
 import type { Contact } from '../contract/contacts';
@@ -88,7 +88,7 @@ export function planCarryOver(
   today: CalendarDate,
 ): CarryOverPlan {
   const { issueDate, reference } = input;
-  if (issueDate > today) throw createValidationError({ issueDate: 'date_in_future' });
+  assertNotInFuture(issueDate, today, 'issueDate');
   const isVatRegistered = isVatRegisteredOn(company, issueDate);
   const totals = calculateTotalsFromGross(input.grossByRate, isVatRegistered);
   if (isGreaterThan(totals.total, MAX_AMOUNT)) throw new ApiError('total_too_large');

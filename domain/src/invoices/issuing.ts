@@ -6,6 +6,7 @@ import type { Contact } from '../contract/contacts';
 import type { DeliveryMethod } from '../contract/invoices';
 import { addDays, type CalendarDate } from '../dates';
 import { assertPrintable, type LineTexts } from '../deliveries/printLimit';
+import { assertDeliverable } from '../deliveries/recipient';
 import { ApiError } from '../errors/apiError';
 import { isGreaterThan, isNegative, isZero, MAX_AMOUNT } from '../money';
 import { createCreditorReference, createQrReference } from '../swiss/reference';
@@ -72,7 +73,7 @@ function assertCreditorComplete(company: Company): void {
 
 /** Validates a draft and calculates everything that issuing it stores. Throws an ApiError. */
 export function planIssue({ company, contact, draft, delivery, today }: IssueRequest): IssuePlan {
-  if (delivery === 'email' && !contact.email) throw new ApiError('contact_has_no_email');
+  assertDeliverable(delivery, contact);
   if (draft.lines.length === 0) throw new ApiError('no_lines');
   assertPrintable(draft.lines);
 
