@@ -21,7 +21,7 @@ interface Reversal {
 
 async function reverseAccountPosting(ledger: LedgerContext, { id: sourceId, reason }: Reversal) {
   const { company, today } = ledger;
-  const rows = await findEffectiveRows(ledger, { sourceId });
+  const rows = await findEffectiveRows(ledger, { sourceType: 'bank', sourceId });
   await postEntry(ledger, {
     date: getCorrectionDate(rows[0]?.date ?? today, company.lockDate, today),
     sourceType: 'bank',

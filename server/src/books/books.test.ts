@@ -167,6 +167,13 @@ describe('opening balances', () => {
     expect(await readBalances(owner)).toEqual({ 1020: '-500.00', 9100: '500.00' });
   });
 
+  it('leaves the rows of an invoice whose client-chosen id equals the company id', async () => {
+    const owner = await createOwner(server);
+    await createSentInvoice(owner, { id: owner.companyId });
+    await setBankBalance(owner, '500');
+    expect(await readBalances(owner)).toMatchObject({ 1100: '291.85' });
+  });
+
   it('reverses the previous ones on their own date', async () => {
     const owner = await createOwner(server);
     await setBankBalance(owner, '500', '2026-01-01');

@@ -104,7 +104,7 @@ export async function moveEntryAccount(
   const correction = await prepareCorrection(context, input);
   const { ledger, original, date, reason } = correction;
   const { sourceType, sourceId } = original.rows[0];
-  const sourceRows = await findEffectiveRows(ledger, { sourceId });
+  const sourceRows = await findEffectiveRows(ledger, { sourceType, sourceId });
   const { reversedRows, postings } = planAccountMove(correction.reversedRows, sourceRows, input);
   await assertAccountsExist(ledger, [input.toAccount]);
   const entry = await replaceEntry(

@@ -10,7 +10,7 @@ import { findEffectiveRows } from './reversals';
 
 /** The company is the source of its opening balances. A carried-over invoice has its own source. */
 function findOpeningRows(context: CompanyContext) {
-  return findEffectiveRows(context, { sourceId: context.companyId });
+  return findEffectiveRows(context, { sourceType: 'opening', sourceId: context.companyId });
 }
 
 export async function getOpeningBalances(context: CompanyContext): Promise<OpeningBalances> {

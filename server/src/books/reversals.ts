@@ -1,7 +1,9 @@
 import type { JournalRow } from '@treuva/domain/books/journal';
 import type { CompanyContext } from '../context';
 
-type RowFilter = { invoiceId: string } | { sourceId: string } | { entryId: string };
+/** A source needs its type, because a client chooses an invoice's id and can reuse any other id. */
+type RowFilter =
+  { invoiceId: string } | Pick<JournalRow, 'sourceType' | 'sourceId'> | { entryId: string };
 
 /** Returns the matching rows that are neither reversals nor reversed, in posting order. */
 export function findEffectiveRows(

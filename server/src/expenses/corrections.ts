@@ -18,7 +18,7 @@ export async function undoExpensePayment(
 ): Promise<Expense> {
   const ledger = await lockLedger(context);
   const expense = await getExpense(ledger, { id });
-  const rows = await findEffectiveRows(ledger, { sourceId: id });
+  const rows = await findEffectiveRows(ledger, { sourceType: 'expense', sourceId: id });
   const { date, postings } = planPaymentUndo(expense, rows);
   await postEntry(ledger, {
     ...toEntrySource(expense, reason),
@@ -50,7 +50,7 @@ export async function reverseExpense(
   const expense = await getExpense(ledger, { id });
   if (!isBooked(expense)) throw new ApiError('expense_not_booked');
 
-  const rows = await findEffectiveRows(ledger, { sourceId: id });
+  const rows = await findEffectiveRows(ledger, { sourceType: 'expense', sourceId: id });
   const reversals = [...new Set(rows.map(row => row.date))].map(date => ({
     ...toEntrySource(expense, reason),
     date: getCorrectionDate(date, ledger.company.lockDate, ledger.today),
