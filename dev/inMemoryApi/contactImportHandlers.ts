@@ -7,7 +7,7 @@ import type { LocalFile } from '../../app/src/device/device';
 import { findCountry } from '../../server/src/contactImport/countries';
 import { readCsv } from '../../server/src/contactImport/readCsv';
 import { insertContact } from './contactHandlers';
-import { upsertRecord, type CompanyContext, type Handlers } from './records';
+import { upsertRecord, type Handlers } from './records';
 
 /** There is no file system, so `file.uri` must be a percent-encoded `data:text/csv,` URI. */
 function parseFile({ language, ...input }: Input<'importContacts'>, file: LocalFile) {
