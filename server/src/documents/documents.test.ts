@@ -1,10 +1,11 @@
 import { hash } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createOwner } from '../../../dev/accounts';
+import { addMember, createOwner } from '../../../dev/accounts';
 import { renderReceiptImage, renderReceiptPdf } from '../../../dev/receiptImage';
 import { STATIONERY_RECEIPT, uploadDocument } from '../../../dev/sampleDocuments';
 import { createCustomer, createDraft, createSentInvoice } from '../../../dev/sampleRecords';
 import { waitForJobs } from '../../../dev/waitForJobs';
+import { createExpense } from '../../test/expenses';
 import { listStoredKeys } from '../../test/storedFileKeys';
 import { startTestServer, TEST_DATE } from '../../test/testServer';
 
@@ -369,6 +370,13 @@ describe('vouchers', () => {
       retainedUntil: null,
       awaitsBooking: true,
     });
+  });
+
+  test('a detached voucher that a proposal uses does not await booking', async () => {
+    const voucher = await createVoucher();
+    const member = await addMember(server, owner.companyId, 'member');
+    await createExpense(member, { documentId: voucher.id, acceptDuplicate: true });
+    expect(await owner.call('detachVoucher', voucher)).toMatchObject({ awaitsBooking: false });
   });
 
   test('a voucher in a locked period cannot be detached', async () => {

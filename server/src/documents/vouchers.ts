@@ -16,6 +16,19 @@ async function clearAwaitsBooking(context: CompanyContext, documentId: string): 
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
+/** A receipt awaits booking unless it is a voucher or belongs to a proposed expense. */
+export async function refreshAwaitsBooking(
+  context: CompanyContext,
+  documentId: string | null,
+): Promise<void> {
+  if (!documentId) return;
+  const isBookingResolved = sql<boolean>`
+    exists (select from vouchers where document_id = ${documentId})
+    or exists (select from expenses where proposed_document_id = ${documentId})
+  `;
+  await updateDocumentRow(context, documentId).set({ isBookingResolved }).execute();
+}
+
 export async function dismissDocumentBooking(
   context: WriteContext,
   { id }: Input<'dismissDocumentBooking'>,
@@ -52,7 +65,6 @@ export async function attachVoucherToEntry(
   return getDocument(context, { id });
 }
 
-/** A receipt that loses its last entry awaits booking again. */
 export async function detachVoucher(
   context: WriteContext,
   { id, entryId }: Input<'detachVoucher'>,
@@ -68,9 +80,7 @@ export async function detachVoucher(
     .executeTakeFirstOrThrow(createNotFoundError);
   assertPeriodOpen(lockDate, date);
 
-  await updateDocumentRow(context, id)
-    .set({ isBookingResolved: sql`exists (select from vouchers where document_id = ${id})` })
-    .execute();
+  await refreshAwaitsBooking(context, id);
   await recordActivity(context, { type: 'voucher_detached', subject: fileName, date });
   return getDocument(context, { id });
 }

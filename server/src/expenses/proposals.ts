@@ -2,23 +2,12 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { canDeleteProposal, type Expense } from '@treuva/domain/expenses/expense';
 import { resolveExpenseValues } from '@treuva/domain/expenses/values';
-import { sql } from 'kysely';
 import { assertAccountsExist } from '../books/chart';
 import { lockLedger, type LedgerContext } from '../books/ledger';
 import type { WriteContext } from '../context';
-import { updateDocumentRow } from '../documents/queries';
+import { refreshAwaitsBooking } from '../documents/vouchers';
 import { assertNoDuplicate } from './duplicates';
 import { getExpense, toValueColumns, updateExpenseRow } from './expenseRows';
-
-/** A document awaits booking unless it is a voucher or belongs to a proposal. */
-async function updateAwaitsBooking(ledger: LedgerContext, { documentId }: Expense): Promise<void> {
-  if (!documentId) return;
-  const isBookingResolved = sql<boolean>`
-    exists (select from vouchers where document_id = ${documentId})
-    or exists (select from expenses where proposed_document_id = ${documentId})
-  `;
-  await updateDocumentRow(ledger, documentId).set({ isBookingResolved }).execute();
-}
 
 async function getProposal(ledger: LedgerContext, id: string): Promise<Expense> {
   const expense = await getExpense(ledger, { id });
@@ -44,7 +33,7 @@ export async function insertProposal(
     .execute();
   const proposal = await getExpense(ledger, { id });
   await validateProposal(ledger, proposal, input.acceptDuplicate);
-  await updateAwaitsBooking(ledger, proposal);
+  await refreshAwaitsBooking(ledger, proposal.documentId);
   return proposal;
 }
 
@@ -56,8 +45,8 @@ export async function changeProposal(
   const values = resolveExpenseValues({ ...previous, ...input }, ledger.today);
   const proposal = await updateExpenseRow(ledger, input.id, toValueColumns(values));
   await validateProposal(ledger, proposal, input.acceptDuplicate);
-  await updateAwaitsBooking(ledger, previous);
-  await updateAwaitsBooking(ledger, proposal);
+  await refreshAwaitsBooking(ledger, previous.documentId);
+  await refreshAwaitsBooking(ledger, proposal.documentId);
   return proposal;
 }
 
@@ -79,5 +68,5 @@ export async function deleteExpense(
     .deleteFrom('expenses')
     .where(eb => eb.and({ companyId: ledger.companyId, id }))
     .execute();
-  await updateAwaitsBooking(ledger, proposal);
+  await refreshAwaitsBooking(ledger, proposal.documentId);
 }
