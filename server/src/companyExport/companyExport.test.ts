@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
 import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
@@ -149,6 +150,14 @@ describe('files', () => {
     expect(readText(archive['MISSING-FILES.txt'])).toBe('documents/receipt.png\n');
   });
 
+  it('breaks off the download if a file cannot be read', async () => {
+    const owner = await createOwner(server);
+    const key = getFileKey({ companyId: owner.companyId, id: (await uploadReceipt(owner)).fileId });
+    await fileStore.remove(key);
+    await mkdir(`${server.filesDirectory}/${key}`);
+    await expect(owner.download('exportCompany')).rejects.toThrow('terminated');
+  });
+
   it('lists the SHA-256 of every other entry', async () => {
     const owner = await createOwner(server);
     await uploadReceipt(owner);
@@ -170,6 +179,16 @@ describe('files', () => {
     expect(Object.keys(archive)).toEqual(['a', 'b', 'part-2.zip', 'part-3.zip', 'SHA256SUMS']);
     expect(Object.keys(unzipSync(archive['part-2.zip']))).toEqual(['c', 'd', 'SHA256SUMS-part-2']);
     expect(Object.keys(unzipSync(archive['part-3.zip']))).toEqual(['e', 'SHA256SUMS-part-3']);
+  });
+
+  it('closes its source of files when the archive is abandoned', async () => {
+    const entries = (async function* () {
+      for (const path of ['a', 'b']) yield { path, content: Buffer.from(path) };
+    })();
+    const parts = splitIntoParts(entries, 2, new Date());
+    await parts.next();
+    await parts.return();
+    expect(await entries.next()).toEqual({ done: true });
   });
 
   it('gives any names safe paths that differ in more than case', () => {

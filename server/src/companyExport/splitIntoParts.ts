@@ -19,8 +19,7 @@ export async function* splitIntoParts(
     }
   }
 
-  yield* readPart();
-  for (let partNumber = 2; !next.done; partNumber++) {
+  async function* packPart(partNumber: number) {
     const writer = createZipWriter(mtime, `SHA256SUMS-part-${partNumber}`);
     const writing = writer.writeEntries(readPart());
     try {
@@ -29,5 +28,12 @@ export async function* splitIntoParts(
       writer.output.destroy();
       await writing;
     }
+  }
+
+  try {
+    yield* readPart();
+    for (let partNumber = 2; !next.done; partNumber++) yield* packPart(partNumber);
+  } finally {
+    await entries.return?.();
   }
 }
