@@ -184,6 +184,18 @@ describe('exports', () => {
     expect(rows.slice(-4).map(row => row.at(-1))).toEqual([27300, 26500, 28500, 28500]);
   });
 
+  it('carries the balance through a ledger of several batches', async () => {
+    const client = await createOwner(server);
+    for (let index = 0; index < 6; index++) {
+      await postManualEntry(client, TEST_DATE, ...Array(100).fill('1000/2800 1'));
+    }
+    const rows = await readSheet(
+      await client.download('exportAccountLedger', { account: '1000', format: 'xlsx' }),
+    );
+    const balances = rows.slice(4, -1).map(row => row.at(-1));
+    expect(balances).toEqual(Array.from({ length: 601 }, (_, index) => index));
+  });
+
   it('streams each row of a journal of several batches once', async () => {
     const client = await createOwner(server);
     for (let index = 0; index < 3; index++) {

@@ -10,12 +10,14 @@ const AMOUNT_COLUMN_WIDTH = 20;
 /** Returns the labels and account names of one export in `language`. */
 export async function loadTableTexts(context: CompanyContext, language: Language) {
   const chart = await getChart(context);
-  const accountNames = new Map(chart.map(({ number, names }) => [number, names[language]]));
+  const accountLabels = new Map(
+    chart.map(({ number, names }) => [number, `${number} ${names[language]}`]),
+  );
   const getLabel = (key: ReportLabel) => getReportLabel(key, language);
   return {
     language,
     getLabel,
-    getAccountLabel: (account: string) => `${account} ${accountNames.get(account) ?? ''}`.trim(),
+    getAccountLabel: (account: string) => accountLabels.get(account) ?? account,
     createColumn: (
       key: ReportLabel,
       type: TableColumn['type'] = 'amount',
