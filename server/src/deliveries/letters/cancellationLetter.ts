@@ -24,10 +24,10 @@ export function composeCancellation(
     formatChf(invoice.total),
   );
   const notes = [
+    ...(isPositive(invoice.vatTotal) ? [cancellation.inputTaxNote] : []),
     isPositive(paidAmount)
       ? cancellation.formatCredit(formatChf(paidAmount))
       : cancellation.nothingToPay,
-    ...(isPositive(invoice.vatTotal) ? [cancellation.inputTaxNote] : []),
   ];
   const revokedRows = [
     ...listSubtotals(invoice, texts),

@@ -1,6 +1,7 @@
 import type { InvoiceTotals } from '@treuva/domain/invoices/totals';
 import {
   formatAmount,
+  formatChf,
   formatPercentage,
   isPositive,
   isZero,
@@ -22,7 +23,7 @@ export function formatAmounts(rows: LabeledAmount[]): LabeledValue[] {
 /** Returns the rows that add up to the invoice's total. */
 export function listSubtotals(invoice: InvoiceTotals, { totals }: DocumentTexts): LabeledAmount[] {
   const subtotalLabel = isPositive(invoice.discountTotal)
-    ? totals.formatDiscountedSubtotal(formatAmount(invoice.discountTotal))
+    ? totals.formatDiscountedSubtotal(formatChf(invoice.discountTotal))
     : totals.subtotal;
   const vatRows = invoice.vatByRate.map(({ rate, net, vat }): LabeledAmount => [
     totals.formatVat(formatPercentage(rate), formatAmount(net)),

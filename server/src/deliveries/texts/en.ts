@@ -72,7 +72,7 @@ export const ENGLISH_TEXTS: DocumentTexts = {
     total: 'Cancelled amount',
     nothingToPay: 'Please do not pay this invoice.',
     inputTaxNote:
-      'The VAT shown on it is revoked as well. Please correct any input tax that you have claimed.',
+      'The VAT shown on the invoice is revoked as well. Please correct any input tax that you have claimed.',
     formatRevocation: (number, issueDate, total) =>
       `We hereby cancel and revoke in full our invoice ${number} of ${issueDate} for ${total}.`,
     formatCredit: amount =>

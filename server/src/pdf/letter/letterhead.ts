@@ -5,11 +5,11 @@ import type { LabeledValue, Letter } from './letter';
 
 export const LOGO_BOX = convertBoxToPoints({ x: 20, y: 15, width: 64, height: 24 });
 const SENDER_BOX = convertBoxToPoints({ x: 20, y: 14, width: 172, height: 35 });
-const SENDER_BOX_BESIDE_LOGO = convertBoxToPoints({ x: 122, y: 14, width: 75, height: 35 });
+const SENDER_BOX_BESIDE_LOGO = convertBoxToPoints({ x: 122, y: 14, width: 70, height: 35 });
 const FACTS_BOX = convertBoxToPoints({ x: 20, y: 56, width: 88, height: 28 });
 /** Shows through the right-hand window of a Swiss C5 or C5/6 envelope. */
 const RECIPIENT_BOX = convertBoxToPoints({ x: 122, y: 56, width: 70, height: 30 });
-const FACT_LABEL_WIDTH = convertMmToPoints(36);
+const FACT_LABEL_WIDTH = convertMmToPoints(38);
 
 export const LETTERHEAD_BOTTOM = convertMmToPoints(90);
 

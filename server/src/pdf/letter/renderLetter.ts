@@ -27,7 +27,7 @@ interface LetterRequest {
   logo: Buffer | null;
 }
 
-const TABLE_TOTALS_LEFT = convertMmToPoints(104);
+const TABLE_TOTALS_LEFT = convertMmToPoints(94);
 const FOOTER_TOP = CONTENT_BOTTOM + convertMmToPoints(5);
 const SLIP_PAGE_FOOTER_TOP = SLIP_TOP - convertMmToPoints(7);
 
@@ -37,6 +37,14 @@ function drawBody(flow: PageFlow, letter: Letter): void {
   if (letter.table) drawTable(flow, letter.table);
   drawTotals(flow, letter, letter.table ? TABLE_TOTALS_LEFT : CONTENT_LEFT);
   for (const text of letter.closingParagraphs) drawParagraph(flow, { text, style: STYLES.body });
+}
+
+function hasFooters(document: PdfDocument): boolean {
+  return document.bufferedPageRange().count > 1;
+}
+
+function hasSpaceForSlip({ document, y }: PageFlow): boolean {
+  return y <= (hasFooters(document) ? SLIP_PAGE_FOOTER_TOP : SLIP_TOP);
 }
 
 /** The page repeats the title and the total, so that it can be understood by itself. */
@@ -65,10 +73,10 @@ export function renderLetter({ letter, logo }: LetterRequest): Promise<Buffer> {
   drawLetterhead(document, letter, logo);
   drawBody(flow, letter);
   if (letter.qrBill) {
-    if (flow.y > SLIP_PAGE_FOOTER_TOP) startSlipPage(flow, letter);
+    if (!hasSpaceForSlip(flow)) startSlipPage(flow, letter);
     drawPaymentSlip(document, letter.qrBill, letter.language);
   }
   if (letter.watermark) drawWatermarks(document, letter.watermark);
-  if (document.bufferedPageRange().count > 1) drawLetterFooters(document, letter);
+  if (hasFooters(document)) drawLetterFooters(document, letter);
   return finishPdfDocument(document);
 }

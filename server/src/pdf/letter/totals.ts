@@ -1,18 +1,18 @@
 import { convertMmToPoints, PDF_COLORS } from '../document';
 import { STYLES } from '../styles';
 import { drawLines, sumLineHeights, wrapText, type TextStyle } from '../text';
-import type { LabeledValue } from './letter';
+import type { LabeledValue, Letter } from './letter';
 import { CONTENT_RIGHT, ensureSpace, type PageFlow } from './pageFlow';
 
-const BLOCK_GAP = 8;
-const ROW_GAP = 1.5;
+const BLOCK_GAP = 6;
+const ROW_GAP = 2;
 const BAND_PADDING = 5;
 const LABEL_GAP = convertMmToPoints(5);
 
 /** Draws the rows on one page, between `left` and the right margin, the total on a tinted band. */
 export function drawTotals(
   flow: PageFlow,
-  { subtotals, total }: { subtotals: LabeledValue[]; total: LabeledValue },
+  { subtotals, total }: Pick<Letter, 'subtotals' | 'total'>,
   left: number,
 ): void {
   const { document } = flow;
