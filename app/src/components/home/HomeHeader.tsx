@@ -40,7 +40,7 @@ export function HomeHeader() {
             <Text variant="strong" color="brand" numberOfLines={1}>
               {companyName}
             </Text>
-            <ChevronsUpDown size={16} color={tones.brand.icon} />
+            <ChevronsUpDown size={16} color={tones.brand.icon} style={{ flexShrink: 0 }} />
           </CompanyName>
         </Touchable>
         <TodoChip />

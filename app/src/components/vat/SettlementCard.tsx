@@ -23,7 +23,7 @@ export function SettlementCard() {
 
   const direction = isNegative(balance) ? 'debit' : 'credit';
   const openAmount = getAbsoluteMoney(balance);
-  const actionLabel = t(isNegative(balance) ? 'payments.record.action' : 'payments.refund.title');
+  const actionLabel = t(`vat.settlement.actions.${direction}`);
 
   async function submitTransfer({ amount, date, note }: Transfer) {
     await createManualEntry({
