@@ -9,8 +9,8 @@ function EventRow({ event }: { event: InvoiceEvent }) {
   // The subject is this invoice's number, which the screen's title already shows.
   const { subject, ...details } = event.details;
   const { sentence, detail } = getActivityText({ ...event, details });
-  const subtitle = [formatTimestamp(event.createdAt), detail].filter(Boolean).join(' · ');
-  return <ListRow title={sentence} subtitle={subtitle} />;
+  const subtitleLines = [detail, formatTimestamp(event.createdAt)].filter(Boolean);
+  return <ListRow title={sentence} subtitle={subtitleLines.join('\n')} />;
 }
 
 export function HistorySection({ history }: { history: InvoiceEvent[] }) {

@@ -31,7 +31,7 @@ export function CorrectionRow({ period: { from } }: { period: DateRange }) {
         <ReasonSheet
           title={t('vat.reopen.action')}
           message={t('vat.reopen.message', { from })}
-          submitLabel={t('books.reopen.title')}
+          submitLabel={t('books.reopen.submit')}
           onSubmit={submitReopening}
           onClose={sheet.close}
         />
