@@ -12,6 +12,9 @@ import { FormSheet, TextField, useSchemaForm } from '../form';
 import { useCanCarryVat } from './useCanCarryVat';
 import type { ResolutionSheetProps } from './useLineResolution';
 
+/** A bank's text can be longer than an expense's description may be. */
+const MAX_COPIED_TEXT_LENGTH = 140;
+
 interface NewExpenseSheetProps extends ResolutionSheetProps {
   /** Supplies the category and VAT rate of a recurring payment. */
   lastExpense?: Expense;
@@ -26,7 +29,7 @@ export function NewExpenseSheet({ line, lastExpense, onResolve, onClose }: NewEx
     account: lastExpense?.account ?? DEFAULT_EXPENSE_ACCOUNT,
     // A statement does not show VAT, so none is claimed unless the user has chosen a rate.
     vatRate: lastExpense?.amounts.length === 1 ? lastExpense.amounts[0]?.vatRate : null,
-    description: line.text ?? '',
+    description: line.text?.slice(0, MAX_COPIED_TEXT_LENGTH) ?? '',
   });
   const { control } = form;
   const canCarryVat = useCanCarryVat(line, useWatch({ control, name: 'account' }));
