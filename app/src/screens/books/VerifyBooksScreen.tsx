@@ -25,11 +25,13 @@ export function VerifyBooksScreen() {
   const { t } = useTranslation();
   const [verifyBooks, { data: verification }] = useVerifyBooksMutation();
   const footer = (
-    <Button label={t('books.verify.start')} requiresServer onPress={() => verifyBooks()} />
+    <>
+      <OfflineHint />
+      <Button label={t('books.verify.start')} requiresServer onPress={() => verifyBooks()} />
+    </>
   );
   return (
     <Screen title={t('books.verify.title')} footer={footer}>
-      <OfflineHint />
       {verification && <VerificationResult verification={verification} />}
       <Section title={t('books.verify.checksTitle')}>
         <RowGroup>

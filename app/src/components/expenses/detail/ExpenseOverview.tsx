@@ -15,6 +15,7 @@ import {
   Row,
   Text,
 } from '../../common';
+import { useIsVatRegistered } from '../../company/useIsVatRegistered';
 import { getCategoryIcon } from '../categoryIcons';
 import { ExpenseStatusChip } from '../ExpenseStatusChip';
 import { useCategoryName } from '../useCategoryName';
@@ -22,12 +23,13 @@ import { useCategoryName } from '../useCategoryName';
 function AmountDetails({ expense }: { expense: Expense }) {
   const { amounts, inputVat, currency, foreignTotal } = expense;
   const { t } = useTranslation();
+  const showsRates = useIsVatRegistered() && amounts.some(({ vatRate }) => vatRate);
   return (
     <>
       <DetailRow label={t('expenses.foreignTotal')}>
         {foreignTotal && `${currency} ${formatAmount(foreignTotal)}`}
       </DetailRow>
-      {amounts.some(({ vatRate }) => vatRate) &&
+      {showsRates &&
         amounts.map(({ gross, vatRate }, index) => (
           <DetailRow
             key={index}

@@ -20,6 +20,7 @@ export function NextStepButtons({ expense }: { expense: Expense }) {
   const paySheet = useDisclosure();
   return (
     <>
+      <OfflineHint />
       {status === 'proposed' && <ProposalButtons expense={expense} />}
       {status === 'unpaid' && (
         <Button label={t('expenses.pay.action')} requiresServer onPress={paySheet.open} />
@@ -31,7 +32,6 @@ export function NextStepButtons({ expense }: { expense: Expense }) {
           onPress={() => navigation.navigate('ExpenseEditor', { expenseId: id })}
         />
       )}
-      <OfflineHint />
       {paySheet.isOpen && <PayExpenseSheet expense={expense} onClose={paySheet.close} />}
     </>
   );
