@@ -69,7 +69,7 @@ test('an invited person signs in, works, and loses the company when removed', as
   await test.step('the next request clears the company from the phone', async () => {
     await tapButton(inviteePage, 'Back');
     await tapButton(inviteePage, 'Activity');
-    await expectToast(inviteePage, 'You no longer have access to this company.');
+    await expectToast(inviteePage, 'You no longer have access to Muster AG.');
     await expectText(inviteePage, 'Set up your company');
     await expect
       .poll(() => readStoredData(inviteePage))

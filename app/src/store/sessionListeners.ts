@@ -1,10 +1,11 @@
 import { isRejectedWithValue } from '@reduxjs/toolkit';
 import { toFailure } from '../api/requestError';
 import { showErrorToast } from '../components/common/toasts';
+import { i18n } from '../i18n/i18n';
 import { invalidateRecords } from '../services/baseService';
 import { endSession, refreshProfile } from './sessionThunks';
 import { selectIsOnline } from './slices/connectivity';
-import { selectProfile } from './slices/session';
+import { selectMembership, selectProfile } from './slices/session';
 import type { StartListening } from './store';
 
 export function addSessionListeners(startListening: StartListening): void {
@@ -13,12 +14,14 @@ export function addSessionListeners(startListening: StartListening): void {
     async effect(action, { dispatch, getState }) {
       if (!selectProfile(getState())) return;
       const failure = toFailure(action.payload);
+      const companyName = selectMembership(getState())?.companyName;
       switch (failure.code) {
         case 'not_signed_in':
           showErrorToast(failure);
           return dispatch(endSession());
         case 'not_a_member':
-          showErrorToast(failure);
+          // The toast names the company, because it ends up above the user's next one.
+          if (companyName) showErrorToast(i18n.t('common.accessLost', { companyName }));
           return dispatch(refreshProfile());
         case 'forbidden':
           return dispatch(refreshProfile());

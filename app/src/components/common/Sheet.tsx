@@ -39,6 +39,8 @@ const Header = styled.View`
 `;
 
 const BLOCK_STYLE = { gap: 12, paddingHorizontal: 16, paddingBottom: 12 };
+/** Scrolling content is cut off this far above the footer's first button. */
+const FOOTER_STYLE = { ...BLOCK_STYLE, paddingTop: 6 };
 
 /** A bottom sheet that is open while it is mounted. Close it before navigating. */
 export function Sheet({
@@ -68,7 +70,7 @@ export function Sheet({
             {children}
           </KeyboardAwareScrollView>
         )}
-        {footer ? <View style={BLOCK_STYLE}>{footer}</View> : null}
+        {footer ? <View style={FOOTER_STYLE}>{footer}</View> : null}
       </Panel>
     </Dialog>
   );

@@ -16,8 +16,3 @@ export function useSharePdf(): (source: PdfSource) => Promise<void> {
       : downloadDeliveryPdf({ id: source.deliveryId }),
   );
 }
-
-export function useShareInvoicePdf() {
-  const sharePdf = useSharePdf();
-  return ({ id }: { id: string }) => sharePdf({ invoiceId: id });
-}

@@ -5,7 +5,7 @@ import { MISSING_DETAIL_CODES, useSendInvoiceMutation } from '../../services/inv
 import { syncDrafts } from '../../store/draftQueue/syncDrafts';
 import { useAppDispatch } from '../../store/hooks';
 import { showErrorToast, showSuccessToast } from '../common';
-import { useShareInvoicePdf } from '../deliveries/useSharePdf';
+import { useSharePdf } from '../deliveries/useSharePdf';
 import type { SendableDraft } from './send/sendableDraft';
 import { useSendPrompts } from './send/useSendPrompts';
 
@@ -19,7 +19,7 @@ export function useSendInvoice(): (draft: SendableDraft) => Promise<SendOutcome>
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [sendInvoice] = useSendInvoiceMutation();
-  const shareInvoicePdf = useShareInvoicePdf();
+  const sharePdf = useSharePdf();
   const { promptForDelivery, promptForMissingDetail } = useSendPrompts();
 
   async function issueDraft(draft: SendableDraft, delivery: DeliveryMethod): Promise<SendOutcome> {
@@ -28,7 +28,7 @@ export function useSendInvoice(): (draft: SendableDraft) => Promise<SendOutcome>
     if (invoice) {
       showSuccessToast(t(`invoiceEditor.send.done.${delivery}`, { number: invoice.number }));
       // Not awaited: the invoice is issued even if the share sheet stays open or fails.
-      if (delivery === 'share') shareInvoicePdf({ id }).catch(showErrorToast);
+      if (delivery === 'share') sharePdf({ invoiceId: id }).catch(showErrorToast);
       return 'issued';
     }
 

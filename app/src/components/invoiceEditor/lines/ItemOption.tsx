@@ -1,9 +1,9 @@
 import type { Item, ItemVariant } from '@treuva/domain/contract/items';
 import { createLineFromItem } from '@treuva/domain/invoices/lines';
-import Briefcase from 'lucide-react-native/icons/briefcase';
-import Package from 'lucide-react-native/icons/package';
 import styled from 'styled-components/native';
-import { Amount, Column, IconTile, ListRow, Text } from '../../common';
+import { ListRow } from '../../common';
+import { formatItemPrice } from '../../items/formatItemPrice';
+import { ItemPicture } from '../../items/ItemPicture';
 
 interface ItemOptionProps {
   item: Item;
@@ -17,14 +17,9 @@ const Variants = styled.View`
   border-left-color: ${({ theme }) => theme.colors.hairline};
 `;
 
-function UnitPrice({ item, variant }: { item: Item; variant?: ItemVariant }) {
-  const { unitPrice, unit } = createLineFromItem(item, variant);
-  return (
-    <Column $gap={0} $align="flex-end">
-      <Amount value={unitPrice} />
-      {unit ? <Text variant="caption" color="secondary">{`/ ${unit}`}</Text> : null}
-    </Column>
-  );
+function formatVariantDetails(item: Item, variant: ItemVariant): string {
+  const unitPriceChf = createLineFromItem(item, variant).unitPrice;
+  return [formatItemPrice({ ...item, unitPriceChf }), variant.sku].filter(Boolean).join(' · ');
 }
 
 /** An item with its variants below it, so that either takes one tap. */
@@ -33,8 +28,9 @@ export function ItemOption({ item, onSelect }: ItemOptionProps) {
     <>
       <ListRow
         title={item.name}
-        leading={<IconTile icon={item.type === 'service' ? Briefcase : Package} />}
-        trailing={<UnitPrice item={item} />}
+        subtitle={formatItemPrice(item)}
+        isTruncated
+        leading={<ItemPicture item={item} size={36} />}
         onPress={() => onSelect(item)}
       />
       <Variants>
@@ -42,8 +38,8 @@ export function ItemOption({ item, onSelect }: ItemOptionProps) {
           <ListRow
             key={variant.id}
             title={variant.name}
-            subtitle={variant.sku}
-            trailing={<UnitPrice item={item} variant={variant} />}
+            subtitle={formatVariantDetails(item, variant)}
+            isTruncated
             onPress={() => onSelect(item, variant)}
           />
         ))}

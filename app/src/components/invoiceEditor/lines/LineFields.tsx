@@ -1,4 +1,5 @@
 import type { InvoiceLineValues } from '@treuva/domain/contract/invoices';
+import { getLineTitle } from '@treuva/domain/invoices/lines';
 import { useTranslation } from 'react-i18next';
 import { Fill, Row } from '../../common';
 import { SegmentedField, TextField, VAT_RATE_OPTIONS } from '../../form';
@@ -21,19 +22,9 @@ export function LineFields({ control, line, showsVat }: LineFieldsProps) {
   });
   return (
     <>
-      {line.name !== null && (
-        <Row $align="flex-start">
-          <Fill>
-            <TextField {...bindField('name')} />
-          </Fill>
-          {line.variantName !== null && (
-            <Fill>
-              <TextField {...bindField('variantName')} />
-            </Fill>
-          )}
-        </Row>
-      )}
-      <TextField {...bindField('description')} kind="multiline" />
+      {line.name !== null && <TextField {...bindField('name')} />}
+      {line.variantName !== null && <TextField {...bindField('variantName')} />}
+      <TextField {...bindField('description')} kind="multiline" autoFocus={!getLineTitle(line)} />
       <Row $align="flex-start">
         <Fill>
           <TextField {...bindField('quantity')} kind="decimal" />

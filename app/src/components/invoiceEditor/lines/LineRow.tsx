@@ -3,11 +3,12 @@ import { calculateLineNet } from '@treuva/domain/invoices/totals';
 import { formatPercentage, isZero } from '@treuva/domain/money';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 import type { DraftLine } from '../../../store/draftQueue/localDraft';
 import { useAppDispatch } from '../../../store/hooks';
 import { draftActions } from '../../../store/slices/drafts';
-import { Amount, Column, Row, Text, Touchable } from '../../common';
+import { Amount, Row, Text, Touchable } from '../../common';
 import { QuantityStepper } from './QuantityStepper';
 
 interface LineRowProps {
@@ -17,8 +18,19 @@ interface LineRowProps {
   onEdit: (line: DraftLine) => void;
 }
 
-const Container = styled(Row)`
-  padding: 12px 0px;
+/** A long text takes the full width and moves the amount below it. */
+const Texts = styled.View`
+  flex-grow: 1;
+  flex-shrink: 1;
+  gap: 2px;
+  padding-right: 8px;
+`;
+
+/** Leaves room for the stepper, which lies above the row because buttons cannot be nested. */
+const Pricing = styled.View`
+  justify-content: center;
+  min-height: 44px;
+  margin-right: 96px;
 `;
 
 export const LineRow = memo(function LineRow({ localId, line, showsVat, onEdit }: LineRowProps) {
@@ -32,33 +44,37 @@ export const LineRow = memo(function LineRow({ localId, line, showsVat, onEdit }
   ].filter(Boolean);
 
   return (
-    <Container $align="stretch">
-      <Touchable style={{ flex: 1, gap: 2 }} onPress={() => onEdit(line)}>
-        <Text variant="strong" numberOfLines={3}>
-          {title}
-        </Text>
-        {line.name && line.description ? (
-          <Text variant="caption" color="secondary" numberOfLines={2}>
-            {line.description}
-          </Text>
-        ) : null}
-        <Text color="brand">{formatQuantityAndPrice(line)}</Text>
-        {rateTexts.length > 0 && (
-          <Text variant="caption" color="secondary">
-            {rateTexts.join(' · ')}
-          </Text>
-        )}
+    <View>
+      <Touchable style={{ gap: 2, paddingVertical: 12 }} onPress={() => onEdit(line)}>
+        <Row $justify="flex-end" $align="flex-end" $gap={2} $wrap>
+          <Texts>
+            <Text variant="strong" numberOfLines={3}>
+              {title}
+            </Text>
+            {line.name && line.description ? (
+              <Text variant="caption" color="secondary" numberOfLines={2}>
+                {line.description}
+              </Text>
+            ) : null}
+          </Texts>
+          <Amount value={calculateLineNet(line)} showsCurrency={false} />
+        </Row>
+        <Pricing>
+          <Text color="brand">{formatQuantityAndPrice(line)}</Text>
+          {rateTexts.length > 0 && (
+            <Text variant="caption" color="secondary">
+              {rateTexts.join(' · ')}
+            </Text>
+          )}
+        </Pricing>
       </Touchable>
-      <Column $gap={4} $align="flex-end">
-        <Amount value={calculateLineNet(line)} showsCurrency={false} />
-        <QuantityStepper
-          lineTitle={title}
-          quantity={line.quantity}
-          onChange={quantity =>
-            dispatch(draftActions.upsertLine({ localId, line: { ...line, quantity } }))
-          }
-        />
-      </Column>
-    </Container>
+      <QuantityStepper
+        lineTitle={title}
+        quantity={line.quantity}
+        onChange={quantity =>
+          dispatch(draftActions.upsertLine({ localId, line: { ...line, quantity } }))
+        }
+      />
+    </View>
   );
 });

@@ -13,11 +13,15 @@ interface QuantityStepperProps {
 }
 
 const Track = styled.View`
+  position: absolute;
+  right: 0px;
+  bottom: 12px;
   flex-direction: row;
   border-radius: ${({ theme }) => theme.radius.control}px;
   background-color: ${({ theme }) => theme.colors.field};
 `;
 
+/** Sits in the bottom right corner of a <LineRow>. */
 export function QuantityStepper({ lineTitle, quantity, onChange }: QuantityStepperProps) {
   const { t } = useTranslation();
   const decreasedQuantity = new Decimal(quantity).minus(1).toFixed();
