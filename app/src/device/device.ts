@@ -41,7 +41,7 @@ export interface TransferRequest {
   timeoutMs?: number;
 }
 
-export interface UploadRequest extends TransferRequest {
+interface UploadRequest extends TransferRequest {
   file: LocalFile;
   fields: [name: string, text: string][];
   /** Receives a fraction from 0 to 1. */

@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
 import { Text, Touchable } from '../components/common';
@@ -34,40 +35,47 @@ const CreateButtonGap = styled.View`
   width: ${CREATE_BUTTON_SIZE}px;
 `;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+}
+
+const Tab = memo(function Tab({ name, isSelected, navigation }: TabProps) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
+  const Icon = ICONS[name];
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      style={{ flex: 1 }}
+      onPress={() => navigation.navigate(name)}
+    >
+      <TabContent>
+        <Icon
+          size={22}
+          strokeWidth={isSelected ? 2.4 : 1.8}
+          color={isSelected ? tones.brand.icon : colors.secondaryText}
+        />
+        <Text
+          variant="badge"
+          color={isSelected ? 'brand' : 'secondary'}
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
+          {t(`common.tabs.${name}`)}
+        </Text>
+      </TabContent>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const createActions = useCreateActions();
   const canCreate = createActions.length > 0;
-
-  function renderTab(name: keyof TabRoutes) {
-    const Icon = ICONS[name];
-    const isSelected = state.routeNames[state.index] === name;
-    return (
-      <Touchable
-        role="tab"
-        aria-selected={isSelected}
-        style={{ flex: 1 }}
-        onPress={() => navigation.navigate(name)}
-      >
-        <TabContent>
-          <Icon
-            size={22}
-            strokeWidth={isSelected ? 2.4 : 1.8}
-            color={isSelected ? tones.brand.icon : colors.secondaryText}
-          />
-          <Text
-            variant="badge"
-            color={isSelected ? 'brand' : 'secondary'}
-            numberOfLines={1}
-            allowFontScaling={false}
-          >
-            {t(`common.tabs.${name}`)}
-          </Text>
-        </TabContent>
-      </Touchable>
-    );
-  }
+  const renderTab = (name: keyof TabRoutes) => (
+    <Tab name={name} isSelected={state.routeNames[state.index] === name} navigation={navigation} />
+  );
 
   return (
     <Bar $bottomInset={insets.bottom}>

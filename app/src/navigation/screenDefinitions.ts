@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-export interface ScreenDefinition<Params> {
+interface ScreenDefinition<Params> {
   component: ComponentType<{ route: { params: Params } }>;
   /** An editor slides up and cannot be swiped away. */
   isEditor?: boolean;

@@ -6,7 +6,17 @@ import { invalidateRecords } from '../services/baseService';
 import { endSession, refreshProfile } from './sessionThunks';
 import { selectIsOnline } from './slices/connectivity';
 import { selectMembership, selectProfile } from './slices/session';
-import type { StartListening } from './store';
+import type { AppThunk, StartListening } from './store';
+
+/** The toast names the company, because it appears above the screens of the user's next one. */
+function handleLostMembership(): AppThunk {
+  return async (dispatch, getState) => {
+    const membership = selectMembership(getState());
+    await dispatch(refreshProfile());
+    if (!membership || membership.companyId === selectMembership(getState())?.companyId) return;
+    showErrorToast(i18n.t('common.accessLost', { companyName: membership.companyName }));
+  };
+}
 
 export function addSessionListeners(startListening: StartListening): void {
   startListening({
@@ -14,15 +24,12 @@ export function addSessionListeners(startListening: StartListening): void {
     async effect(action, { dispatch, getState }) {
       if (!selectProfile(getState())) return;
       const failure = toFailure(action.payload);
-      const companyName = selectMembership(getState())?.companyName;
       switch (failure.code) {
         case 'not_signed_in':
           showErrorToast(failure);
           return dispatch(endSession());
         case 'not_a_member':
-          // The toast names the company, because it ends up above the user's next one.
-          if (companyName) showErrorToast(i18n.t('common.accessLost', { companyName }));
-          return dispatch(refreshProfile());
+          return dispatch(handleLostMembership());
         case 'forbidden':
           return dispatch(refreshProfile());
       }

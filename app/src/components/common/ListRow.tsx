@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { useIsUnavailable } from '../../hooks/useIsOnline';
 import { usePendingAction, type Action } from '../../hooks/usePendingAction';
 import { i18n } from '../../i18n/i18n';
@@ -25,14 +25,6 @@ interface ListRowProps {
   requiresServer?: boolean;
 }
 
-const Container = styled.View`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  min-height: 56px;
-  padding: 10px 0px;
-`;
-
 export function ListRow({
   title,
   subtitle,
@@ -50,7 +42,7 @@ export function ListRow({
   const showsChevron = onPress !== undefined && trailing === undefined && !isPending;
   const caption = isUnavailable ? i18n.t('common.offline.action') : subtitle;
   const content = (
-    <Container>
+    <>
       {leading}
       <Fill $gap={2}>
         <Text variant="strong" color={titleColor} numberOfLines={isTruncated ? 2 : undefined}>
@@ -64,13 +56,17 @@ export function ListRow({
       </Fill>
       {isPending ? <ActivityIndicator aria-hidden color={colors.secondaryText} /> : trailing}
       {showsChevron && <ChevronRight size={18} color={colors.secondaryText} />}
-    </Container>
+    </>
   );
   return onPress ? (
-    <Touchable disabled={disabled || isUnavailable} onPress={runAction}>
+    <Touchable style={styles.row} disabled={disabled || isUnavailable} onPress={runAction}>
       {content}
     </Touchable>
   ) : (
-    content
+    <View style={styles.row}>{content}</View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 10 },
+});

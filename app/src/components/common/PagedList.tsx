@@ -49,6 +49,8 @@ const SEPARATORS = { gap: () => <Gap />, line: () => <Divider /> };
 
 /** How far beyond the viewport rows are rendered, in points. */
 const DRAW_DISTANCE = 250;
+/** By default FlashList fills the first screen two rows at a time, with a layout pass for each. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
 
 function NextPageFooter({ isLoading, onLoad }: { isLoading: boolean; onLoad: () => void }) {
   const { t } = useTranslation();
@@ -98,6 +100,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={() => query.hasNextPage && loadNextPage()}
       onEndReachedThreshold={2}
       drawDistance={hasPainted ? DRAW_DISTANCE : 0}
+      overrideProps={OVERRIDE_PROPS}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       // Otherwise a record added at the top stays scrolled out of view.

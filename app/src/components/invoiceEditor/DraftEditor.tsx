@@ -41,7 +41,7 @@ export function DraftEditor({ draft, company }: { draft: OpenDraft; company: Com
       )}
       <CustomerCard localId={localId} contact={contact} />
       <LinesSection localId={localId} lines={lines} showsVat={isVatRegistered} />
-      {lines.length > 0 && (
+      {totals.subtotal !== totals.total && (
         <Card>
           <TotalRows totals={totals} />
         </Card>

@@ -29,7 +29,11 @@ export function ItemPickerSheet({ onSelect, onClose }: ItemPickerSheetProps) {
     onSelect(createLineFromItem(item, variant));
   }
 
-  if (itemForm.isOpen) return <ItemFormSheet onSaved={selectItem} onClose={itemForm.close} />;
+  if (itemForm.isOpen) {
+    return (
+      <ItemFormSheet initialName={search.text} onSaved={selectItem} onClose={itemForm.close} />
+    );
+  }
 
   const toolbar = (
     <>
