@@ -10,10 +10,10 @@ import type { WriteContext } from '../context';
 import { attachVoucher } from '../documents/vouchers';
 import { updateExpenseRow } from '../expenses/expenseRows';
 import { assertAccountsExist } from './chart';
+import { findEffectiveRows } from './effectiveRows';
 import { getJournalEntry } from './journalQueries';
 import { lockLedger, type LedgerContext } from './ledger';
 import { buildManualEntry, postAndReadEntry, type EntryContent } from './manualEntries';
-import { findEffectiveRows } from './reversals';
 
 interface Correction {
   ledger: LedgerContext;

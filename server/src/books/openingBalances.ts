@@ -5,8 +5,8 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import { recordActivity } from '../activity/recordActivity';
 import type { CompanyContext, WriteContext } from '../context';
 import { assertAccountsExist } from './chart';
+import { findEffectiveRows } from './effectiveRows';
 import { lockLedger, postEntries } from './ledger';
-import { findEffectiveRows } from './reversals';
 
 /** The company is the source of its opening balances. A carried-over invoice has its own source. */
 function findOpeningRows(context: CompanyContext) {

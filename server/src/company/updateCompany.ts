@@ -10,8 +10,8 @@ import { getFileThumbnail } from '../files/previews';
 import { getStoredFile } from '../files/storedFiles';
 import { recalculateDrafts } from '../invoices/drafts';
 import { assertNumberingAvailable } from '../invoices/numbering';
-import { recordBankDetailsChange } from '../team/recordBankDetailsChange';
 import { lockCompany } from './queries';
+import { recordBankDetailsChange } from './recordBankDetailsChange';
 
 /** Rendering the thumbnail proves that the picture can be decoded for a PDF. */
 async function assertUsableLogo(context: WriteContext, fileId: string): Promise<void> {

@@ -7,8 +7,8 @@ import { planPaymentUndo } from '@treuva/domain/expenses/postings';
 import { getDefaultDueDate } from '@treuva/domain/expenses/values';
 import { recordActivity } from '../activity/recordActivity';
 import { releaseBankLines } from '../bank/releaseLines';
+import { findEffectiveRows } from '../books/effectiveRows';
 import { lockLedger, postEntries, postEntry } from '../books/ledger';
-import { findEffectiveRows } from '../books/reversals';
 import type { WriteContext } from '../context';
 import { toEntrySource, getExpense, updateExpenseRow } from './expenseRows';
 

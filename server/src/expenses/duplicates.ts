@@ -2,7 +2,7 @@ import type { CalendarDate } from '@treuva/domain/dates';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import type { Expense } from '@treuva/domain/expenses/expense';
 import { getDuplicateWindow, isSameSupplier } from '@treuva/domain/expenses/suppliers';
-import { findEffectiveRows } from '../books/reversals';
+import { findEffectiveRows } from '../books/effectiveRows';
 import type { CompanyContext } from '../context';
 import { getDocument, selectDocuments } from '../documents/queries';
 import { selectExpenseRows } from './expenseRows';

@@ -1,7 +1,7 @@
 import type { Invoice } from '@treuva/domain/contract/invoices';
 import type { EffectiveRow, InvoiceChange, InvoiceState } from '@treuva/domain/invoices/changes';
+import { findEffectiveRows } from '../books/effectiveRows';
 import { lockLedger } from '../books/ledger';
-import { findEffectiveRows } from '../books/reversals';
 import type { WriteContext } from '../context';
 import { lockInvoice } from './invoiceRows';
 import { getInvoice } from './queries';

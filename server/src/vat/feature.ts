@@ -4,8 +4,8 @@ import { bindRoutes } from '../http/route';
 import { getNextVatDeadline } from './deadlines';
 import { exportVatReturn } from './exportVatReturn';
 import { fileVatReturn } from './fileVatReturn';
+import { listVatPostings } from './listVatPostings';
 import { getVatReturn } from './vatReturn';
-import { listVatPostings } from './vatRows';
 import { assignZeroRateTurnover, setZeroRateReason } from './zeroRateReasons';
 
 export const vatFeature: Feature = {

@@ -1,14 +1,9 @@
-import type { Input } from '@treuva/domain/contract/endpoints';
-import type { Page } from '@treuva/domain/contract/pagination';
-import type { VatPosting } from '@treuva/domain/contract/vat';
 import type { DateRange } from '@treuva/domain/dates';
-import { isZero, type Money } from '@treuva/domain/money';
+import { type Money } from '@treuva/domain/money';
 import { classifyRow, type VatRow } from '@treuva/domain/vat/classifyRow';
 import { getPostedAmount, type VatFigure } from '@treuva/domain/vat/figures';
 import { sql, type SqlBool } from 'kysely';
-import { JOURNAL_LIST_COLUMNS, JOURNAL_SORT_KEYS } from '../books/journalQueries';
 import type { CompanyContext } from '../context';
-import { fetchPage } from '../db/pagination';
 
 const GROUP_COLUMNS = [
   'kind',
@@ -52,20 +47,4 @@ export function buildGroupCondition(groups: readonly VatRow[]) {
     return sql`(${columns}) is not distinct from (${values})`;
   });
   return sql<SqlBool>`(${sql.join([sql`false`, ...conditions], sql` or `)})`;
-}
-
-export async function listVatPostings(
-  context: CompanyContext,
-  { figure, limit, cursor, ...period }: Input<'listVatPostings'>,
-): Promise<Page<VatPosting>> {
-  const groups = await listRowGroups(context, period);
-  const query = selectVatRows(context, period)
-    .select([...JOURNAL_LIST_COLUMNS, 'isReversal', 'isCorrection', 'zeroRateReason'])
-    .where(buildGroupCondition(groups.filter(group => !isZero(getFigureAmount(group, figure)))));
-  const order = { direction: 'desc', keys: JOURNAL_SORT_KEYS } as const;
-  const { items, nextCursor } = await fetchPage(query, order, { limit, cursor });
-  return {
-    items: items.map(row => ({ ...row, figureAmount: getFigureAmount(row, figure) })),
-    nextCursor,
-  };
 }

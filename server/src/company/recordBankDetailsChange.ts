@@ -1,8 +1,8 @@
 import type { Company } from '@treuva/domain/contract/company';
 import { recordActivity } from '../activity/recordActivity';
 import type { WriteContext } from '../context';
+import { queueTeamMail } from '../team/teamMailJob';
 import { createBankDetailsMail, formatAccountChange, type AccountChange } from './bankDetailsMail';
-import { queueTeamMail } from './teamMailJob';
 
 function listAccountChanges(previous: Company, company: Company): AccountChange[] {
   const accounts: AccountChange[] = [
