@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { recordActivity } from '../activity/recordActivity';
 import { getCompany } from '../company/queries';
@@ -11,13 +12,11 @@ import { tryAdvisoryLock } from '../db/advisoryLocks';
 import type { FileResponse } from '../http/route';
 import { generateFileEntries } from './fileEntries';
 import { generateRecordEntries } from './recordEntries';
-import { splitIntoParts } from './splitIntoParts';
-import { createZipWriter } from './zipWriter';
+import { streamArchive } from './streamArchive';
 
 /** Each export holds a connection until its download ends, so this is well below the pool's size. */
 export const MAX_CONCURRENT_EXPORTS = 2;
 const RETRY_AFTER_SECONDS = 60;
-const FILES_PER_PART = 10_000;
 
 /** The locks are released with the transaction, however the export ends. */
 async function acquireExportSlot({ db, companyId }: CompanyContext): Promise<void> {
@@ -31,11 +30,7 @@ async function acquireExportSlot({ db, companyId }: CompanyContext): Promise<voi
 
 async function* generateEntries(snapshot: MemberContext, context: MemberContext) {
   yield* generateRecordEntries(snapshot);
-  yield* splitIntoParts(
-    generateFileEntries(snapshot, context),
-    FILES_PER_PART,
-    new Date(context.now),
-  );
+  yield* generateFileEntries(snapshot, context);
 }
 
 /** Resolves as soon as the download can start. The snapshot stays open while the body streams. */
@@ -45,9 +40,9 @@ export function exportCompany(context: MemberContext): Promise<FileResponse> {
       await acquireExportSlot(snapshot);
       await runInTransaction(context, write => recordActivity(write, { type: 'company_exported' }));
       const fileName = `${(await getCompany(snapshot)).legalName} ${context.today}.zip`;
-      const writer = createZipWriter(new Date(context.now), 'SHA256SUMS');
-      resolve({ fileName, mimeType: 'application/zip', body: writer.output });
-      await writer.writeEntries(generateEntries(snapshot, context));
+      const body = streamArchive(generateEntries(snapshot, context), context.today);
+      resolve({ fileName, mimeType: 'application/zip', body });
+      await finished(body);
     }).catch(reject);
   });
 }

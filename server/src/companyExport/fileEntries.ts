@@ -3,7 +3,7 @@ import type { CompanyContext } from '../context';
 import { getDeliveryPdf } from '../deliveries/downloads';
 import { getFileKey } from '../files/storedFiles';
 import { listFileSources, type FileSource } from './fileSources';
-import type { ZipEntry } from './zipWriter';
+import type { ZipEntry } from './generateZip';
 
 async function* generateDeliveryPdf(context: CompanyContext, deliveryId: string) {
   yield (await getDeliveryPdf(context, deliveryId)).bytes;
@@ -41,6 +41,6 @@ export async function* generateFileEntries(
   }
   // The file store has no snapshot, so a file deleted during the export is gone.
   if (missingPaths.length > 0) {
-    yield { path: 'MISSING-FILES.txt', content: Buffer.from(`${missingPaths.join('\n')}\n`) };
+    yield { path: 'MISSING-FILES.txt', content: [Buffer.from(`${missingPaths.join('\n')}\n`)] };
   }
 }

@@ -6,8 +6,8 @@ import type { CompanyContext, MemberContext } from '../context';
 import type { Database } from '../db/schema';
 import { streamJournalCsv } from '../reports/exportJournal';
 import { streamCsv } from '../reports/writeCsv';
+import type { ZipEntry } from './generateZip';
 import { readBatches } from './readBatches';
-import type { ZipEntry } from './zipWriter';
 
 type Row = Record<string, unknown>;
 
