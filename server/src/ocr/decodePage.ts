@@ -1,7 +1,7 @@
-import type { PDFiumDocument } from '@hyzyla/pdfium';
+import type { PDFiumDocument, PDFiumPage } from '@hyzyla/pdfium';
 import { ApiError } from '@treuva/domain/errors/apiError';
 import { decodeImage, type FileContent } from '../files/imageDecoding';
-import { openPdf, renderPdfPage } from '../files/pdfDocument';
+import { openPdf } from '../files/pdfDocument';
 import { scaleImage, toGreyImage, type GreyImage } from './greyImage';
 import { MAX_PAGES, MAX_WORKING_PIXELS } from './limits';
 import { isDigitalPage, readTextLayer } from './textLayer';
@@ -23,6 +23,18 @@ const SCAN_LONG_SIDE_PIXELS = 3508;
 /** A4 at 200 dpi, which resolves the densest Swiss QR code. */
 const DIGITAL_LONG_SIDE_PIXELS = 2339;
 
+/** Closes `page`. Converting a colour rendering to grey would take longer than the rendering. */
+async function renderGreyPage(page: PDFiumPage, longSidePixels: number): Promise<GreyImage> {
+  const { originalWidth, originalHeight } = page.getOriginalSize();
+  const scale = longSidePixels / Math.max(originalWidth, originalHeight);
+  const { data, width, height } = await page.render({
+    scale,
+    render: 'bitmap',
+    colorSpace: 'Gray',
+  });
+  return { pixels: data, width, height };
+}
+
 async function decodePdfPage(document: PDFiumDocument, pageIndex: number): Promise<DecodedPage> {
   const pageCount = document.getPageCount();
   if (pageCount > MAX_PAGES) throw new ApiError('too_many_pages', { maxPages: MAX_PAGES });
@@ -31,7 +43,7 @@ async function decodePdfPage(document: PDFiumDocument, pageIndex: number): Promi
   const textLayer = readTextLayer(page);
   const needsRecognition = !(await isDigitalPage(page, textLayer));
   const longSidePixels = needsRecognition ? SCAN_LONG_SIDE_PIXELS : DIGITAL_LONG_SIDE_PIXELS;
-  const image = await toGreyImage(await renderPdfPage(document, pageIndex, longSidePixels));
+  const image = await renderGreyPage(page, longSidePixels);
   return { pageCount, image, textLayer, needsRecognition };
 }
 
