@@ -66,6 +66,13 @@ test('a column is mapped by hand and a duplicate is merged', async ({ page }) =>
   await expect(getButton(page, /Keller Bau GmbH/)).toContainText('Bern');
 });
 
+test('a vCard goes straight to the preview', async ({ page }) => {
+  const buffer = Buffer.from('BEGIN:VCARD\r\nVERSION:3.0\r\nFN:Anna Müller\r\nEND:VCARD\r\n');
+  await chooseFiles(page, 'Choose a file', { name: 'anna.vcf', mimeType: 'text/vcard', buffer });
+  await tapButton(page, 'Import 1 contact');
+  await expectCount(page, 'Imported', 1);
+});
+
 test('a file over the row limit is refused with the limit named', async ({ page }) => {
   await chooseCsv(page, 'Name', 'Anna\r\n'.repeat(5001));
   await expectToast(page, 'more than 5000 rows');

@@ -45,6 +45,17 @@ test('a company is created from the register, edited, archived and restored', as
   await expect(getButton(page, 'New invoice')).toBeVisible();
 });
 
+test('a name typed for a company is kept for a person', async ({ page, server, openApp }) => {
+  await openApp(await createOwner(server));
+  await tapButton(page, 'Create');
+  await tapButton(page, 'New contact');
+  await fillFields(page, { 'Company name': 'Hans Peter Roth' });
+  await tapOption(page, 'Person');
+
+  await expect(getField(page, 'First name')).toHaveValue('Hans Peter');
+  await expect(getField(page, 'Last name')).toHaveValue('Roth');
+});
+
 test("a person needs a name and starts with the user's language", async ({
   page,
   server,

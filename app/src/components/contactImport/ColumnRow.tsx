@@ -12,8 +12,6 @@ interface ColumnRowProps {
   onChange: (field: ImportField | null) => void;
 }
 
-const MAX_EXAMPLE_LENGTH = 50;
-
 export function ColumnRow({ title, example, field, onChange }: ColumnRowProps) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
@@ -23,9 +21,8 @@ export function ColumnRow({ title, example, field, onChange }: ColumnRowProps) {
     <>
       <ListRow
         title={title}
-        subtitle={
-          example.length > MAX_EXAMPLE_LENGTH ? `${example.slice(0, MAX_EXAMPLE_LENGTH)}…` : example
-        }
+        subtitle={example}
+        isTruncated
         trailing={
           <Chip label={getLabel(field)} tone={field ? 'brand' : 'neutral'} icon={ChevronDown} />
         }

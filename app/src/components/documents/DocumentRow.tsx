@@ -15,7 +15,7 @@ export function DocumentRow({
       title={document.fileName}
       subtitle={[describeDocument(document), formatTotal(document.suggestion)]
         .filter(Boolean)
-        .join(' · ')}
+        .join('\n')}
       leading={<FileThumbnail fileId={document.fileId} size={40} />}
       onPress={onPress}
     />

@@ -51,7 +51,7 @@ export function ItemsScreen() {
         {FILTER_NAMES.map(name => (
           <FilterChip
             key={name}
-            label={t(`items.filters.${name}`)}
+            label={name === 'all' ? t('common.all') : t(`items.filters.${name}`)}
             isSelected={name === filterName}
             onPress={() => setFilterName(name)}
           />
