@@ -67,6 +67,7 @@ test("a person needs a name and starts with the user's language", async ({
   await tapButton(page, 'New contact');
   await fillFields(page, { 'Company name': 'Leftover AG' });
   await tapOption(page, 'Person');
+  await fillFields(page, { 'First name': '', 'Last name': '' });
   await tapButton(page, 'Save');
   await expectText(page, 'Please fill this in.');
 

@@ -21,7 +21,7 @@ test('the user changes their name and language', async ({ page, server, openApp 
   await tapButton(page, 'Save');
   await tapButton(page, /^Language/);
   await tapOption(page, 'Français');
-  await expect(getButton(page, /^Nom\s*Anna Meier-Favre/)).toBeVisible();
+  await expect(getButton(page, /^Votre nom\s*Anna Meier-Favre/)).toBeVisible();
 });
 
 test('signing out everywhere ends the session on another device too', async ({
