@@ -1,11 +1,12 @@
 import type { PagePreview } from '@treuva/domain/contract/files';
 import Maximize from 'lucide-react-native/icons/maximize-2';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { toFailure } from '../../api/requestError';
 import { translateError } from '../../i18n/i18n';
-import { Button, Chip, Notice, Touchable, type QueryResult } from '../common';
+import { Chip, IconButton, Notice, Touchable, type QueryResult } from '../common';
 import { FINAL_FAILURE_CODES } from './finalFailures';
 
 interface PreviewCardProps {
@@ -39,7 +40,7 @@ export function PreviewCard({ query, onPress }: PreviewCardProps) {
 
   if (!preview && query.error && !query.isFetching) {
     const retryButton = !FINAL_FAILURE_CODES.includes(toFailure(query.error).code) && (
-      <Button label={t('common.retry')} variant="link" isCompact onPress={query.refetch} />
+      <IconButton icon={RotateCw} label={t('common.retry')} onPress={query.refetch} />
     );
     return (
       <Notice
