@@ -39,10 +39,12 @@ export function SettingsScreen() {
           </>
         )}
       </QueryView>
-      <RowGroup>
-        <LanguageRow />
-      </RowGroup>
-      <Button label={t('more.signOut')} variant="destructiveLink" onPress={signOut} />
+      <BelowTheFold>
+        <RowGroup>
+          <LanguageRow />
+        </RowGroup>
+        <Button label={t('more.signOut')} variant="destructiveLink" onPress={signOut} />
+      </BelowTheFold>
     </Screen>
   );
 }
