@@ -20,4 +20,7 @@ module.exports = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`],
   testTimeout: 180_000,
+  // A worker that has rendered the app several times holds about 1 GB, and then takes longer to
+  // exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '250MB',
 };
