@@ -18,6 +18,7 @@ function createPlaceholders<Values>(names: string[]): Placeholders<Values> {
 /**
  * Returns a function that executes the query from `buildQuery`, which is called once per set of
  * value names. Use it on hot paths, where building a query takes longer than executing it.
+ * A placeholder is compared with `=`, so a null value matches no row.
  */
 export function compileOnce<Values extends object, Row>(
   buildQuery: (db: Db, values: Placeholders<Values>) => { compile(db: Db): CompiledQuery<Row> },

@@ -34,6 +34,20 @@ describe('runTransaction', () => {
     expect(await listValues()).toEqual([]);
   });
 
+  it('stores no statement that was under way when the action threw', async () => {
+    for (let microtaskCount = 0; microtaskCount < 15; microtaskCount++) {
+      let insert;
+      const result = db.runTransaction(async transaction => {
+        insert = insertValue(transaction, microtaskCount).catch(() => undefined);
+        for (let index = 0; index < microtaskCount; index++) await Promise.resolve();
+        throw new Error('refused');
+      });
+      await expect(result).rejects.toThrow('refused');
+      await insert;
+    }
+    expect(await listValues()).toEqual([]);
+  });
+
   it('rejects when the action caught the error of a statement', async () => {
     const result = db.runTransaction(async transaction => {
       await insertValue(transaction, 1);

@@ -21,11 +21,15 @@ function createConfig(pool: PostgresPool): KyselyConfig {
  */
 export class DbTransaction extends Kysely<Database> {
   constructor(client: PostgresPoolClient, isOpen: () => boolean) {
-    const connect = () =>
+    // Checked when the statement is sent: after the rollback, it would commit by itself.
+    const query = (text: string, values: readonly unknown[]) =>
       isOpen()
-        ? Promise.resolve({ ...client, release: () => undefined })
+        ? client.query(text, values)
         : Promise.reject(new Error('The transaction has ended'));
-    super(createConfig({ connect, end: () => Promise.resolve() }));
+    const sharedClient = { query, release: () => undefined } as PostgresPoolClient;
+    super(
+      createConfig({ connect: () => Promise.resolve(sharedClient), end: () => Promise.resolve() }),
+    );
   }
 
   override transaction(): never {

@@ -71,10 +71,12 @@ export async function sendInvoice(
   context: WriteContext,
   { id, version, delivery = 'email' }: Input<'sendInvoice'>,
 ): Promise<Invoice> {
-  // Sends wait for each other at the company's lock, so the draft is read before it is taken.
-  const [draft, lines] = await awaitSteps([getInvoiceRow(context, id), listLines(context, id)]);
+  // The version is read before the lines, so storeIssuedInvoice() detects any later edit of them.
+  const draft = await getInvoiceRow(context, id);
   assertCurrentDraft(draft, version);
-  const [contact, ledger] = await awaitSteps([
+  // The lock comes last because concurrent sends wait for it.
+  const [lines, contact, ledger] = await awaitSteps([
+    listLines(context, id),
     getContact(context, { id: draft.contactId }),
     lockLedger(context),
   ]);
