@@ -109,6 +109,12 @@ describe.each([
     expect(await searchTexts('leasing')).toEqual([]);
   });
 
+  test("a removed tag's word is still found in another document", async () => {
+    await updateFirstHit('zwei', { tags: ['Hotel'] });
+    await updateFirstHit('zwei', { tags: [] });
+    expect(await searchTexts('hotel')).toEqual(['Hotel Zurich']);
+  });
+
   test('the tag filter narrows the hits', async () => {
     await updateFirstHit('eins', { tags: ['Wichtig'] });
     expect(await searchTexts('vertrag', { tag: 'Wichtig' })).toEqual(['Vertrag eins']);

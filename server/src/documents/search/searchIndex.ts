@@ -9,6 +9,8 @@ import type { DocumentTables } from '../tables';
 type IndexContext = Transactional<CompanyContext>;
 type IndexedDocument = SearchableDocument & { sequence: number };
 
+const SAMPLE_DOCUMENT_COUNT = 100;
+
 /**
  * Transactions that only add words share the lock. Pruning takes it exclusively, or it could delete
  * a word that an uncommitted entry relies on. Take it after the document's row lock.
@@ -36,6 +38,17 @@ function writeEntry({ db, companyId }: IndexContext, sequence: number, words: st
   return upsertEntry(db, { sequence, companyId, words: words.join(' ') });
 }
 
+/** A sample that holds the common words, for which the index would list most documents. */
+function selectRecentWords(companyId: string) {
+  return sql`
+    select string_to_table(words, ' ') from search_entries
+    where sequence = any(array(
+      select sequence from documents where company_id = ${companyId}
+      order by sequence desc limit ${sql.lit(SAMPLE_DOCUMENT_COUNT)}
+    ))
+  `;
+}
+
 /** Deletes those of `words` that no entry of the company contains any more. */
 async function pruneWords({ db, companyId }: IndexContext, words: string[]) {
   // For an existence test the planner would scan the table once per word, expecting an early hit.
@@ -43,7 +56,8 @@ async function pruneWords({ db, companyId }: IndexContext, words: string[]) {
   await sql`
     delete from search_words
     where company_id = ${companyId} and word = any(array(
-      select candidate from unnest(${words}::text[]) as candidate
+      select candidate
+      from (select unnest(${words}::text[]) as candidate except ${selectRecentWords(companyId)}) rare
       where not exists (
         select from search_entries
         where company_id = ${companyId} and string_to_array(words, ' ') @> array[candidate]
