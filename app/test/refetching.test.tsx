@@ -34,7 +34,7 @@ async function loadContactPages(pageCount) {
   for (let index = 0; index < pageCount; index++) {
     await store.dispatch(initiate({ limit: 1 }, { direction: 'forward' }));
   }
-  return { api, store, getList: () => select({ limit: 1 })(store.getState()) };
+  return { api, device, store, getList: () => select({ limit: 1 })(store.getState()) };
 }
 
 test('a refetch that returns the same data renders nothing', async () => {
@@ -74,4 +74,12 @@ test('a write refetches at most ten pages of a list, and the rest can be loaded 
   expect(call).toHaveBeenCalledTimes(10);
   expect(getList().data.pages).toHaveLength(10);
   expect(getList().hasNextPage).toBe(true);
+});
+
+test('only the first ten pages of a list are stored for offline use', async () => {
+  const { device } = await loadContactPages(13);
+  await advanceTime();
+
+  const keys = await device.storage.getAllKeys();
+  expect(keys.filter(key => /limit=1\b/.test(key))).toHaveLength(10);
 });

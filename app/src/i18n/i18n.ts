@@ -26,9 +26,7 @@ void i18n.use(initReactI18next).init({
 });
 
 // Used in texts as {{amount, chf}}, {{dueDate, date}} and {{firstMonth, month}}.
-i18n.services.formatter?.add('chf', (amount: string) =>
-  formatChf(amount).replace(' ', NO_BREAK_SPACE),
-);
+i18n.services.formatter?.add('chf', formatInlineChf);
 i18n.services.formatter?.add('date', formatDate);
 i18n.services.formatter?.add('month', formatMonth);
 
@@ -46,6 +44,11 @@ export function useLanguage(): Language {
 export function getMonthName(monthNumber: number, length: 'long' | 'short' = 'long'): string {
   const key = String(monthNumber) as keyof Translation['common']['months']['long'];
   return i18n.t(`common.months.${length}.${key}`);
+}
+
+/** Like formatChf(), but a line cannot break between the currency and the figure. */
+export function formatInlineChf(amount: string): string {
+  return formatChf(amount).replace(' ', NO_BREAK_SPACE);
 }
 
 /** Formats as `January 2027`. */

@@ -22,8 +22,11 @@ const RECORDS_TAG = 'Records';
 const RECORD_RETENTION_SECONDS = 600;
 const TRANSIENT_RETENTION_SECONDS = 30;
 
-/** A refetch requests a list's pages one after the other, so it drops those beyond this count. */
-const MAX_REFETCHED_PAGE_COUNT = 10;
+/**
+ * A list's later pages are not stored offline, where they would crowd out other data. A refetch
+ * drops them, because it requests the pages one after the other.
+ */
+export const MAX_CACHED_PAGE_COUNT = 10;
 
 const createApi = buildCreateApi(coreModule(), hooksModule);
 
@@ -46,6 +49,11 @@ type Builder = EndpointBuilder<typeof baseQuery, typeof RECORDS_TAG, 'service'>;
 /** The argument can be left out if the endpoint has no required input. */
 type Argument<Name extends CallName> =
   Partial<Input<Name>> extends Input<Name> ? Input<Name> | void : Input<Name>;
+
+interface PageParam {
+  pageIndex: number;
+  cursor?: string;
+}
 
 interface WriteOptions {
   /** Errors that the caller answers with a follow-up question. Every other error shows a toast. */
@@ -95,21 +103,26 @@ export function defineTransientQuery<Name extends CallName>(build: Builder, name
 
 /** Like defineQuery(), for an endpoint that returns a Page. Pass its hook's result to <PagedList>. */
 export function defineList<Name extends CallName>(build: Builder, name: Name) {
-  return build.infiniteQuery<Output<Name>, Input<Name>, string>({
-    query: ({ queryArg, pageParam }) =>
-      createReadRequest(name, { ...queryArg, ...(pageParam ? { cursor: pageParam } : {}) }),
+  return build.infiniteQuery<Output<Name>, Input<Name>, PageParam>({
+    query({ queryArg, pageParam: { pageIndex, ...cursorInput } }) {
+      const input = { ...queryArg, ...cursorInput };
+      return pageIndex < MAX_CACHED_PAGE_COUNT ? createReadRequest(name, input) : { name, input };
+    },
     infiniteQueryOptions: {
-      initialPageParam: '',
-      getNextPageParam: page => (page as Page<unknown>).nextCursor,
+      initialPageParam: { pageIndex: 0 },
+      getNextPageParam(lastPage, pages) {
+        const cursor = (lastPage as Page<unknown>).nextCursor;
+        return cursor ? { pageIndex: pages.length, cursor } : undefined;
+      },
     },
     onQueryStarted(_input, { getCacheEntry, updateCachedData }) {
       // RTK Query types this entry without the flags of an infinite query.
       const { data, ...flags } = getCacheEntry();
       if ('isFetchingNextPage' in flags && flags.isFetchingNextPage) return;
-      if (!data || data.pages.length <= MAX_REFETCHED_PAGE_COUNT) return;
+      if (!data || data.pages.length <= MAX_CACHED_PAGE_COUNT) return;
       updateCachedData(() => ({
-        pages: data.pages.slice(0, MAX_REFETCHED_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_REFETCHED_PAGE_COUNT),
+        pages: data.pages.slice(0, MAX_CACHED_PAGE_COUNT),
+        pageParams: data.pageParams.slice(0, MAX_CACHED_PAGE_COUNT),
       }));
     },
     providesTags: [RECORDS_TAG],

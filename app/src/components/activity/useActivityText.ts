@@ -1,9 +1,7 @@
 import { isTeamActivity, type ActivityDetails, type ActivityType } from '@treuva/domain/activity';
 import { formatDate } from '@treuva/domain/dates';
-import { formatChf } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { formatInlineChf } from '../../i18n/i18n';
 
 interface DescribedActivity {
   type: ActivityType;
@@ -41,7 +39,7 @@ export function useActivityText(): (activity: DescribedActivity) => ActivityText
       subject,
       roles.join(' → '),
       count !== undefined && t('activity.recordCount', { count }),
-      amount && formatChf(amount).replace(' ', NO_BREAK_SPACE),
+      amount && formatInlineChf(amount),
       date && formatDate(date),
     ];
     const reasonLine = reason && t('activity.reason', { reason });

@@ -1,6 +1,7 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { MAX_PAGE_SIZE } from '@treuva/domain/contract/pagination';
 import { hasPermission } from '@treuva/domain/roles';
+import { MAX_CACHED_PAGE_COUNT } from '../../services/baseService';
 import { companyService } from '../../services/company';
 import { contactImportService } from '../../services/contactImport';
 import { contactService } from '../../services/contacts';
@@ -11,7 +12,6 @@ import { selectIsOnline } from '../slices/connectivity';
 import { selectMembership, updateSession } from '../slices/session';
 import type { AppDispatch, StartListening } from '../store';
 
-const MAX_PAGE_COUNT = 10;
 const DEBOUNCE_MS = 200;
 
 // The offline cache is keyed by URL, so these must equal the inputs of the two picker sheets.
@@ -42,7 +42,7 @@ async function fetchPages(fetchPage: PageFetcher): Promise<void> {
   while (
     result.isSuccess &&
     result.hasNextPage &&
-    (result.data?.pages.length ?? 0) < MAX_PAGE_COUNT
+    (result.data?.pages.length ?? 0) < MAX_CACHED_PAGE_COUNT
   ) {
     result = await fetchPage({ ...FRESH_READ, direction: 'forward' });
   }
