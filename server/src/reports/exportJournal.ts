@@ -9,8 +9,9 @@ import { HASHED_FIELDS } from '../books/hashChain';
 import { assertRowLimit, readJournalBatches } from '../books/journalQueries';
 import type { CompanyContext, MemberContext } from '../context';
 import type { FileResponse } from '../http/route';
-import { exportTable } from './exportTable';
-import type { Table, TableRow } from './table';
+import { exportPackedTable } from './exportTable';
+import { packRows, type PackedTable } from './packedTable';
+import type { TableRow } from './table';
 import { loadTableTexts, type TableTexts } from './tableTexts';
 import { CSV_MIME_TYPE, streamCsv } from './writeCsv';
 import { streamHledger } from './writeHledger';
@@ -59,17 +60,15 @@ async function buildJournalTable(
   context: CompanyContext,
   range: Partial<DateRange>,
   language: Language,
-): Promise<Table> {
+): Promise<PackedTable> {
   await assertRowLimit(context, range, MAX_XLSX_ROWS);
   const texts = await loadTableTexts(context, language);
   const { createColumn, createHeading } = texts;
-  const rows: TableRow[] = [];
+  const rowBatches: Buffer[] = [];
   let rowDates: DateRange | undefined;
   for await (const batch of readJournalBatches(context, range)) {
-    for (const row of batch) {
-      rows.push(toTableRow(row, texts));
-      rowDates = { from: rowDates?.from ?? row.date, to: row.date };
-    }
+    rowBatches.push(packRows(batch.map(row => toTableRow(row, texts))));
+    for (const { date } of batch) rowDates = { from: rowDates?.from ?? date, to: date };
   }
   const fallbackDate = range.from ?? range.to ?? context.today;
   return {
@@ -84,7 +83,7 @@ async function buildJournalTable(
       createColumn('amount'),
       createColumn('vatRate', 'text', 12),
     ],
-    rows,
+    rowBatches,
   };
 }
 
@@ -95,7 +94,7 @@ export async function exportJournal(
   const baseName = `Journal ${range.to ?? context.today}`;
   switch (format) {
     case 'xlsx':
-      return exportTable(context, await buildJournalTable(context, range, language), format);
+      return exportPackedTable(context, await buildJournalTable(context, range, language), format);
     case 'csv':
       return {
         fileName: `${baseName}.csv`,
