@@ -51,6 +51,15 @@ test('a manual entry reaches the income statement and its PDF, and the books ver
   await expectText(page, 'No difference found');
 });
 
+test('an empty balance sheet leads to the opening balances', async ({ page }) => {
+  await tapButton(page, 'Balance sheet');
+  await tapButton(page, 'Enter opening balances');
+  await fillFields(page, { '1020 Bank': '5000' });
+  await tapButton(page, 'Post');
+
+  await expectText(page, 'Total assets');
+});
+
 test('a new account takes an opening balance and shows it in its ledger', async ({ page }) => {
   await tapButton(page, 'Accounts');
   await tapButton(page, 'New account');

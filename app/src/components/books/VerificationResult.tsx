@@ -1,5 +1,5 @@
 import type { BookDifference, Verification } from '@treuva/domain/books/verification';
-import { formatTimestamp } from '@treuva/domain/dates';
+import { formatTimestamp, getMonthRange } from '@treuva/domain/dates';
 import { formatAmount } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
@@ -8,6 +8,7 @@ import { Button, Card, Column, DetailRow, Notice, Text } from '../common';
 function DifferenceNotice({ difference }: { difference: BookDifference }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const period = difference.type === 'monthly_balance' ? getMonthRange(difference.month) : {};
   return (
     <>
       <Notice
@@ -21,6 +22,15 @@ function DifferenceNotice({ difference }: { difference: BookDifference }) {
           label={t('books.verify.showEntry')}
           variant="secondary"
           onPress={() => navigation.push('JournalEntry', { entryId: difference.entryId })}
+        />
+      )}
+      {(difference.type === 'monthly_balance' || difference.type === 'open_items') && (
+        <Button
+          label={t('books.verify.showAccount')}
+          variant="secondary"
+          onPress={() =>
+            navigation.push('AccountLedger', { account: difference.account, ...period })
+          }
         />
       )}
       {difference.type === 'open_invoice' && (

@@ -1,4 +1,5 @@
 import type { Item } from '@treuva/domain/contract/items';
+import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, Fill, Row, Text } from '../common';
 import { formatItemPrice } from './formatItemPrice';
@@ -15,7 +16,7 @@ export function ItemHeaderCard({ item }: { item: Item }) {
           <Text color="secondary">{formatItemPrice(item)}</Text>
           <Row $wrap>
             <Chip tone="brand" label={t(`items.types.${item.type}`)} />
-            {item.archived && <Chip tone="attention" label={t('items.archived')} />}
+            {item.archived && <Chip tone="attention" icon={Archive} label={t('items.archived')} />}
           </Row>
         </Fill>
       </Row>

@@ -2,12 +2,17 @@ import type { BalanceSheet } from '@treuva/domain/contract/reports';
 import { addDays, formatDate } from '@treuva/domain/dates';
 import { useState } from 'react';
 import { Column, QueryView, Section } from '../../components/common';
+import { NoBalances } from '../../components/reports/NoBalances';
 import { ReportDatePicker } from '../../components/reports/ReportDatePicker';
 import { ReportScreen } from '../../components/reports/ReportScreen';
 import { StatementCard } from '../../components/reports/StatementCard';
 import { useReportLabel } from '../../components/reports/useReportLabel';
 import { useToday } from '../../hooks/useToday';
 import { useGetBalanceSheetQuery } from '../../services/reports';
+
+function hasBalances({ assets, liabilitiesAndEquity }: BalanceSheet): boolean {
+  return [...assets, ...liabilitiesAndEquity].some(line => line.accounts.length > 0);
+}
 
 function SideSection({
   sheet,
@@ -39,12 +44,16 @@ export function BalanceSheetScreen() {
       picker={<ReportDatePicker value={to} onChange={setTo} />}
     >
       <QueryView query={query}>
-        {sheet => (
-          <Column>
-            <SideSection sheet={sheet} side="assets" />
-            <SideSection sheet={sheet} side="liabilitiesAndEquity" />
-          </Column>
-        )}
+        {sheet =>
+          hasBalances(sheet) ? (
+            <Column>
+              <SideSection sheet={sheet} side="assets" />
+              <SideSection sheet={sheet} side="liabilitiesAndEquity" />
+            </Column>
+          ) : (
+            <NoBalances />
+          )
+        }
       </QueryView>
     </ReportScreen>
   );

@@ -18,6 +18,7 @@ import {
   Screen,
   SelectChip,
 } from '../../components/common';
+import { useIsVatRegistered } from '../../components/company/useIsVatRegistered';
 import { ExportMenu } from '../../components/reports/ExportMenu';
 import { useReportLabel } from '../../components/reports/useReportLabel';
 import { useShareDownload } from '../../hooks/useShareDownload';
@@ -35,7 +36,9 @@ export function JournalScreen() {
   const [exportJournal] = useExportJournalMutation();
   const shareJournal = useShareDownload(exportJournal);
   const accountOptions = useAccountOptions();
-  const sourceOptions = SOURCE_TYPES.map(value => ({
+  const isVatRegistered = useIsVatRegistered();
+  const sourceTypes = SOURCE_TYPES.filter(type => isVatRegistered || type !== 'vat');
+  const sourceOptions = sourceTypes.map(value => ({
     value,
     label: getEntryLabel(value, language),
   }));

@@ -22,8 +22,8 @@ export function TeamScreen() {
         <EmptyState
           icon={EyeOff}
           tone="neutral"
-          title={t('team.roleChanged')}
-          message={t('team.hiddenFromViewers')}
+          title={t('team.hiddenFromViewers.title')}
+          message={t('team.hiddenFromViewers.message')}
         />
       </Screen>
     );
