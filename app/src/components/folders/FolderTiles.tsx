@@ -40,6 +40,8 @@ const TileCard = styled(Card)`
 
 function FolderTile({ tile: { name, documentCount, icon, tone, onPress } }: { tile: Tile }) {
   const { t } = useTranslation();
+  // A single word is truncated, because a second line would split it at an arbitrary letter.
+  const lineCount = /[\s-]/.test(name) ? 2 : 1;
   return (
     <Touchable
       aria-label={`${name}, ${t('documents.count', { count: documentCount })}`}
@@ -53,7 +55,7 @@ function FolderTile({ tile: { name, documentCount, icon, tone, onPress } }: { ti
             {documentCount}
           </Text>
         </Row>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={lineCount}>
           {name}
         </Text>
       </TileCard>
