@@ -56,6 +56,25 @@ export function applyNormalSign(account: string, amount: Money): Money {
   return isCreditNormal ? negateMoney(amount) : amount;
 }
 
+const VAT_ACCOUNTS: readonly string[] = [
+  ACCOUNTS.inputVatMaterials,
+  ACCOUNTS.inputVatOther,
+  ACCOUNTS.vatOwed,
+  ACCOUNTS.vatSettlement,
+];
+
+/** A balance sheet account that holds VAT owed or reclaimable. */
+export function isVatAccount(account: string): boolean {
+  return VAT_ACCOUNTS.includes(account);
+}
+
+const NET_TAX_RATE_ACCOUNT = '3809';
+
+/** Whether only a VAT-registered company has a use for the account. */
+export function requiresVatRegistration(account: string): boolean {
+  return isVatAccount(account) || account === NET_TAX_RATE_ACCOUNT;
+}
+
 const CONTROL_ACCOUNTS: readonly string[] = [
   ACCOUNTS.receivables,
   ACCOUNTS.payables,

@@ -3,7 +3,13 @@ import { createValidationError } from '../errors/apiError';
 import type { FieldErrorCode, FieldErrors } from '../errors/fieldErrors';
 import { negateMoney, sumMoney, type Money } from '../money';
 import { isVatRateValidOn, isVatRegisteredOn, splitGrossAmount, type VatRate } from '../vatRates';
-import { ACCOUNTS, assertNoControlAccount, isCostAccount, isRevenueAccount } from './accounts';
+import {
+  ACCOUNTS,
+  assertNoControlAccount,
+  isCostAccount,
+  isRevenueAccount,
+  isVatAccount,
+} from './accounts';
 import {
   canClaimInputVat,
   createCostPostings,
@@ -29,13 +35,6 @@ interface PostingContext {
   date: CalendarDate;
 }
 
-const VAT_ACCOUNTS: readonly string[] = [
-  ACCOUNTS.inputVatMaterials,
-  ACCOUNTS.inputVatOther,
-  ACCOUNTS.vatOwed,
-  ACCOUNTS.vatSettlement,
-];
-
 /** Inventories, and tangible and intangible assets. */
 const PURCHASED_ASSET_PATTERN = /^1[25-7]/;
 
@@ -53,7 +52,7 @@ export function findTaxableAccount(
 ): string | null {
   const accounts = [debitAccount, creditAccount];
   if (!isVatRegisteredOn(company, date)) return null;
-  if (accounts.some(account => VAT_ACCOUNTS.includes(account))) return null;
+  if (accounts.some(isVatAccount)) return null;
   if (accounts.some(isRevenueAccount)) return getOnlyElement(accounts.filter(isRevenueAccount));
   if (!canClaimInputVat(company, date)) return null;
 

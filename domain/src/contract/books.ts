@@ -65,7 +65,8 @@ export const bookEndpoints = {
     method: 'GET',
     path: '/accounts',
     access: 'records.read',
-    summary: 'Read the whole chart of accounts, ordered by number.',
+    summary:
+      'Read the chart of accounts, ordered by number. Without VAT registration, VAT accounts that have no postings are left out.',
     input: emptyInputSchema,
     output: declareJson<Page<Account>>(),
   },

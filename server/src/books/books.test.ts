@@ -157,6 +157,30 @@ describe('chart of accounts', () => {
   });
 });
 
+describe('VAT accounts in the chart', () => {
+  async function listVatAccounts(client) {
+    const { items } = await client.call('listAccounts');
+    return items.filter(({ names }) => names.en.includes('VAT')).map(({ number }) => number);
+  }
+
+  it('lists them for a registered company', async () => {
+    const owner = await createOwner(server);
+    expect(await listVatAccounts(owner)).toEqual(['1170', '1171', '2200', '2201', '3809']);
+  });
+
+  it('omits them for a company without registration', async () => {
+    const owner = await createOwner(server, { vatRegistered: false });
+    expect(await listVatAccounts(owner)).toEqual([]);
+  });
+
+  it('keeps those with postings after deregistration', async () => {
+    const owner = await createOwner(server);
+    await postManualEntry(owner, TEST_DATE, '2201/1020 5', '1020/2201 5');
+    await owner.call('updateCompany', { vatRegistered: false });
+    expect(await listVatAccounts(owner)).toEqual(['2201']);
+  });
+});
+
 describe('opening balances', () => {
   const setBankBalance = (owner, balance, date = '2027-01-01') =>
     owner.call('setOpeningBalances', { date, balances: [{ account: '1020', balance }] });

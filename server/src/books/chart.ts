@@ -1,8 +1,11 @@
+import { requiresVatRegistration } from '@treuva/domain/books/accounts';
 import { STANDARD_CHART } from '@treuva/domain/books/standardChart';
 import type { Account } from '@treuva/domain/contract/books';
 import type { Page } from '@treuva/domain/contract/pagination';
 import { ApiError } from '@treuva/domain/errors/apiError';
+import { getCompany } from '../company/queries';
 import type { CompanyContext } from '../context';
+import { getAccountBalances } from './balances';
 
 /** Returns the standard chart merged with the company's own accounts, ordered by number. */
 export async function getChart({ db, companyId }: CompanyContext): Promise<Account[]> {
@@ -18,8 +21,22 @@ export async function getChart({ db, companyId }: CompanyContext): Promise<Accou
     .sort((first, second) => Number(first.number) - Number(second.number));
 }
 
+async function omitUnusedVatAccounts(
+  context: CompanyContext,
+  chart: Account[],
+): Promise<Account[]> {
+  const balances = await getAccountBalances(context, {});
+  const postedAccounts = new Set(balances.map(row => row.account));
+  return chart.filter(
+    ({ number }) => !requiresVatRegistration(number) || postedAccounts.has(number),
+  );
+}
+
 export async function listAccounts(context: CompanyContext): Promise<Page<Account>> {
-  return { items: await getChart(context), nextCursor: null };
+  const chart = await getChart(context);
+  const { vatRegistered } = await getCompany(context);
+  const items = vatRegistered ? chart : await omitUnusedVatAccounts(context, chart);
+  return { items, nextCursor: null };
 }
 
 /** Call it after lockLedger(), so that no account is deleted between the check and the posting. */
