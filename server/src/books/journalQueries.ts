@@ -14,8 +14,8 @@ import { getJournalHead } from './ledger';
 
 type JournalFilter = Omit<Input<'listJournal'>, keyof PageInput>;
 
-/** Small enough that processing one batch does not hold up other requests. */
-export const JOURNAL_BATCH_SIZE = 500;
+/** Small enough that processing one batch takes little memory and holds up no other request. */
+export const JOURNAL_BATCH_SIZE = 200;
 
 export const JOURNAL_SORT_KEYS = [
   { column: 'date', property: 'date', schema: dateSchema },
