@@ -59,5 +59,3 @@ export function createDuplicateIndex(existingContacts: Contact[]) {
 
   return { existingGroups, newGroups, addRow };
 }
-
-export type DuplicateIndex = ReturnType<typeof createDuplicateIndex>;
