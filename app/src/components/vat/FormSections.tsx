@@ -68,7 +68,7 @@ export function FormSections({ vatReturn }: { vatReturn: VatReturn }) {
     <>
       {firstSection}
       <BelowTheFold>
-        {otherSections}{' '}
+        {otherSections}
         <Text variant="caption" color="secondary">
           {getLabel('otherFigures')}
         </Text>
