@@ -86,6 +86,14 @@ export default defineConfig(
     rules: {
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS, ...GLOBALS_MISSING_IN_HERMES],
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal",
+          message: 'React Native rejects a string outside <Text>. The web build accepts it.',
+        },
+      ],
     },
   },
 );
