@@ -2,6 +2,7 @@ import { toZurichDate } from '@treuva/domain/dates';
 import { getPreviousVatPeriod, getVatPeriod } from '@treuva/domain/vat/periods';
 import { addMember, createOwner } from '../dev/accounts';
 import { createSentInvoice } from '../dev/sampleRecords';
+import { sendInvoiceWithRates } from '../dev/sampleVatInvoice';
 import {
   expectText,
   fillFields,
@@ -55,23 +56,34 @@ test('the Operator reviews a statement until bank and books agree', async ({
   await expectText(page, 'Bank and books agree');
 });
 
-test('a debit that equals the filed VAT is booked as its payment', async ({
+test('a debit that equals the open VAT is booked as its payment unless it is already recorded', async ({
   page,
   server,
   openApp,
 }) => {
   const owner = await createOwner(server);
   const quarter = getPreviousVatPeriod(getVatPeriod('quarter', toZurichDate(new Date())));
-  await createSentInvoice(owner, { issueDate: quarter.to });
+  await sendInvoiceWithRates(owner, quarter.to, ['1000', '8.1']);
   await owner.call('fileVatReturn', quarter);
+  await owner.call('createManualEntry', {
+    rows: [{ debitAccount: '2201', creditAccount: '1020', amount: '40.50' }],
+  });
   await owner.upload(
     'importBankStatement',
-    createStatement([{ amount: '21.87', direction: 'debit', counterparty: 'ESTV' }]),
+    createStatement([
+      { amount: '40.50', direction: 'debit', text: 'First instalment' },
+      { amount: '40.50', direction: 'debit', text: 'Second instalment' },
+    ]),
   );
   await openApp(owner);
   await openBank(page);
 
-  await tapButton(page, /ESTV/);
+  await tapButton(page, /First instalment/);
+  await expect(getButton(page, 'Match to this posting')).toBeVisible();
+  await expect(getButton(page, 'Book as VAT payment')).toBeHidden();
+  await tapButton(page, 'Match to this posting');
+
+  await tapButton(page, /Second instalment/);
   await tapButton(page, 'Book as VAT payment');
 
   await expectText(page, 'Nothing to review');

@@ -1,5 +1,7 @@
 import type { BankLine } from '@treuva/domain/bank/line';
 import { getSignedAmount } from '@treuva/domain/bank/statement';
+import type { Suggestion } from '@treuva/domain/bank/suggestions';
+import type { Money } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
 import { useListBankSuggestionsQuery } from '../../services/bank';
 import { Button, Card, Column, QueryView, Section, Text } from '../common';
@@ -22,30 +24,45 @@ function VatSettlementCard({ onAccept }: { onAccept: () => Promise<void> }) {
   );
 }
 
+interface SuggestionCardsProps {
+  line: BankLine;
+  suggestions: Suggestion[];
+  vatBalance: Money;
+}
+
+function SuggestionCards({ line, suggestions, vatBalance }: SuggestionCardsProps) {
+  const { t } = useTranslation();
+  const { acceptSuggestion, settleVat } = useLineResolution(line);
+  // A recorded instalment can equal the remaining balance, and must not be posted twice.
+  const hasMatchingEntry = suggestions.some(({ type }) => type === 'entry');
+  const settlesVat = vatBalance === getSignedAmount(line) && !hasMatchingEntry;
+  const recommendsFirst = !settlesVat && line.reviewReason !== 'possible_duplicate';
+  return (
+    <>
+      {settlesVat && <VatSettlementCard onAccept={settleVat} />}
+      {suggestions.length === 0 && !settlesVat && (
+        <Text color="secondary">{t('bank.suggestions.none')}</Text>
+      )}
+      {suggestions.map((suggestion, index) => (
+        <SuggestionCard
+          key={suggestion.id}
+          suggestion={suggestion}
+          isBest={index === 0 && recommendsFirst}
+          onAccept={() => acceptSuggestion(suggestion)}
+        />
+      ))}
+    </>
+  );
+}
+
 export function SuggestionsSection({ line }: { line: BankLine }) {
   const { t } = useTranslation();
   const query = useListBankSuggestionsQuery({ id: line.id });
-  const { acceptSuggestion, settleVat } = useLineResolution(line);
-  const settlesVat = useVatSettlementBalance() === getSignedAmount(line);
+  const vatBalance = useVatSettlementBalance();
   return (
     <Section title={t('bank.suggestions.title')}>
       <QueryView query={query} skeletonCardCount={1}>
-        {({ items }) => (
-          <>
-            {settlesVat && <VatSettlementCard onAccept={settleVat} />}
-            {items.length === 0 && !settlesVat && (
-              <Text color="secondary">{t('bank.suggestions.none')}</Text>
-            )}
-            {items.map((suggestion, index) => (
-              <SuggestionCard
-                key={suggestion.id}
-                suggestion={suggestion}
-                isBest={index === 0 && !settlesVat}
-                onAccept={() => acceptSuggestion(suggestion)}
-              />
-            ))}
-          </>
-        )}
+        {({ items }) => <SuggestionCards line={line} suggestions={items} vatBalance={vatBalance} />}
       </QueryView>
     </Section>
   );

@@ -17,7 +17,10 @@ function LineContent({ line }: { line: BankLine }) {
       {line.status === 'review' ? (
         <>
           {line.reviewReason && line.reviewReason !== 'debit' && (
-            <Notice message={t(`bank.reasons.${line.reviewReason}`)} />
+            <Notice
+              tone={line.reviewReason === 'possible_duplicate' ? 'attention' : 'brand'}
+              message={t(`bank.reasons.${line.reviewReason}`)}
+            />
           )}
           {canResolve && <ReviewActions line={line} />}
         </>
