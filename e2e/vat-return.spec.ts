@@ -17,7 +17,7 @@ import { expect, test } from './support/fixtures';
 
 const endedQuarter = getPreviousVatPeriod(getVatPeriod('quarter', toZurichDate(new Date())));
 
-test('an Owner assigns an export, files the return, pays it and reopens it', async ({
+test('an Owner assigns an export, files the return, pays it and corrects it', async ({
   page,
   server,
   openApp,
@@ -66,6 +66,30 @@ test('an Owner assigns an export, files the return, pays it and reopens it', asy
   expect(await owner.call('getCompany')).toMatchObject({
     lockDate: addDays(endedQuarter.from, -1),
   });
+
+  await tapButton(page, 'Lock again without a correction');
+  await expectToast(page, 'Period locked');
+  expect(await owner.call('getCompany')).toMatchObject({ lockDate: endedQuarter.to });
+
+  await owner.call('reopenPeriod', { reason: 'Forgotten receipt' });
+  await owner.call('createExpense', {
+    date: endedQuarter.to,
+    supplier: 'Papeterie Müller AG',
+    account: '6500',
+    amounts: [{ gross: '108.10', vatRate: '8.1' }],
+    paymentMethod: 'cash',
+  });
+  await page.reload();
+  await tapButton(page, /VAT return/);
+  await tapButton(page, 'Mark the correction as filed');
+  await tapButton(page, 'Settle and lock');
+  await expectText(page, 'You have a credit of CHF 8.10');
+  expect(await owner.call('getCompany')).toMatchObject({ lockDate: endedQuarter.to });
+
+  await tapButton(page, 'Record refund');
+  await tapButton(page, 'Record refund');
+  await expectToast(page, 'Payment recorded');
+  expect(await readBalances(owner)).toMatchObject({ 1020: '-13.77' });
 });
 
 test('a Viewer opens the postings behind a figure but cannot file', async ({
