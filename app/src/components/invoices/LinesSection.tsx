@@ -23,18 +23,20 @@ function LineRow({ line }: { line: InvoiceLine }) {
   const { t } = useTranslation();
   const price = formatQuantityAndPrice(line);
   return (
-    <Row $align="flex-start" $gap={12}>
-      <Fill $gap={2}>
-        <Text variant="strong">{getLineTitle(line)}</Text>
-        {line.name && line.description ? <Text variant="caption">{line.description}</Text> : null}
-        <Text variant="caption" color="secondary">
-          {isZero(line.discountPct)
-            ? price
-            : t('invoices.lines.discounted', { price, percent: line.discountPct })}
-        </Text>
-      </Fill>
-      <Amount value={line.lineNet} variant="body" showsCurrency={false} />
-    </Row>
+    <Column $gap={2}>
+      <Text variant="strong">{getLineTitle(line)}</Text>
+      {line.name && line.description ? <Text variant="caption">{line.description}</Text> : null}
+      <Row $gap={12}>
+        <Fill>
+          <Text variant="caption" color="secondary">
+            {isZero(line.discountPct)
+              ? price
+              : t('invoices.lines.discounted', { price, percent: line.discountPct })}
+          </Text>
+        </Fill>
+        <Amount value={line.lineNet} variant="body" showsCurrency={false} />
+      </Row>
+    </Column>
   );
 }
 

@@ -9,6 +9,8 @@ import { Notice } from '../common';
 export function StatusNotice({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
   const { status, writtenOffAmount } = invoice;
+  if (status === 'draft' && invoice.isConflictCopy)
+    return <Notice tone="attention" message={t('invoices.notices.conflictCopy')} />;
   if (status === 'cancelled')
     return <Notice icon={Lock} tone="neutral" message={t('invoices.notices.cancelled')} />;
   if (status === 'paid' && isPositive(writtenOffAmount)) {
