@@ -3,6 +3,7 @@ import { createCustomer } from '../dev/sampleRecords';
 import {
   expectText,
   fillFields,
+  getField,
   openTab,
   runMenuAction,
   selectDate,
@@ -10,7 +11,11 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-test('an open invoice from the former books is carried over', async ({ page, server, openApp }) => {
+test('two open invoices from the former books are carried over', async ({
+  page,
+  server,
+  openApp,
+}) => {
   const owner = await createOwner(server);
   await createCustomer(owner);
   await openApp(owner);
@@ -26,8 +31,19 @@ test('an open invoice from the former books is carried over', async ({ page, ser
   });
   await selectDate(page, 'Invoice date', '2025-03-01');
   await expectText(page, '31.03.2025');
+  await tapButton(page, 'Save and enter another');
+
+  await expect(getField(page, 'Invoice number')).toHaveValue('');
+  await tapButton(page, /^Customer: /);
+  await tapButton(page, /Keller Bau GmbH/);
+  await fillFields(page, {
+    'Invoice number': '2025-118',
+    'Amount incl. VAT': '108.10',
+    'Open amount': '108.10',
+  });
+  await selectDate(page, 'Invoice date', '2025-04-01');
   await tapButton(page, 'Save');
 
   await expectText(page, 'Carried over from the former books');
-  expect((await owner.call('getInvoiceSummary', {})).overdueTotal).toBe('581.00');
+  expect((await owner.call('getInvoiceSummary', {})).overdueTotal).toBe('689.10');
 });

@@ -1,5 +1,5 @@
 import { createOwner } from '../dev/accounts';
-import { expectText, tapButton } from './support/actions';
+import { expectText, getButton, openTab, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createOverdueInvoice } from './support/invoices';
 
@@ -23,4 +23,11 @@ test('every overdue customer is reminded in two taps from Home', async ({
   await expectText(page, '1 reminder has no e-mail address.');
   const { items } = await owner.call('listInvoices', {});
   expect(items.map(invoice => invoice.reminderLevel)).toEqual([1, 1, 0]);
+
+  await owner.call('sendReminder', { id: withoutEmail.id, delivery: 'share' });
+  await page.reload();
+  await expect(getButton(page, /3 overdue invoices.*View/)).toBeVisible();
+  await openTab(page, 'Invoices');
+  await expectText(page, '3 invoices are overdue');
+  await expect(getButton(page, 'Remind')).toBeHidden();
 });
