@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Row } from './Layout';
+import styled from 'styled-components/native';
 import { Text } from './Text';
 
 interface DetailRowProps {
@@ -9,15 +9,24 @@ interface DetailRowProps {
   isTotal?: boolean;
 }
 
+const Container = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  row-gap: 4px;
+  column-gap: 16px;
+`;
+
 /** A label on the left and its value on the right. A value that does not fit moves below. */
 export function DetailRow({ label, children, isTotal = false }: DetailRowProps) {
   if (!children) return null;
   return (
-    <Row $justify="space-between" $gap={4} $wrap>
+    <Container>
       <Text variant={isTotal ? 'heading' : 'body'} color={isTotal ? 'default' : 'secondary'}>
         {label}
       </Text>
       {typeof children === 'string' ? <Text selectable>{children}</Text> : children}
-    </Row>
+    </Container>
   );
 }

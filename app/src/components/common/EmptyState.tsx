@@ -30,6 +30,11 @@ const Container = styled.View`
   padding: 32px 16px;
 `;
 
+const Actions = styled.View`
+  gap: 8px;
+  min-width: 240px;
+`;
+
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps) {
   return (
     <Container>
@@ -42,7 +47,7 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
           {message}
         </Text>
       </Column>
-      {children ? <Column $gap={8}>{children}</Column> : null}
+      {children ? <Actions>{children}</Actions> : null}
     </Container>
   );
 }
