@@ -9,12 +9,24 @@ import { Amount, Card, Column, Fill, Row, Text, Touchable } from '../common';
 import { DueText } from './DueText';
 import { StatusChips } from './StatusChips';
 
-export const InvoiceCard = memo(function InvoiceCard({ invoice }: { invoice: InvoiceHeader }) {
+interface InvoiceCardProps {
+  invoice: InvoiceHeader;
+  /** If false, the invoice's number is the title. */
+  showsCustomer?: boolean;
+}
+
+export const InvoiceCard = memo(function InvoiceCard({
+  invoice,
+  showsCustomer = true,
+}: InvoiceCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { number, issueDate, total } = invoice;
   const amount = isInvoiceOpen(invoice) ? invoice.openAmount : total;
-  const caption = [number, issueDate && formatDate(issueDate)].filter(Boolean).join(' · ');
+  const title = showsCustomer ? invoice.contactName : (number ?? t('invoices.draftTitle'));
+  const caption = [showsCustomer && number, issueDate && formatDate(issueDate)]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Touchable onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}>
@@ -22,7 +34,7 @@ export const InvoiceCard = memo(function InvoiceCard({ invoice }: { invoice: Inv
         <Row $align="flex-start" $gap={12}>
           <Fill $gap={2}>
             <Text variant="strong" numberOfLines={2}>
-              {invoice.contactName}
+              {title}
             </Text>
             {caption ? (
               <Text variant="caption" color="secondary">

@@ -20,7 +20,7 @@ export function InvoiceTabList({ filter, header }: InvoiceTabListProps) {
   const firstIssued = invoices.find(invoice => invoice.status !== 'draft');
 
   function renderInvoice(invoice: InvoiceHeader) {
-    const card = <InvoiceCard invoice={invoice} />;
+    const card = <InvoiceCard invoice={invoice} showsCustomer={'itemId' in filter} />;
     if (invoice === firstDraft) return <Section title={t('invoices.filter.draft')}>{card}</Section>;
     if (invoice === firstIssued && firstDraft)
       return <Section title={t('invoices.issued')}>{card}</Section>;
