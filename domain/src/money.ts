@@ -10,6 +10,8 @@ export type Money = `${number}.${number}`;
 /** Excludes `number`, so a binary float cannot enter a calculation. */
 type DecimalValue = Decimal | string;
 
+export const HOME_CURRENCY = 'CHF';
+
 export const ZERO: Money = '0.00';
 
 /** The largest amount that a QR-bill can carry. */

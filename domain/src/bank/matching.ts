@@ -4,8 +4,15 @@ import { toManualRows } from '../books/manualEntries';
 import { calculateBalances } from '../books/postings';
 import type { CalendarDate } from '../dates';
 import { isInvoiceOpen } from '../invoices/changes';
-import { isGreaterThan, negateMoney, subtractMoney, sumMoney, ZERO, type Money } from '../money';
-import { HOME_CURRENCY } from '../receipts/currencies';
+import {
+  HOME_CURRENCY,
+  isGreaterThan,
+  negateMoney,
+  subtractMoney,
+  sumMoney,
+  ZERO,
+  type Money,
+} from '../money';
 import type { BankLine, ReviewReason } from './line';
 
 export interface ReferencedInvoice {

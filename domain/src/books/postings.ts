@@ -87,7 +87,7 @@ export function calculateBalances(postings: readonly Posting[]): Record<string, 
 }
 
 /** Returns debit minus credit for `account`, which is one of the posting's two accounts. */
-export function getSignedAmount(posting: Posting, account: string): Money {
+export function getBalanceChange(posting: Posting, account: string): Money {
   return posting.debitAccount === account ? posting.amount : negateMoney(posting.amount);
 }
 

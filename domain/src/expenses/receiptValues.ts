@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates';
 import { foldText } from '../foldText';
-import { HOME_CURRENCY } from '../receipts/currencies';
+import { HOME_CURRENCY } from '../money';
 import type { ReceiptSuggestion } from '../receipts/suggestion';
 import { VAT_RATES } from '../vatRates';
 import type { ExpenseAmount, ExpenseValues } from './expense';

@@ -1,8 +1,7 @@
 import { assertNotInFuture } from '../books/journal';
 import { addDays, type CalendarDate } from '../dates';
 import { createValidationError } from '../errors/apiError';
-import { sumMoney, type Money } from '../money';
-import { HOME_CURRENCY } from '../receipts/currencies';
+import { HOME_CURRENCY, sumMoney, type Money } from '../money';
 import { DEFAULT_EXPENSE_ACCOUNT } from './categories';
 import type { ExpenseAmount, ExpenseValues } from './expense';
 

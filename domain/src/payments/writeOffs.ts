@@ -1,7 +1,7 @@
 import { ACCOUNTS } from '../books/accounts';
 import { createReversalPostings } from '../books/journal';
 import {
-  getSignedAmount,
+  getBalanceChange,
   normalizePostings,
   reversePosting,
   type Posting,
@@ -59,7 +59,7 @@ function createFeeWriteOffPostings(rows: readonly EffectiveRow[], account: Write
       kind: row.kind === 'vat' ? 'vat' : 'write_off',
       debitAccount: row.kind === 'vat' ? ACCOUNTS.vatOwed : account,
       creditAccount: ACCOUNTS.receivables,
-      amount: getSignedAmount(row, ACCOUNTS.receivables),
+      amount: getBalanceChange(row, ACCOUNTS.receivables),
       vatRate: row.vatRate,
       vatAmount: row.vatAmount,
     })),

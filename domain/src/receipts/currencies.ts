@@ -1,7 +1,6 @@
+import { HOME_CURRENCY } from '../money';
 import { scoreSignals, selectBest } from './candidates';
 import type { Finding } from './suggestion';
-
-export const HOME_CURRENCY = 'CHF';
 
 const CODE_PATTERN =
   /(?<![A-Z])(CHF|EUR|USD|GBP|CAD|AUD|NZD|SEK|NOK|DKK|PLN|CZK|HUF|JPY|CNY|HKD|SGD|MYR|AED)(?![A-Z])/;

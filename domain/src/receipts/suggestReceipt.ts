@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates';
-import type { Money } from '../money';
-import { findMainCurrency, HOME_CURRENCY } from './currencies';
+import { HOME_CURRENCY, type Money } from '../money';
+import { findMainCurrency } from './currencies';
 import { findDueDate, findIssueDate, listLabelledDates } from './findDates';
 import { findQrReference, findSupplierIban, findSupplierUid } from './findIdentifiers';
 import { findSupplierName } from './findSupplierName';

@@ -3,7 +3,7 @@ import type { Direction } from '@treuva/domain/bank/statement';
 import { getFirstOpenDate } from '@treuva/domain/books/journal';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import { ApiError } from '@treuva/domain/errors/apiError';
-import { HOME_CURRENCY } from '@treuva/domain/receipts/currencies';
+import { HOME_CURRENCY } from '@treuva/domain/money';
 import { getJournalEntry } from '../books/journalQueries';
 import { lockLedger, postEntry, type LedgerContext } from '../books/ledger';
 import { buildManualEntry } from '../books/manualEntries';

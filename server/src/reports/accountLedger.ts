@@ -1,4 +1,4 @@
-import { getSignedAmount } from '@treuva/domain/books/postings';
+import { getBalanceChange } from '@treuva/domain/books/postings';
 import type { JournalListRow } from '@treuva/domain/contract/books';
 import type { Input } from '@treuva/domain/contract/endpoints';
 import type { PageInput } from '@treuva/domain/contract/pagination';
@@ -36,7 +36,7 @@ function addRunningBalances(rows: JournalListRow[], account: string, finalBalanc
   let balance = finalBalance;
   for (const row of rows) {
     items.push({ ...row, balance });
-    balance = subtractMoney(balance, getSignedAmount(row, account));
+    balance = subtractMoney(balance, getBalanceChange(row, account));
   }
   return { items, initialBalance: balance };
 }

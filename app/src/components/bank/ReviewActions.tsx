@@ -1,5 +1,5 @@
 import type { BankLine } from '@treuva/domain/bank/line';
-import { HOME_CURRENCY } from '@treuva/domain/receipts/currencies';
+import { HOME_CURRENCY } from '@treuva/domain/money';
 import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';

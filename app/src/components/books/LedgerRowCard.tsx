@@ -1,5 +1,5 @@
 import { applyNormalSign } from '@treuva/domain/books/accounts';
-import { getCounterAccount, getSignedAmount } from '@treuva/domain/books/postings';
+import { getCounterAccount, getBalanceChange } from '@treuva/domain/books/postings';
 import type { LedgerRow } from '@treuva/domain/contract/reports';
 import { formatAmount } from '@treuva/domain/money';
 import { memo } from 'react';
@@ -19,7 +19,7 @@ export const LedgerRowCard = memo(function LedgerRowCard({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getAccountLabel = useAccountLabel();
-  const amount = applyNormalSign(account, getSignedAmount(row, account));
+  const amount = applyNormalSign(account, getBalanceChange(row, account));
   return (
     <Touchable onPress={() => navigation.push('JournalEntry', { entryId: row.entryId })}>
       <Card>

@@ -4,7 +4,7 @@ import { expenseAmountSchema } from '@treuva/domain/contract/expenses';
 import type { ExpenseAmount } from '@treuva/domain/expenses/expense';
 import { calculateInputVat } from '@treuva/domain/expenses/postings';
 import { sumGross } from '@treuva/domain/expenses/values';
-import { HOME_CURRENCY } from '@treuva/domain/receipts/currencies';
+import { HOME_CURRENCY } from '@treuva/domain/money';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Amount, Card, DetailRow, Notice } from '../../common';

@@ -1,4 +1,4 @@
-import { HOME_CURRENCY } from '@treuva/domain/receipts/currencies';
+import { HOME_CURRENCY } from '@treuva/domain/money';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../common';

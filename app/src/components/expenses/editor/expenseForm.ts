@@ -6,7 +6,7 @@ import type { Document } from '@treuva/domain/documents/document';
 import { DEFAULT_EXPENSE_ACCOUNT } from '@treuva/domain/expenses/categories';
 import { isBooked, type Expense, type ExpenseValues } from '@treuva/domain/expenses/expense';
 import { inferAccount, toExpenseValues } from '@treuva/domain/expenses/receiptValues';
-import { HOME_CURRENCY } from '@treuva/domain/receipts/currencies';
+import { HOME_CURRENCY } from '@treuva/domain/money';
 import { STANDARD_VAT_RATE, type VatRate } from '@treuva/domain/vatRates';
 import type { UseFormReturn } from 'react-hook-form';
 import type { InferType } from 'yup';
