@@ -2,7 +2,8 @@ import { formatDate, getMonthNumber, getYear, type Month } from '@treuva/domain/
 import { DEFAULT_LANGUAGE, LANGUAGES, type Language } from '@treuva/domain/languages';
 import { formatChf } from '@treuva/domain/money';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 import { toFailure } from '../api/requestError';
 import { resources, type Translation } from './resources';
 
@@ -36,8 +37,14 @@ export function matchLanguage(tags: readonly string[]): Language {
   return matches[0] ?? DEFAULT_LANGUAGE;
 }
 
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+/** List rows call this, and useTranslation() would copy the i18n instance for each of them. */
 export function useLanguage(): Language {
-  return matchLanguage([useTranslation().i18n.language]);
+  return useSyncExternalStore(subscribeToLanguage, () => matchLanguage([i18n.language]));
 }
 
 /** `monthNumber` runs from 1 to 12. */

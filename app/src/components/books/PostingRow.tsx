@@ -1,25 +1,16 @@
 import type { Posting } from '@treuva/domain/books/postings';
 import { formatPercentage } from '@treuva/domain/money';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 import { Amount, Column, Fill, Row, Text } from '../common';
 import { useAccountLabel } from './useAccountName';
-
-const SideLabel = styled.View`
-  min-width: 42px;
-`;
 
 function PostingSide({ label, accountLabel }: { label: string; accountLabel: string }) {
   return (
     <Row $gap={4} $align="flex-start">
-      <SideLabel>
-        <Text variant="caption" color="secondary">
-          {label}
-        </Text>
-      </SideLabel>
-      <Fill>
-        <Text variant="caption">{accountLabel}</Text>
-      </Fill>
+      <Text variant="caption" color="secondary" style={{ minWidth: 42, flexShrink: 0 }}>
+        {label}
+      </Text>
+      <Text variant="caption">{accountLabel}</Text>
     </Row>
   );
 }

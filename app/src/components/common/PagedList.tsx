@@ -34,6 +34,8 @@ interface PagedListProps<Item> {
   emptyState: ReactElement;
   /** `gap` suits cards, and `line` suits <ListRow>s in a sheet. */
   separator?: 'gap' | 'line';
+  /** True if two rows can fill the screen, so that the first frame does not draw more. */
+  hasTallRows?: boolean;
 }
 
 const Gap = styled.View`
@@ -50,7 +52,7 @@ const SEPARATORS = { gap: () => <Gap />, line: () => <Divider /> };
 /** How far beyond the viewport rows are rendered, in points. */
 const DRAW_DISTANCE = 250;
 /** By default FlashList fills the first screen two rows at a time, with a layout pass for each. */
-const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
+const SHORT_ROW_PROPS = { initialDrawBatchSize: 12 };
 
 function NextPageFooter({ isLoading, onLoad }: { isLoading: boolean; onLoad: () => void }) {
   const { t } = useTranslation();
@@ -73,6 +75,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   emptyState,
   separator = 'gap',
+  hasTallRows = false,
 }: PagedListProps<Item>) {
   const { screenMargin } = useTheme();
   const refreshControl = usePullToRefresh();
@@ -100,7 +103,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={() => query.hasNextPage && loadNextPage()}
       onEndReachedThreshold={2}
       drawDistance={hasPainted ? DRAW_DISTANCE : 0}
-      overrideProps={OVERRIDE_PROPS}
+      overrideProps={hasTallRows ? undefined : SHORT_ROW_PROPS}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       // Otherwise a record added at the top stays scrolled out of view.

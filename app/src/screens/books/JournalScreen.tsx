@@ -83,6 +83,7 @@ export function JournalScreen() {
     <Screen title={getLabel('journal')} layout="list" toolbar={filters} actions={actions}>
       <PagedList
         query={query}
+        hasTallRows
         renderItem={entry => <EntryCard entry={entry} />}
         emptyState={period || sourceType || account ? <NoResults /> : emptyJournal}
       />
