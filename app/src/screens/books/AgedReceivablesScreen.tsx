@@ -1,7 +1,7 @@
 import { AGE_BUCKETS, type AgedCustomer } from '@treuva/domain/contract/reports';
 import { isZero } from '@treuva/domain/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, Touchable } from '../../components/common';
 import { AmountsCard } from '../../components/reports/AmountsCard';
@@ -11,7 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetAgedReceivablesInfiniteQuery } from '../../services/reports';
 
-function AgedCustomerCard({ customer }: { customer: AgedCustomer }) {
+const AgedCustomerCard = memo(function AgedCustomerCard({ customer }: { customer: AgedCustomer }) {
   const navigation = useAppNavigation();
   return (
     <Touchable onPress={() => navigation.push('ContactDetail', { contactId: customer.id })}>
@@ -23,7 +23,7 @@ function AgedCustomerCard({ customer }: { customer: AgedCustomer }) {
       />
     </Touchable>
   );
-}
+});
 
 export function AgedReceivablesScreen() {
   const { t } = useTranslation();
@@ -39,6 +39,7 @@ export function AgedReceivablesScreen() {
     >
       <PagedList<AgedCustomer>
         query={query}
+        hasTallRows
         header={
           totals &&
           !isZero(totals.total) && (
