@@ -4,7 +4,7 @@ import { useHasPainted } from '../../../hooks/useHasPainted';
 import type { DraftLine } from '../../../store/draftQueue/localDraft';
 import { useAppDispatch } from '../../../store/hooks';
 import { draftActions } from '../../../store/slices/drafts';
-import { Button, Fill, Row, RowGroup, Section, Text } from '../../common';
+import { Button, RowGroup, Section, Text } from '../../common';
 import { AddLineButtons } from './AddLineButtons';
 import { LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
@@ -62,12 +62,7 @@ export const LinesSection = memo(function LinesSection({
   return (
     <Section title={t('invoiceEditor.lines.title')} action={reorderButton}>
       {lines.length > 0 ? (
-        // Directly in a column, Chromium would lay out every line again on each keystroke below.
-        <Row>
-          <Fill>
-            <RowGroup>{renderedLines.map(renderRow)}</RowGroup>
-          </Fill>
-        </Row>
+        <RowGroup>{renderedLines.map(renderRow)}</RowGroup>
       ) : (
         <Text color="secondary">{t('invoiceEditor.lines.empty')}</Text>
       )}
