@@ -53,8 +53,10 @@ export class PooledDb extends Kysely<Database> {
     const client = await this.pool.connect();
     let isOpen = true;
     try {
-      await client.query('begin', []);
-      const result = await action(new DbTransaction(client, () => isOpen));
+      const [, result] = await Promise.all([
+        client.query('begin', []),
+        Promise.resolve(new DbTransaction(client, () => isOpen)).then(action),
+      ]);
       isOpen = false;
       await commitTransaction(client);
       client.release();
