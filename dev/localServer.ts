@@ -48,7 +48,7 @@ export async function startLocalServer({
   const services = createServices(
     databaseUrl,
     { clock, logger, mailer, register, fileStore },
-    rateLimits,
+    { rateLimits },
   );
   const api = await startApi(services, { host: '127.0.0.1', port });
   const worker = runsJobs ? await startWorker(services, databaseUrl) : undefined;

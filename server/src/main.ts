@@ -38,14 +38,19 @@ async function startWorkerRole(config: Config, services: Services): Promise<Stop
 async function startServer(config: Config, logger: Logger): Promise<Stop> {
   await runStartupChecks(config);
   await migrateDatabase(config.DATABASE_URL, logger);
-  const services = createServices(config.DATABASE_URL, {
+  const adapters = {
     clock: { now: () => new Date() },
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     register: createUidRegister(config.REGISTER_URL),
     fileStore: createDiskFileStore(config.FILES_DIR),
+  };
+  const isWorker = config.PROCESS_ROLE === 'worker';
+  const services = createServices(config.DATABASE_URL, adapters, {
+    // One process renders PDFs as fast as a worker mails them, and leaves more CPU to the API.
+    computeProcessCount: isWorker ? 1 : undefined,
   });
-  const startRole = config.PROCESS_ROLE === 'worker' ? startWorkerRole : startApiRole;
+  const startRole = isWorker ? startWorkerRole : startApiRole;
   const stopRole = await startRole(config, services);
   return async () => {
     await stopRole();

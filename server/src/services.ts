@@ -24,16 +24,21 @@ export interface Services extends Adapters, DatabaseHandles {
   ocr: OcrPool;
 }
 
+interface ServiceOptions {
+  rateLimits?: Partial<RateLimits>;
+  computeProcessCount?: number;
+}
+
 export function createServices(
   databaseUrl: string,
   adapters: Adapters,
-  rateLimits?: Partial<RateLimits>,
+  { rateLimits, computeProcessCount }: ServiceOptions,
 ): Services {
   return {
     ...adapters,
     ...createDatabaseHandles(databaseUrl, adapters.logger),
     rateLimiter: createRateLimiter(databaseUrl, adapters.logger, rateLimits),
-    compute: createComputePool(adapters.logger),
+    compute: createComputePool(adapters.logger, computeProcessCount),
     ocr: createOcrPool(adapters.logger),
   };
 }

@@ -7,6 +7,7 @@ import workerpool from 'workerpool';
 type TaskMap = Record<string, (input: never) => unknown>;
 
 export interface ProcessPool<Tasks extends TaskMap> {
+  maxProcesses: number;
   /** Input and result must be structured-cloneable. An ApiError thrown by the task is rethrown. */
   run<Name extends keyof Tasks & string>(
     name: Name,
@@ -65,6 +66,7 @@ export function createProcessPool<Tasks extends TaskMap>(
     },
   });
   return {
+    maxProcesses: options.maxProcesses,
     async run(name, input) {
       const logOutput = (output: unknown) =>
         options.logger.warn({ task: name, output }, 'task printed output');
