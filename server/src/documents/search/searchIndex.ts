@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { CompanyContext, Transactional } from '../../context';
 import { acquireAdvisoryLock } from '../../db/advisoryLocks';
 import { compileOnce, type Placeholders } from '../../db/compileOnce';
-import { awaitSteps } from '../../db/transactions';
 import type { DocumentTables } from '../tables';
 
 type IndexContext = Transactional<CompanyContext>;
@@ -69,11 +68,8 @@ async function pruneWords({ db, companyId }: IndexContext, words: string[]) {
 }
 
 export async function addToIndex(context: IndexContext, document: IndexedDocument): Promise<void> {
-  const words = listIndexWords(document);
-  await awaitSteps([
-    lockDictionary(context, 'shared'),
-    writeEntry(context, document.sequence, words),
-  ]);
+  await lockDictionary(context, 'shared');
+  await writeEntry(context, document.sequence, listIndexWords(document));
 }
 
 export async function updateIndex(
