@@ -34,12 +34,17 @@ export function decodeCursor(cursor: string, schemas: readonly Schema<unknown>[]
   }
 }
 
+/** Returns the index at which slicePage() starts the page for `cursor`. */
+export function decodeStartIndex(cursor?: string): number {
+  return cursor ? Number(decodeCursor(cursor, [sequenceSchema])[0]) : 0;
+}
+
 /** Pages a list that is computed as a whole. The cursor holds the index of the next item. */
 export function slicePage<Item>(
   items: Item[],
   { limit = DEFAULT_PAGE_SIZE, cursor }: PageInput,
 ): Page<Item> {
-  const start = cursor ? Number(decodeCursor(cursor, [sequenceSchema])[0]) : 0;
+  const start = decodeStartIndex(cursor);
   const end = start + limit;
   return {
     items: items.slice(start, end),

@@ -1,12 +1,12 @@
 import type { Input, Output } from '@treuva/domain/contract/endpoints';
 import type { Item } from '@treuva/domain/contract/items';
-import { createNotFoundError } from '@treuva/domain/errors/apiError';
 import { foldText } from '@treuva/domain/foldText';
 import { uuidSchema } from '@treuva/domain/schemas/primitives';
 import { createTextSchema } from '@treuva/domain/schemas/text';
 import { sql } from 'kysely';
 import type { CompanyContext, WriteContext } from '../context';
 import { fetchPage } from '../db/pagination';
+import { getFirstRow } from '../db/queries';
 import type { ItemRow } from './tables';
 
 export const MAX_SORT_NAME_LENGTH = 100;
@@ -67,16 +67,12 @@ export async function findItemsByIds(context: CompanyContext, ids: string[]): Pr
 }
 
 export async function getItem(context: CompanyContext, { id }: { id: string }): Promise<Item> {
-  const [item] = await findItemsByIds(context, [id]);
-  if (!item) throw createNotFoundError();
-  return item;
+  return getFirstRow(await findItemsByIds(context, [id]));
 }
 
 export async function lockItem(context: WriteContext, id: string): Promise<Item> {
   const rows = await selectItems(context).where('id', '=', id).forNoKeyUpdate().execute();
-  const [item] = await loadItemDetails(context, rows);
-  if (!item) throw createNotFoundError();
-  return item;
+  return getFirstRow(await loadItemDetails(context, rows));
 }
 
 export async function listItems(

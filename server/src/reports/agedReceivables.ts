@@ -3,10 +3,9 @@ import type { Input } from '@treuva/domain/contract/endpoints';
 import { DEFAULT_PAGE_SIZE } from '@treuva/domain/contract/pagination';
 import type { AgedCustomer, AgedReceivables } from '@treuva/domain/contract/reports';
 import type { DateRange } from '@treuva/domain/dates';
-import { sequenceSchema } from '@treuva/domain/schemas/primitives';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context';
-import { decodeCursor, slicePage } from '../db/pagination';
+import { decodeStartIndex, slicePage } from '../db/pagination';
 
 /** An invoice's open amount on a past date is today's, less its later rows on account 1100. */
 export async function calculateAgedReceivables(
@@ -53,7 +52,7 @@ export async function getAgedReceivables(
   context: CompanyContext,
   { limit = DEFAULT_PAGE_SIZE, cursor, to }: Input<'getAgedReceivables'>,
 ): Promise<AgedReceivables> {
-  const start = cursor ? Number(decodeCursor(cursor, [sequenceSchema])[0]) : 0;
+  const start = decodeStartIndex(cursor);
   const report = await calculateAgedReceivables(context, { to }, start + limit + 1);
   return { ...report, ...slicePage(report.items, { limit, cursor }) };
 }

@@ -3,7 +3,7 @@ import type { Money } from '@treuva/domain/money';
 import type { Transfer } from '@treuva/domain/payments/payments';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday';
-import { useGetCompanyQuery } from '../../services/company';
+import { useLockDate } from '../books/useLockDate';
 import { DateField, FormSheet, TextField, useSchemaForm } from '../form';
 
 interface TransferSheetProps {
@@ -19,7 +19,7 @@ interface TransferSheetProps {
 export function TransferSheet({ defaultAmount, amountHint, ...sheetProps }: TransferSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const lockDate = useGetCompanyQuery().data?.lockDate;
+  const lockDate = useLockDate();
   const form = useSchemaForm(transferSchema, { amount: defaultAmount, date: today, note: '' });
   const { control } = form;
   return (

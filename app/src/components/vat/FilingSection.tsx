@@ -1,4 +1,4 @@
-import { getFirstOpenDate } from '@treuva/domain/books/journal';
+import { isPeriodOpen } from '@treuva/domain/books/journal';
 import type { Company } from '@treuva/domain/contract/company';
 import type { VatReturn } from '@treuva/domain/contract/vat';
 import FileCode from 'lucide-react-native/icons/file-code';
@@ -22,7 +22,7 @@ export function FilingSection({ vatReturn, company }: { vatReturn: VatReturn; co
   const [exportVatReturn] = useExportVatReturnMutation();
   const shareVatReturn = useShareDownload(exportVatReturn);
   const { from, to, status } = vatReturn;
-  const isLocked = getFirstOpenDate(to, company.lockDate) > to;
+  const isLocked = !isPeriodOpen(company.lockDate, to);
   const isAssigned = vatReturn.unassignedCount === 0;
   return (
     <Section title={t('vat.filing.title')}>
